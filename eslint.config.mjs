@@ -1,0 +1,91 @@
+import eslint from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
+import typescriptEslint from 'typescript-eslint';
+
+const TEST_FILES = ['**/*.test.{ts,tsx}', 'frontend/test/**', 'e2e/**'];
+
+const RESTRICTED_RELEASE_IMPORTS = {
+  paths: [
+    {
+      name: 'date-fns',
+      message: 'Import date-fns/<function>; Metro does not tree-shake.',
+    },
+    { name: 'zod', message: 'Import zod/mini; Metro does not tree-shake.' },
+    {
+      name: '@expo/vector-icons',
+      message: 'Use components/common/Icon; the index bundles every font.',
+    },
+  ],
+  patterns: [
+    {
+      regex: '(^|/)(dev|test)/|^@mainstay/dev-app',
+      message: 'Release code must not import from dev/ or test/.',
+    },
+  ],
+};
+
+/** Forbids release code in `directories` from importing the `layers` above it. */
+function restrictImports(directories, layers) {
+  const layerPattern = {
+    regex: `^(\\.\\./)+(${layers.join('|')})(/|$)`,
+    allowTypeImports: true,
+    message: 'Imports point one way: screens -> hooks -> api.',
+  };
+  return {
+    files: directories.map((directory) => `frontend/src/${directory}/**`),
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          ...RESTRICTED_RELEASE_IMPORTS,
+          patterns: [...RESTRICTED_RELEASE_IMPORTS.patterns, layerPattern],
+        },
+      ],
+    },
+  };
+}
+
+export default defineConfig(
+  globalIgnores([
+    '**/dist/',
+    '**/.expo/',
+    '**/coverage/',
+    '.local/',
+    'backend/',
+    'frontend/src/api/generated/',
+  ]),
+  eslint.configs.recommended,
+  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    extends: [typescriptEslint.configs.recommendedTypeChecked],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      eqeqeq: ['error', 'always', { null: 'ignore' }],
+      // React Native ignores the value that an event handler returns.
+      '@typescript-eslint/no-misused-promises': [
+        'error',
+        { checksVoidReturn: { attributes: false } },
+      ],
+    },
+  },
+  {
+    files: TEST_FILES,
+    extends: [typescriptEslint.configs.disableTypeChecked],
+  },
+  {
+    files: ['frontend/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    extends: [reactHooks.configs.flat.recommended],
+    rules: { 'no-restricted-imports': ['error', RESTRICTED_RELEASE_IMPORTS] },
+  },
+  restrictImports(['components'], ['screens']),
+  restrictImports(['hooks'], ['screens']),
+  restrictImports(
+    ['api', 'connection', 'services', 'stores', 'theme', 'utils'],
+    ['screens', 'components', 'hooks', 'navigation'],
+  ),
+);
