@@ -30,3 +30,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ ...viewport, height: 64 }),
   };
 });
+
+// Under reduced motion the components start no animation that could outlive a test.
+jest.mock('../src/theme/useReducedMotion', () => ({
+  useReducedMotion: () => true,
+}));

@@ -1,0 +1,74 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { size, spacing } from '../../theme';
+import { usePullToRefresh } from './usePullToRefresh';
+import { useScreenPadding } from './useScreenPadding';
+
+const MAX_WIDTHS = {
+  form: size.formWidth,
+  content: size.contentWidth,
+  wide: size.wideContentWidth,
+};
+
+const FLOATING_BUTTON_CLEARANCE = 72;
+
+type Props = {
+  children: ReactNode;
+  width?: keyof typeof MAX_WIDTHS;
+  onRefresh?: () => Promise<unknown>;
+  /** Stays at the bottom of the screen, above the keyboard. */
+  footer?: ReactNode;
+  floatingButton?: ReactNode;
+};
+
+/** The scrolling body of a screen. Its children are stacked with the gap between cards. */
+export function Screen({
+  children,
+  width = 'content',
+  onRefresh,
+  footer,
+  floatingButton,
+}: Props) {
+  const padding = useScreenPadding();
+  const refreshControl = usePullToRefresh(onRefresh);
+  const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        tabIndex={0}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.grow,
+          padding,
+          !!footer && { paddingBottom: spacing.sm },
+        ]}
+      >
+        <View
+          style={[
+            columnStyle,
+            styles.grow,
+            !!floatingButton && { paddingBottom: FLOATING_BUTTON_CLEARANCE },
+          ]}
+        >
+          {children}
+        </View>
+      </ScrollView>
+      {!!footer && (
+        <View style={[styles.footer, padding]}>
+          <View style={[columnStyle, styles.footerColumn]}>{footer}</View>
+        </View>
+      )}
+      {floatingButton}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  grow: { flexGrow: 1 },
+  column: { width: '100%', alignSelf: 'center', gap: spacing.md },
+  footer: { paddingTop: spacing.sm },
+  footerColumn: { gap: spacing.sm },
+});

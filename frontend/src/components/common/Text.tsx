@@ -1,0 +1,38 @@
+import { Text as NativeText, type TextProps } from 'react-native';
+
+import {
+  typography,
+  useTheme,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+type Props = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  centered?: boolean;
+};
+
+const MAX_FONT_SCALE = 2;
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  centered,
+  style,
+  ...textProps
+}: Props) {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[
+        typography[variant],
+        { color: colors[color] },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { create } from 'zustand';
+
+export const useSheetStore = create(() => ({ openSheetCount: 0 }));
+
+/** Counts a sheet as open until the returned function is called. */
+export function registerOpenSheet(): () => void {
+  addToOpenSheetCount(1);
+  return () => addToOpenSheetCount(-1);
+}
+
+function addToOpenSheetCount(delta: number) {
+  useSheetStore.setState(({ openSheetCount }) => ({
+    openSheetCount: openSheetCount + delta,
+  }));
+}

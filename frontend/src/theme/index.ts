@@ -1,0 +1,6 @@
+export * from './colors';
+export * from './metrics';
+export * from './typography';
+export * from './useLayout';
+export * from './useReducedMotion';
+export * from './useTheme';
