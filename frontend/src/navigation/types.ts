@@ -1,0 +1,53 @@
+import type {
+  NavigatorScreenParams,
+  RouteProp,
+} from '@react-navigation/native';
+
+import type { components } from '../api/generated/server';
+
+type Schemas = components['schemas'];
+
+export type TabParamList = {
+  Dashboard: undefined;
+  /** `date` is `yyyy-MM-dd` in the hub's zone. */
+  Usage: { date?: string } | undefined;
+  Cycle: undefined;
+  Events: undefined;
+  Settings: undefined;
+};
+
+export type StackParamList = {
+  SignIn: undefined;
+  ForgotPassword: { email?: string } | undefined;
+  HubSetup: undefined;
+  JoinHome: { code?: string } | undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  Alerts: { alertId?: string } | undefined;
+  EventDetail: { event: Schemas['Event'] };
+  Devices: undefined;
+  DeviceDetail: { deviceId: string };
+  AddDevice: { deviceType?: Schemas['DeviceType'] } | undefined;
+  ValveSettings: undefined;
+  IrrigationSchedule: undefined;
+  SystemSettings: undefined;
+  TimeZone: undefined;
+  NotificationSettings: undefined;
+  RemoteAccess: undefined;
+  Members: undefined;
+  HomeSettings: undefined;
+  Account: undefined;
+  ChangePassword: undefined;
+  DeleteAccount: undefined;
+};
+
+type ParamList = StackParamList & TabParamList;
+
+export type RouteOf<Name extends keyof ParamList> = RouteProp<ParamList, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation reads this global.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Only an interface merges.
+    interface RootParamList extends StackParamList {}
+  }
+}
