@@ -1,0 +1,69 @@
+package service
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"mainstay/internal/api"
+	"mainstay/internal/db"
+	"mainstay/internal/protocol"
+)
+
+// Caller identifies the user and session behind a bearer token.
+type Caller struct {
+	UserID    uuid.UUID
+	SessionID uuid.UUID
+}
+
+// requireMember returns `not_found` unless the caller belongs to the hub.
+func requireMember(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Membership, error) {
+	membership, err := queries.GetMembership(ctx, hubID, caller.UserID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return membership, newHubNotFoundError(hubID)
+	}
+	if err != nil {
+		return membership, fmt.Errorf("get membership: hub_id=%s: %w", hubID, err)
+	}
+	return membership, nil
+}
+
+// getMemberHub returns a hub that the caller belongs to, without a lock.
+func getMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Hub, db.Membership, error) {
+	membership, err := requireMember(ctx, queries, caller, hubID)
+	if err != nil {
+		return db.Hub{}, membership, err
+	}
+	hub, err := queries.GetHub(ctx, hubID)
+	if err != nil {
+		return hub, membership, fmt.Errorf("get hub: hub_id=%s: %w", hubID, err)
+	}
+	return hub, membership, nil
+}
+
+// lockMemberHub locks the hub's row and then checks membership, so a concurrent removal is seen.
+func lockMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Hub, db.Membership, error) {
+	hub, err := queries.LockHub(ctx, hubID)
+	if errors.Is(err, pgx.ErrNoRows) {
+		return hub, db.Membership{}, newHubNotFoundError(hubID)
+	}
+	if err != nil {
+		return hub, db.Membership{}, fmt.Errorf("lock hub: hub_id=%s: %w", hubID, err)
+	}
+	membership, err := requireMember(ctx, queries, caller, hubID)
+	return hub, membership, err
+}
+
+func requireOwner(membership db.Membership) error {
+	if membership.Role != api.RoleOwner {
+		return protocol.NewError(api.ErrorCodePermissionDenied, "role must be owner, got %s", membership.Role)
+	}
+	return nil
+}
+
+func newHubNotFoundError(hubID uuid.UUID) error {
+	return protocol.NewError(api.ErrorCodeNotFound, "hub not found: hubId=%s", hubID)
+}

@@ -1,0 +1,41 @@
+// Package service holds the server's rules, a file per resource, and the scheduled jobs.
+//
+// An exported method opens the transaction, locks the hub's row before changing its state, and
+// passes the queries to unexported functions.
+package service
+
+import (
+	"log/slog"
+	"time"
+	_ "time/tzdata" // Day boundaries must not depend on the host's zone database.
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"mainstay/internal/db"
+	"mainstay/internal/mail"
+	"mainstay/internal/push"
+)
+
+// Dependencies is what an entry point passes to the service.
+type Dependencies struct {
+	Pool              *pgxpool.Pool
+	Now               func() time.Time
+	Logger            *slog.Logger
+	PushSender        push.Sender
+	MailSender        mail.Sender
+	SnapshotDirectory string
+	JWTSecret         []byte
+	BcryptCost        int
+}
+
+// Service implements the API. It is safe for concurrent use.
+type Service struct {
+	Dependencies
+	// queries runs outside a transaction.
+	queries *db.Queries
+}
+
+// New returns a Service.
+func New(dependencies Dependencies) *Service {
+	return &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool)}
+}

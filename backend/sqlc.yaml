@@ -1,0 +1,30 @@
+version: '2'
+sql:
+  - engine: postgresql
+    schema: internal/db/migrations
+    queries: internal/db/queries
+    gen:
+      go:
+        package: db
+        out: internal/db
+        sql_package: pgx/v5
+        emit_pointers_for_null_types: true
+        emit_empty_slices: true
+        query_parameter_limit: 2
+        output_db_file_name: db.gen.go
+        output_models_file_name: models.gen.go
+        output_batch_file_name: batch.gen.go
+        output_copyfrom_file_name: copyfrom.gen.go
+        overrides:
+          - { db_type: uuid, go_type: github.com/google/uuid.UUID }
+          - db_type: uuid
+            nullable: true
+            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+          - { db_type: timestamptz, go_type: time.Time }
+          - db_type: timestamptz
+            nullable: true
+            go_type: { import: time, type: Time, pointer: true }
+          - { column: users.units, go_type: mainstay/internal/api.Units }
+          - { column: push_tokens.platform, go_type: mainstay/internal/api.Platform }
+          - { column: memberships.role, go_type: mainstay/internal/api.Role }
+          - { column: '*.event_type', go_type: mainstay/internal/api.EventType }
