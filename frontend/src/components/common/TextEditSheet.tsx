@@ -1,38 +1,36 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import type { TextInputProps } from 'react-native';
 import * as z from 'zod/mini';
 
 import { Button } from './Button';
 import { FormTextField } from './FormTextField';
 import { InlineError } from './InlineError';
 import { Sheet, type SheetProps } from './Sheet';
+import type { TextFieldProps } from './TextField';
 
-type FormProps = {
+type FormProps<Output> = {
   label: string;
   initialValue: string;
-  schema: z.ZodMiniType<string, string>;
+  schema: z.ZodMiniType<Output, string>;
   /** Receives the output of `schema`. The caller closes the sheet once it is saved. */
-  onSave: (value: string) => unknown;
+  onSave: (value: Output) => unknown;
   onDismiss: () => void;
   saveLabel?: string;
   loading?: boolean;
   /** The reason that saving failed. */
   error?: string;
-  inputProps?: Pick<
-    TextInputProps,
-    'autoCapitalize' | 'autoComplete' | 'autoCorrect' | 'inputMode'
-  >;
+  inputProps?: Omit<TextFieldProps, 'label'>;
 };
 
-type Props = FormProps & Pick<SheetProps, 'visible' | 'title' | 'message'>;
+type Props<Output> = FormProps<Output> &
+  Pick<SheetProps, 'visible' | 'title' | 'message'>;
 
-export function TextEditSheet({
+export function TextEditSheet<Output>({
   visible,
   title,
   message,
   ...formProps
-}: Props) {
+}: Props<Output>) {
   return (
     <Sheet
       visible={visible}
@@ -45,7 +43,7 @@ export function TextEditSheet({
   );
 }
 
-function TextEditForm({
+function TextEditForm<Output>({
   label,
   initialValue,
   schema,
@@ -55,10 +53,18 @@ function TextEditForm({
   loading,
   error,
   inputProps,
-}: FormProps) {
-  const { control, handleSubmit } = useForm({
+}: FormProps<Output>) {
+  const formSchema = z.object({ text: schema }) as z.ZodMiniType<
+    { text: Output },
+    { text: string }
+  >;
+  const { control, handleSubmit } = useForm<
+    { text: string },
+    unknown,
+    { text: Output }
+  >({
     defaultValues: { text: initialValue },
-    resolver: zodResolver(z.object({ text: schema })),
+    resolver: zodResolver(formSchema),
   });
   const submitForm = handleSubmit(({ text }) => loading || onSave(text));
   return (
