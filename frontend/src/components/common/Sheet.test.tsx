@@ -1,0 +1,79 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+import { BackHandler } from 'react-native';
+import * as z from 'zod/mini';
+
+import { Button, TextEditSheet, UiProvider } from '.';
+
+const nameSchema = z.string().check(z.trim(), z.minLength(1, 'Enter a name.'));
+
+function RenameExample({ onSave }) {
+  const [isVisible, setIsVisible] = useState(false);
+  return (
+    <>
+      <Button label="Rename" onPress={() => setIsVisible(true)} />
+      <TextEditSheet
+        visible={isVisible}
+        title="Rename device"
+        label="Name"
+        initialValue="Laundry room"
+        schema={nameSchema}
+        onSave={onSave}
+        onDismiss={() => setIsVisible(false)}
+      />
+    </>
+  );
+}
+
+async function pressButton(name) {
+  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
+}
+
+async function openSheet(onSave = jest.fn()) {
+  render(<RenameExample onSave={onSave} />, { wrapper: UiProvider });
+  await pressButton('Rename');
+}
+
+it('hides the screen behind it from screen readers', async () => {
+  await openSheet();
+  expect(screen.queryByRole('button', { name: 'Rename' })).toBeNull();
+});
+
+it('closes on a press outside it', async () => {
+  await openSheet();
+  await pressButton('Dismiss');
+  expect(screen.queryByText('Rename device')).toBeNull();
+});
+
+it('closes on Android back, and keeps the screen open', async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openSheet();
+  const isHandled = await act(async () => addListener.mock.lastCall[1]());
+  expect(isHandled).toBe(true);
+  expect(screen.queryByText('Rename device')).toBeNull();
+});
+
+it("saves the schema's output", async () => {
+  const onSave = jest.fn();
+  await openSheet(onSave);
+  fireEvent.changeText(screen.getByLabelText('Name'), '  Café 🚿 ');
+  await pressButton('Save');
+  expect(onSave.mock.calls).toEqual([['Café 🚿']]);
+});
+
+it('shows the error of invalid text instead of saving', async () => {
+  const onSave = jest.fn();
+  await openSheet(onSave);
+  fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+  await pressButton('Save');
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+  expect(onSave).not.toHaveBeenCalled();
+});
+
+it('starts from the initial value each time it opens', async () => {
+  await openSheet();
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen');
+  await pressButton('Cancel');
+  await pressButton('Rename');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laundry room');
+});
