@@ -1,0 +1,67 @@
+import { useQuery } from '@tanstack/react-query';
+import { createContext, use, useMemo, type ReactNode } from 'react';
+
+import type { Hub } from '../api/types';
+import { hubsQuery } from '../connection/homes';
+import { useConnectionStore } from '../stores/connection';
+import { useHomeStore } from '../stores/home';
+import { useIsSignedIn } from '../stores/session';
+
+const SERVER_PROBE_INTERVAL_MS = 5_000;
+
+type HubList = {
+  /** Undefined until the list has been loaded once. */
+  hubs: Hub[] | undefined;
+  error: Error | null;
+  refetch: () => Promise<unknown>;
+};
+
+const HubListContext = createContext<HubList | null>(null);
+const CurrentHubContext = createContext<Hub | undefined>(undefined);
+
+/**
+ * Provides the list and the current hub from one render, so that no screen outlives the last hub.
+ * While the server is unreachable, the list's query also probes for its return.
+ */
+export function HubsProvider({ children }: { children: ReactNode }) {
+  const isSignedIn = useIsSignedIn();
+  const selectedHubId = useHomeStore((state) => state.selectedHubId);
+  const shouldProbeServer = useConnectionStore(
+    (state) =>
+      state.serverStatus === 'unreachable' && state.networkKind !== 'none',
+  );
+  const query = useQuery({
+    ...hubsQuery,
+    enabled: isSignedIn,
+    refetchInterval: shouldProbeServer && SERVER_PROBE_INTERVAL_MS,
+  });
+  const { data: hubs, refetch } = query;
+  const error = hubs ? null : query.error;
+  const list = useMemo(
+    () => ({ hubs, error, refetch }),
+    [hubs, error, refetch],
+  );
+  const currentHub = hubs?.find(({ id }) => id === selectedHubId) ?? hubs?.[0];
+  return (
+    <HubListContext value={list}>
+      <CurrentHubContext value={currentHub}>{children}</CurrentHubContext>
+    </HubListContext>
+  );
+}
+
+export function useHubs(): HubList {
+  const list = use(HubListContext);
+  if (!list) throw new Error('useHubs was called outside HubsProvider');
+  return list;
+}
+
+/** `lastSeenAt` is not kept current while the hub is online; see `useLastSeenAt`. */
+export function useCurrentHub(): Hub {
+  const hub = use(CurrentHubContext);
+  if (!hub) throw new Error('useCurrentHub was called with no hub listed');
+  return hub;
+}
+
+export function useIsOwner(): boolean {
+  return useCurrentHub().role === 'owner';
+}

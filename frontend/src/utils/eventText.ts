@@ -1,0 +1,92 @@
+import type { HubEvent, Units } from '../api/types';
+import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from './cycleText';
+import { EVENT_TYPES } from './eventTypes';
+import { describeSettingsChanges } from './settingsText';
+import { formatFlow, formatTemperature, formatVolume } from './units';
+
+export { EVENT_TYPES };
+
+type Viewer = { units: Units; userId: string };
+
+export function joinParts(...parts: (string | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Formats a payload field that a hub may have left out. */
+export function formatIfPresent<Value>(
+  value: Value | null | undefined,
+  formatValue: (value: Value) => string,
+): string | undefined {
+  return value == null ? undefined : formatValue(value);
+}
+
+/** Completes "by …": `you`, an address, `a former member` or `Protect Mode`. */
+export function getEventActor(
+  { payload, actorEmail }: HubEvent,
+  userId: string,
+): string | undefined {
+  if (payload.userId === userId) return 'you';
+  if (payload.userId) return actorEmail ?? 'a former member';
+  const isAutomatic = payload.reason && payload.reason !== 'manual';
+  return isAutomatic ? 'Protect Mode' : undefined;
+}
+
+function getTitle({ type, payload, deviceId }: HubEvent, label: string) {
+  if (type === 'device_offline' && deviceId === null) return 'Hub offline';
+  const kindLabel = payload.cycleKind && CYCLE_KIND_LABELS[payload.cycleKind];
+  return kindLabel ? label.replace('Cycle', kindLabel) : label;
+}
+
+function getDetail(event: HubEvent, { units, userId }: Viewer) {
+  const { payload } = event;
+  switch (event.type) {
+    case 'high_flow':
+    case 'long_flow_warning':
+      return formatIfPresent(payload.flowGpm, (gpm) => formatFlow(gpm, units));
+    case 'long_flow':
+      return formatIfPresent(
+        payload.maxDurationMin,
+        (limit) => `over ${limit} min`,
+      );
+    case 'abnormal_usage':
+      return formatIfPresent(
+        payload.gallonsPerDay,
+        (gallons) => `about ${formatVolume(gallons, units)} a day`,
+      );
+    case 'freeze_risk':
+      return formatIfPresent(payload.temperatureF, (fahrenheit) =>
+        formatTemperature(fahrenheit, units),
+      );
+    case 'low_battery':
+      return formatIfPresent(payload.battery, (percent) => `${percent}%`);
+    case 'salt_low':
+      return formatIfPresent(payload.saltPercent, (percent) => `${percent}%`);
+    case 'cycle_finished':
+      return formatIfPresent(
+        payload.gallons,
+        (gallons) => `used ${formatVolume(gallons, units)}`,
+      );
+    case 'cycle_failed':
+      return (
+        payload.failureReason &&
+        CYCLE_FAILURE_TEXT[payload.failureReason]?.toLowerCase()
+      );
+    case 'settings_changed':
+      return describeSettingsChanges(payload, units).join(', ');
+    default:
+      return formatIfPresent(
+        getEventActor(event, userId),
+        (actor) => `by ${actor}`,
+      );
+  }
+}
+
+/** An event as a row of a list: "Valve closed", "Main valve · by Protect Mode". */
+export function describeEvent(event: HubEvent, viewer: Viewer) {
+  const { label, icon, tone } = EVENT_TYPES[event.type];
+  const detail = getDetail(event, viewer) ?? '';
+  const subtitle = event.deviceName
+    ? joinParts(event.deviceName, detail)
+    : detail.charAt(0).toUpperCase() + detail.slice(1);
+  return { title: getTitle(event, label), subtitle, icon, tone };
+}
