@@ -28,3 +28,18 @@ sql:
           - { column: push_tokens.platform, go_type: mainstay/internal/api.Platform }
           - { column: memberships.role, go_type: mainstay/internal/api.Role }
           - { column: '*.event_type', go_type: mainstay/internal/api.EventType }
+          - column: events.device_type
+            go_type: { import: mainstay/internal/api, type: DeviceType, pointer: true }
+          - { column: events.payload, go_type: mainstay/internal/api.EventPayload }
+          - { column: alerts.state, go_type: mainstay/internal/api.AlertState }
+          - { column: alerts.progress, go_type: mainstay/internal/alerting.Progress }
+          - { column: commands.kind, go_type: mainstay/internal/api.CommandKind }
+          - { column: commands.args, go_type: mainstay/internal/api.CommandArgs }
+          - { column: commands.state, go_type: mainstay/internal/api.CommandState }
+          - column: commands.error_code
+            go_type: { import: mainstay/internal/api, type: CommandErrorCode, pointer: true }
+          - column: hubs.reported_state
+            go_type: { import: mainstay/internal/api, type: ReportedState, pointer: true }
+          - column: hubs.anomaly_detector
+            go_type: { import: mainstay/internal/anomaly, type: Detector, pointer: true }
+          - { column: mail_outbox.message, go_type: mainstay/internal/mail.Message }

@@ -10,10 +10,12 @@ import (
 	_ "time/tzdata" // Day boundaries must not depend on the host's zone database.
 
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/prometheus/client_golang/prometheus"
 
 	"mainstay/internal/db"
 	"mainstay/internal/mail"
 	"mainstay/internal/push"
+	"mainstay/internal/wakeup"
 )
 
 // Dependencies is what an entry point passes to the service.
@@ -26,6 +28,8 @@ type Dependencies struct {
 	SnapshotDirectory string
 	JWTSecret         []byte
 	BcryptCost        int
+	// Metrics may be nil.
+	Metrics prometheus.Registerer
 }
 
 // Service implements the API. It is safe for concurrent use.
@@ -33,9 +37,13 @@ type Service struct {
 	Dependencies
 	// queries runs outside a transaction.
 	queries *db.Queries
+	// wakeups is keyed by a hub's id for long polls, and by db.OutboxChannel for the outbox.
+	wakeups wakeup.Registry
+	// shutdown is closed when the long polls must return.
+	shutdown chan struct{}
 }
 
 // New returns a Service.
 func New(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool)}
+	return &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool), shutdown: make(chan struct{})}
 }

@@ -1,0 +1,96 @@
+package service
+
+import (
+	"context"
+	"fmt"
+	"sync"
+	"time"
+
+	"mainstay/internal/api"
+	"mainstay/internal/db"
+	"mainstay/internal/protocol"
+)
+
+// locationsByName caches time.LoadLocation, which parses the zone's file on every call.
+var locationsByName sync.Map
+
+// getHubLocation returns the hub's zone. The name was validated when it was stored.
+func getHubLocation(hub db.Hub) *time.Location {
+	if location, isCached := locationsByName.Load(hub.Timezone); isCached {
+		return location.(*time.Location)
+	}
+	location, err := time.LoadLocation(hub.Timezone)
+	if err != nil {
+		return time.UTC
+	}
+	locationsByName.Store(hub.Timezone, location)
+	return location
+}
+
+func isHubOnline(hub db.Hub, now time.Time) bool {
+	return hub.LastSeenAt != nil && now.Sub(*hub.LastSeenAt) < protocol.OfflineTimeout
+}
+
+// buildHub returns a claimed hub as the holder of membership sees it.
+func buildHub(hub db.Hub, membership db.Membership, now time.Time) api.Hub {
+	_, offsetSeconds := now.In(getHubLocation(hub)).Zone()
+	isOnline := isHubOnline(hub, now)
+	result := api.Hub{
+		ID:               hub.ID,
+		Serial:           hub.Serial,
+		Name:             hub.Name,
+		MemberID:         membership.ID,
+		Role:             membership.Role,
+		RemoteEnabled:    hub.RemoteEnabled,
+		Online:           isOnline,
+		InternetOk:       isOnline,
+		LastSeenAt:       hub.LastSeenAt,
+		Firmware:         hub.Firmware,
+		Timezone:         hub.Timezone,
+		UtcOffsetMinutes: offsetSeconds / 60,
+	}
+	if hub.OwnerID != nil {
+		result.OwnerID = *hub.OwnerID
+	}
+	return result
+}
+
+// saveHub writes the columns of a locked hub that telemetry and the jobs maintain.
+func saveHub(ctx context.Context, queries *db.Queries, hub db.Hub) error {
+	err := queries.UpdateHubTelemetry(ctx, db.UpdateHubTelemetryParams{
+		ID:                   hub.ID,
+		LastSeenAt:           hub.LastSeenAt,
+		Firmware:             hub.Firmware,
+		LocalAddress:         hub.LocalAddress,
+		ReportedState:        hub.ReportedState,
+		HasReportedUsage:     hub.HasReportedUsage,
+		UsageAcceptedThrough: hub.UsageAcceptedThrough,
+		AnomalyDetector:      hub.AnomalyDetector,
+		HasUnclearedAlerts:   hub.HasUnclearedAlerts,
+		OfflineCheckAt:       hub.OfflineCheckAt,
+		CycleOverrunAt:       hub.CycleOverrunAt,
+	})
+	if err != nil {
+		return fmt.Errorf("update hub: hub_id=%s: %w", hub.ID, err)
+	}
+	return nil
+}
+
+// eraseHubHistory deletes everything that was recorded for the claim of a locked hub, and keeps
+// its devices. The next job run deletes the snapshot files, so a rollback loses none.
+func eraseHubHistory(ctx context.Context, queries *db.Queries, hub db.Hub, now time.Time) error {
+	if err := queries.DeleteHubHistory(ctx, hub.ID); err != nil {
+		return fmt.Errorf("delete history: hub_id=%s: %w", hub.ID, err)
+	}
+	if hub.ClaimID != nil {
+		if err := queries.ExpireClaimSnapshots(ctx, now, *hub.ClaimID); err != nil {
+			return fmt.Errorf("expire snapshots: hub_id=%s: %w", hub.ID, err)
+		}
+	}
+	if state := hub.ReportedState; state != nil {
+		hub.ReportedState = &api.ReportedState{TS: state.TS, Valve: state.Valve, Devices: state.Devices, Cycles: []api.Cycle{}}
+	}
+	hub.UsageAcceptedThrough, hub.AnomalyDetector, hub.CycleOverrunAt = nil, nil, nil
+	hub.HasUnclearedAlerts = false
+	return saveHub(ctx, queries, hub)
+}

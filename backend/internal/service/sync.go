@@ -1,0 +1,111 @@
+package service
+
+import (
+	"cmp"
+	"context"
+	"encoding/hex"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"mainstay/internal/api"
+	"mainstay/internal/db"
+	"mainstay/internal/protocol"
+)
+
+// bumpSyncVersion makes the hub's long poll return, on any replica, when the transaction commits.
+func bumpSyncVersion(ctx context.Context, queries *db.Queries, hubID uuid.UUID) error {
+	if err := queries.BumpSyncVersion(ctx, hubID); err != nil {
+		return fmt.Errorf("bump sync_version: hub_id=%s: %w", hubID, err)
+	}
+	return nil
+}
+
+// SyncHub returns the hub's configuration and pending commands. With afterVersion it first waits
+// up to protocol.SyncTimeout for another version, holding no database connection.
+func (s *Service) SyncHub(ctx context.Context, hubID uuid.UUID, afterVersion *int64) (api.HubSync, error) {
+	if afterVersion != nil {
+		if err := s.waitForSyncVersion(ctx, hubID, *afterVersion); err != nil {
+			return api.HubSync{}, err
+		}
+	}
+	return s.getHubSync(ctx, hubID)
+}
+
+func (s *Service) waitForSyncVersion(ctx context.Context, hubID uuid.UUID, afterVersion int64) error {
+	// Subscribing before the first read leaves no interval in which a change is missed.
+	wakes, unsubscribe := s.wakeups.Subscribe(hubID.String())
+	defer unsubscribe()
+	timeout := time.After(protocol.SyncTimeout)
+	for {
+		syncVersion, err := s.queries.GetSyncVersion(ctx, hubID)
+		if err != nil {
+			return fmt.Errorf("get sync_version: hub_id=%s: %w", hubID, err)
+		}
+		if syncVersion != afterVersion {
+			return nil
+		}
+		select {
+		case <-wakes:
+		case <-timeout:
+			return nil
+		case <-s.shutdown:
+			return nil
+		case <-ctx.Done():
+			return ctx.Err()
+		}
+	}
+}
+
+// getHubSync reads the version first, so a change between its statements causes another sync.
+func (s *Service) getHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync, error) {
+	now := s.Now()
+	config, err := s.queries.GetHubConfig(ctx, hubID)
+	if err != nil {
+		return api.HubSync{}, fmt.Errorf("get hub config: hub_id=%s: %w", hubID, err)
+	}
+	memberships, err := listHubMemberships(ctx, s.queries, hubID)
+	if err != nil {
+		return api.HubSync{}, err
+	}
+	commands, err := s.queries.SendPendingCommands(ctx, hubID, now)
+	if err != nil {
+		return api.HubSync{}, fmt.Errorf("send pending commands: hub_id=%s: %w", hubID, err)
+	}
+
+	result := api.HubSync{
+		SyncVersion: config.SyncVersion,
+		Config: api.HubConfig{
+			ClaimID:         config.ClaimID,
+			Timezone:        config.Timezone,
+			LeakAlertActive: config.LeakAlertActive,
+			Members:         make([]api.HubMember, len(memberships)),
+		},
+		Commands: make([]api.HubCommand, len(commands)),
+	}
+	for index, row := range memberships {
+		result.Config.Members[index] = api.HubMember{
+			MemberID: row.ID, UserID: row.UserID, Role: row.Role, SigningKey: hex.EncodeToString(row.SigningKey),
+		}
+	}
+	slices.SortFunc(commands, func(a, b db.Command) int { return cmp.Compare(a.Number, b.Number) })
+	for index, row := range commands {
+		result.Commands[index] = api.HubCommand{
+			ID: row.ID, Kind: row.Kind, Args: row.Args, CreatedBy: row.CreatedBy, ExpiresAt: row.ExpiresAt,
+		}
+	}
+	if config.RemoteEnabled && config.HighRateUntil != nil {
+		result.HighRateTelemetrySeconds = max(0, int(config.HighRateUntil.Sub(now).Seconds()))
+	}
+	return result, nil
+}
+
+func listHubMemberships(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]db.ListHubMembershipsRow, error) {
+	memberships, err := queries.ListHubMemberships(ctx, hubID)
+	if err != nil {
+		return nil, fmt.Errorf("list memberships: hub_id=%s: %w", hubID, err)
+	}
+	return memberships, nil
+}
