@@ -11,7 +11,7 @@ import (
 
 // ApplyConfig adopts the server's configuration, except for a claim that Release has ended.
 func (c *Controller) ApplyConfig(config api.HubConfig) {
-	if config.ClaimID != nil && isSameID(config.ClaimID, c.ReleasedClaimID) {
+	if c.IsReleased(config.ClaimID) {
 		return
 	}
 	previous := c.Config
@@ -38,6 +38,11 @@ func (c *Controller) Release() {
 		c.ApplyConfig(api.HubConfig{Timezone: c.Config.Timezone})
 		c.ReleasedClaimID = claimID
 	}
+}
+
+// IsReleased reports whether Release has ended claimID.
+func (c *Controller) IsReleased(claimID *uuid.UUID) bool {
+	return claimID != nil && isSameID(claimID, c.ReleasedClaimID)
 }
 
 // FindMember returns the first member for which isMatch is true.
