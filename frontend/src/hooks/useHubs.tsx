@@ -55,9 +55,13 @@ export function useHubs(): HubList {
   return list;
 }
 
+export function useOptionalCurrentHub(): Hub | undefined {
+  return use(CurrentHubContext);
+}
+
 /** `lastSeenAt` is not kept current while the hub is online; see `useLastSeenAt`. */
 export function useCurrentHub(): Hub {
-  const hub = use(CurrentHubContext);
+  const hub = useOptionalCurrentHub();
   if (!hub) throw new Error('useCurrentHub was called with no hub listed');
   return hub;
 }

@@ -2,6 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod/mini';
 
 import type { Units } from '../api/types';
+import { CODE_LENGTH, normalizeCode } from './code';
 import { LIMITS } from './limits';
 import {
   convertToGallons,
@@ -15,7 +16,7 @@ export { LIMITS };
 type Range = { min: number; max: number };
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
-const CODE_PATTERN = new RegExp(`^[0-9A-HJKMNP-TV-Z]{${LIMITS.codeLength}}$`);
+const CODE_PATTERN = new RegExp(`^[0-9A-HJKMNP-TV-Z]{${CODE_LENGTH}}$`);
 
 export const emailRule = z
   .string()
@@ -46,20 +47,11 @@ export const nameRule = z.string().check(
   ),
 );
 
-/** Crockford base32 reads O as 0, and I and L as 1. */
-export function normalizeCode(text: string): string {
-  return text
-    .toUpperCase()
-    .replace(/[\s\u2010-\u2015-]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
-}
-
 export const codeRule = z
   .string()
   .check(
     z.overwrite(normalizeCode),
-    z.regex(CODE_PATTERN, `Enter the ${LIMITS.codeLength}-character code.`),
+    z.regex(CODE_PATTERN, `Enter the ${CODE_LENGTH}-character code.`),
   );
 
 /** Text to number. `parse` returns null for text that the field refuses with `message`. */

@@ -1,20 +1,18 @@
-/** The limits of backend/api/openapi.yaml; a test compares them with it. */
+/** The limits of the server and the hub. A test compares the field limits with openapi.yaml. */
 export const LIMITS = {
   maxEmailLength: 254,
   minPasswordLength: 8,
   maxPasswordBytes: 72,
   maxNameLength: 60,
-  codeLength: 8,
   maxFlowGpm: { min: 0.5, max: 20 },
   maxDurationMin: { min: 5, max: 240 },
   hardnessGrains: { min: 0, max: 99 },
   irrigationDurationMinutes: { min: 5, max: 720 },
   maxIrrigationWindowCount: 14,
+  awayMaxDurationMin: 15,
   maxDeviceCount: 64,
   maxMemberCount: 20,
 };
-
-const AWAY_MAX_DURATION_MIN = 15;
 
 /** The continuous flow limit that the hub applies. */
 export function getDurationLimitMin(settings: {
@@ -22,6 +20,6 @@ export function getDurationLimitMin(settings: {
   maxDurationMin: number;
 }): number {
   return settings.awayMode
-    ? Math.min(settings.maxDurationMin, AWAY_MAX_DURATION_MIN)
+    ? Math.min(settings.maxDurationMin, LIMITS.awayMaxDurationMin)
     : settings.maxDurationMin;
 }
