@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useIsOwner } from '../../hooks/useHubs';
+import { useReportedState } from '../../hooks/useReportedState';
+import { useLayout } from '../../theme';
+import { getCycleKind } from '../../utils/cycleProgress';
+import { EmptyState, TwoColumns } from '../common';
+import { CycleCard } from './CycleCard';
+import { LeakAlertBanner } from './LeakAlertBanner';
+
+export function CycleCardGrid() {
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const { isTablet } = useLayout();
+  const devices = useReportedState((state) => state.devices) ?? [];
+  const cards = devices.flatMap((device) => {
+    const kind = getCycleKind(device);
+    return kind ? <CycleCard key={device.id} device={device} kind={kind} /> : [];
+  });
+
+  if (cards.length === 0) {
+    return (
+      <EmptyState
+        icon="autorenew"
+        title="No softener or filter yet"
+        message={`${isOwner ? 'Add one' : "Ask the home's owner to add one"} to start and follow its cleaning cycles from here.`}
+        action={
+          isOwner
+            ? {
+                label: 'Add a device',
+                icon: 'plus',
+                onPress: () => navigation.navigate('AddDevice'),
+              }
+            : undefined
+        }
+      />
+    );
+  }
+  return (
+    <>
+      <LeakAlertBanner />
+      {isTablet ? (
+        <TwoColumns
+          left={cards.filter((_, index) => index % 2 === 0)}
+          right={cards.filter((_, index) => index % 2 === 1)}
+        />
+      ) : (
+        cards
+      )}
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { format } from 'date-fns/format';
+
+import type { CloseReason, Snapshot } from '../../api/types';
+import { useLatestSnapshot } from '../../hooks/useSnapshots';
+import { toHomeDate } from '../../utils/time';
+import { ChartFallback } from '../charts/ChartFallback';
+import { SnapshotChart } from '../charts/SnapshotChart';
+import { Card, RowContent } from '../common';
+
+const CHART_HEIGHT = 96;
+
+const REASON_TEXT: Record<CloseReason, string> = {
+  manual: 'closed by hand',
+  leak_detected: 'leak detected',
+  high_flow: 'high flow',
+  long_flow: 'water ran too long',
+};
+
+function describeSnapshot({ triggeredAt, reason }: Snapshot): string {
+  const dateText = format(toHomeDate(triggeredAt), 'MMM d');
+  return reason ? `${dateText} · ${REASON_TEXT[reason]}` : dateText;
+}
+
+export function LastShutoffCard() {
+  const query = useLatestSnapshot();
+  const snapshot = query.data;
+  if (snapshot === null) {
+    return (
+      <Card>
+        <RowContent
+          icon="shield-check-outline"
+          tone="neutral"
+          title="No shutoffs so far"
+          subtitle="If Protect Mode shuts off the water, the 30 minutes before it show here."
+        />
+      </Card>
+    );
+  }
+  return (
+    <Card>
+      <RowContent
+        title="Before the last shutoff"
+        subtitle={snapshot && describeSnapshot(snapshot)}
+      />
+      {snapshot ? (
+        <SnapshotChart snapshot={snapshot} height={CHART_HEIGHT} />
+      ) : (
+        <ChartFallback query={query} height={CHART_HEIGHT} />
+      )}
+    </Card>
+  );
+}
