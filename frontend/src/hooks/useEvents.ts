@@ -14,7 +14,8 @@ export function useEvents(types?: EventType[]) {
   const hub = useCurrentHub();
   return useInfiniteQuery({
     queryKey: getHubQueryKey(hub.id, 'events', types?.join() ?? 'all'),
-    queryFn: ({ pageParam }) => listEvents(hub.id, { cursor: pageParam, types }),
+    queryFn: ({ pageParam }) =>
+      listEvents(hub.id, { cursor: pageParam, types }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: ({ pages }) => pages.flatMap((page) => page.events),

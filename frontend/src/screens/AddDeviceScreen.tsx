@@ -21,7 +21,8 @@ export function AddDeviceScreen() {
   );
   const startSelectedPairing = () => deviceType && startPairing(deviceType);
 
-  if (progress.state === 'found') return <NamingStep device={progress.device} />;
+  if (progress.state === 'found')
+    return <NamingStep device={progress.device} />;
   if (progress.state === 'listening' && deviceType) {
     return (
       <ListeningStep

@@ -23,11 +23,13 @@ export function DevicesScreen() {
   const isOwner = useIsOwner();
   const isHubReachable = useIsHubReachable();
   const { isTablet } = useLayout();
-  const devices = useReportedState((state) => sortByUrgency(state.devices)) ?? [];
+  const devices =
+    useReportedState((state) => sortByUrgency(state.devices)) ?? [];
   const [selectedId, setSelectedId] = useState<string>();
   const shownDevice = devices.find(({ id }) => id === selectedId) ?? devices[0];
   // A change of order must not replace the device that is being edited.
-  if (shownDevice && shownDevice.id !== selectedId) setSelectedId(shownDevice.id);
+  if (shownDevice && shownDevice.id !== selectedId)
+    setSelectedId(shownDevice.id);
 
   function selectDevice(deviceId: string) {
     if (isTablet) setSelectedId(deviceId);

@@ -34,7 +34,12 @@ export const EVENT_FILTERS: EventFilter[] = [
   {
     label: 'Cycles',
     emptyTitle: 'No cycles yet',
-    types: ['cycle_started', 'cycle_finished', 'cycle_failed', 'cycle_canceled'],
+    types: [
+      'cycle_started',
+      'cycle_finished',
+      'cycle_failed',
+      'cycle_canceled',
+    ],
   },
   {
     label: 'Devices',

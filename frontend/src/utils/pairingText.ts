@@ -44,7 +44,10 @@ export const PAIRING_TEXT: Record<DeviceType, PairingText> = {
   softener: {
     purpose: 'Takes the hardness out of your water',
     instructions: [
-      { title: 'Turn the softener on', subtitle: 'It must not be regenerating' },
+      {
+        title: 'Turn the softener on',
+        subtitle: 'It must not be regenerating',
+      },
       HOLD_PANEL_BUTTON,
     ],
     nameSuggestions: ['Softener', 'Basement softener', 'Garage softener'],
@@ -60,7 +63,10 @@ export const PAIRING_TEXT: Record<DeviceType, PairingText> = {
   pump_controller: {
     purpose: 'Runs a well, booster or sump pump',
     instructions: [
-      { title: 'Turn the controller on', subtitle: 'Its power light is steady' },
+      {
+        title: 'Turn the controller on',
+        subtitle: 'Its power light is steady',
+      },
       HOLD_PAIRING_BUTTON,
     ],
     nameSuggestions: ['Well pump', 'Booster pump', 'Sump pump'],

@@ -86,5 +86,10 @@ export function ChartFrame({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
   plot: { flex: 1, gap: spacing.xs },
-  tick: { position: 'absolute', left: -spacing.lg, right: 0, textAlign: 'right' },
+  tick: {
+    position: 'absolute',
+    left: -spacing.lg,
+    right: 0,
+    textAlign: 'right',
+  },
 });

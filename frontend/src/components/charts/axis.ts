@@ -7,6 +7,8 @@ export function getAxisMaximum(values: (number | null)[]): number {
   const magnitude = 10 ** Math.floor(Math.log10(minInterval));
   const interval = INTERVAL_TENTHS.map(
     (tenths) => (tenths * magnitude) / 10,
-  ).find((candidate) => Number.isInteger(candidate) && candidate >= minInterval);
+  ).find(
+    (candidate) => Number.isInteger(candidate) && candidate >= minInterval,
+  );
   return 2 * (interval ?? 10 * magnitude);
 }

@@ -5,11 +5,7 @@ import { useNow } from '../../hooks/useNow';
 import { useReportedState } from '../../hooks/useReportedState';
 import { useLayout } from '../../theme';
 import { describeLastCycle, getCycleStatus } from '../../utils/cycleStatus';
-import {
-  CYCLE_ACTIVITY_LABELS,
-  CYCLE_FAILURE_TEXT,
-  CYCLE_KIND_LABELS,
-} from '../../utils/cycleText';
+import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from '../../utils/cycleText';
 import { DEVICE_TYPES } from '../../utils/deviceText';
 import { joinParts } from '../../utils/eventText';
 import { Banner, Card, RowContent, StatusPill, Text } from '../common';
@@ -28,7 +24,7 @@ export function CycleCard({ device, kind }: Props) {
   const status = getCycleStatus(device, cycle, isLive);
   const subtitle =
     cycle?.state === 'running'
-      ? CYCLE_ACTIVITY_LABELS[kind]
+      ? `${CYCLE_KIND_LABELS[kind]} in progress`
       : describeLastCycle(device, kind, cycle, now);
   const { isLargeText } = useLayout();
   return (

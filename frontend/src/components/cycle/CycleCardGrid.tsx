@@ -15,7 +15,11 @@ export function CycleCardGrid() {
   const devices = useReportedState((state) => state.devices) ?? [];
   const cards = devices.flatMap((device) => {
     const kind = getCycleKind(device);
-    return kind ? <CycleCard key={device.id} device={device} kind={kind} /> : [];
+    return kind ? (
+      <CycleCard key={device.id} device={device} kind={kind} />
+    ) : (
+      []
+    );
   });
 
   if (cards.length === 0) {

@@ -40,7 +40,11 @@ export function StartModeSheet({
         disabled={disabled}
         onPress={() => onSelect('tonight')}
       />
-      <Button label="Cancel" variant="outlined" onPress={sheetProps.onDismiss} />
+      <Button
+        label="Cancel"
+        variant="outlined"
+        onPress={sheetProps.onDismiss}
+      />
     </Sheet>
   );
 }
