@@ -16,7 +16,7 @@ export { LIMITS };
 type Range = { min: number; max: number };
 
 const EMAIL_MESSAGE = 'Enter an e-mail address like name@example.com.';
-const CODE_PATTERN = new RegExp(`^[0-9A-HJKMNP-TV-Z]{${CODE_LENGTH}}$`);
+const CODE_PATTERN = new RegExp(`^[0-9A-Z]{${CODE_LENGTH}}$`);
 
 export const emailRule = z
   .string()
