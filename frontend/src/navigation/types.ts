@@ -1,11 +1,11 @@
 import type {
+  CompositeScreenProps,
   NavigatorScreenParams,
   RouteProp,
 } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { components } from '../api/generated/server';
-
-type Schemas = components['schemas'];
+import type { DeviceType, HubEvent } from '../api/types';
 
 export type TabParamList = {
   Dashboard: undefined;
@@ -19,14 +19,16 @@ export type TabParamList = {
 export type StackParamList = {
   SignIn: undefined;
   ForgotPassword: { email?: string } | undefined;
+  ResetPassword: { email: string };
+  HomesLoading: undefined;
   HubSetup: undefined;
   JoinHome: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   Alerts: { alertId?: string } | undefined;
-  EventDetail: { event: Schemas['Event'] };
+  EventDetail: { event: HubEvent };
   Devices: undefined;
   DeviceDetail: { deviceId: string };
-  AddDevice: { deviceType?: Schemas['DeviceType'] } | undefined;
+  AddDevice: { deviceType?: DeviceType } | undefined;
   ValveSettings: undefined;
   IrrigationSchedule: undefined;
   SystemSettings: undefined;
@@ -39,6 +41,20 @@ export type StackParamList = {
   ChangePassword: undefined;
   DeleteAccount: undefined;
 };
+
+export type SetupParamList = {
+  SetupIntro: undefined;
+  SetupScan: undefined;
+  SetupSerial: undefined;
+  SetupClaim: { serial: string; localAddress?: string };
+  SetupName: { hubId: string };
+};
+
+export type SetupStepProps<Name extends keyof SetupParamList> =
+  CompositeScreenProps<
+    NativeStackScreenProps<SetupParamList, Name>,
+    NativeStackScreenProps<StackParamList>
+  >;
 
 type ParamList = StackParamList & TabParamList;
 

@@ -23,21 +23,13 @@ const PUSH_DATA = {
   eventType: 'leak_detected',
 };
 
-/** A remote push in the shape that expo-notifications delivers on the current platform. */
 function buildNotification(data) {
-  const content = { title: 'Leak in Laundry room', body: 'The water is off.' };
-  return {
-    request: Platform.select({
-      ios: {
-        content: { ...content, data: null },
-        trigger: { type: 'push', payload: { aps: {}, ...data } },
-      },
-      android: {
-        content: { ...content, data },
-        trigger: { type: 'push', remoteMessage: { data } },
-      },
-    }),
+  const content = {
+    title: 'Leak in Laundry room',
+    body: 'The water is off.',
+    data,
   };
+  return { request: { content, trigger: { type: 'push' } } };
 }
 
 beforeEach(() => {

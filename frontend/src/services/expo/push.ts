@@ -10,12 +10,10 @@ const pushDataSchema = z.object({
   eventType: z.optional(z.string()),
 });
 
-/** On iOS the custom keys of a remote push are in the trigger's payload, not in `content.data`. */
 function getPushData({
-  request: { content, trigger },
+  request,
 }: Notifications.Notification): PushData | undefined {
-  const payload = trigger && 'payload' in trigger ? trigger.payload : undefined;
-  return pushDataSchema.safeParse(payload ?? content.data).data;
+  return pushDataSchema.safeParse(request.content.data).data;
 }
 
 /** Android reports `denied` before the first prompt, so `canAskAgain` decides. */

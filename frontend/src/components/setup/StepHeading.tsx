@@ -1,0 +1,17 @@
+import { View } from 'react-native';
+
+import { spacing } from '../../theme';
+import { Text } from '../common';
+
+type Props = { title: string; message: string };
+
+export function StepHeading({ title, message }: Props) {
+  return (
+    <View aria-live="polite" style={{ gap: spacing.xs }}>
+      <Text role="heading" variant="headline">
+        {title}
+      </Text>
+      <Text color="muted">{message}</Text>
+    </View>
+  );
+}

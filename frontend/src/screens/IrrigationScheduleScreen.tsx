@@ -1,0 +1,3 @@
+export function IrrigationScheduleScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RemoteAccessScreen() {
+  return null;
+}

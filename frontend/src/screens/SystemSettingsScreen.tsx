@@ -1,0 +1,3 @@
+export function SystemSettingsScreen() {
+  return null;
+}
