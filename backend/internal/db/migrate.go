@@ -10,7 +10,6 @@ import (
 	"github.com/golang-migrate/migrate/v4"
 	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
 	"github.com/golang-migrate/migrate/v4/source/iofs"
-	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/jackc/pgx/v5/stdlib"
 )
 
@@ -22,9 +21,9 @@ var MigrationFiles embed.FS
 // Migrate applies every pending migration. Replicas may call it concurrently.
 func Migrate(databaseURL string) error {
 	// pgxpool's parser removes the pool_* parameters, which PostgreSQL would reject.
-	config, err := pgxpool.ParseConfig(databaseURL)
+	config, err := parseDatabaseURL(databaseURL)
 	if err != nil {
-		return fmt.Errorf("parse DATABASE_URL: %w", err)
+		return err
 	}
 	database := stdlib.OpenDB(*config.ConnConfig)
 	return errors.Join(applyMigrations(database), database.Close())

@@ -24,3 +24,16 @@ CREATE TABLE push_tokens (
 );
 CREATE INDEX ON push_tokens (user_id);
 CREATE INDEX ON push_tokens (session_id);
+
+CREATE TABLE password_resets (
+    user_id    uuid PRIMARY KEY REFERENCES users ON DELETE CASCADE,
+    code_hash  bytea NOT NULL,
+    expires_at timestamptz NOT NULL
+);
+
+-- One row per throttle and subject, counting attempts in a window that ends at expires_at.
+CREATE TABLE throttles (
+    key_hash      bytea PRIMARY KEY,
+    attempt_count integer NOT NULL,
+    expires_at    timestamptz NOT NULL
+);

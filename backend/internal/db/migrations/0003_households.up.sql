@@ -16,3 +16,17 @@ CREATE TABLE notification_preferences (
     enabled       boolean NOT NULL,
     PRIMARY KEY (membership_id, event_type)
 );
+
+-- An accepted invitation becomes the membership with the same id.
+CREATE TABLE invitations (
+    id         uuid PRIMARY KEY,
+    hub_id     uuid NOT NULL REFERENCES hubs,
+    email      text NOT NULL,
+    code_hash  bytea NOT NULL UNIQUE,
+    created_at timestamptz NOT NULL,
+    expires_at timestamptz NOT NULL,
+    UNIQUE (hub_id, email)
+);
+
+-- A claim finds its hub by the serial without dashes.
+CREATE UNIQUE INDEX ON hubs (replace(serial, '-', ''));

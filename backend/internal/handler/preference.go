@@ -1,0 +1,18 @@
+package handler
+
+import (
+	"net/http"
+
+	"mainstay/internal/api"
+)
+
+func (h *handler) GetNotificationPreferences(w http.ResponseWriter, r *http.Request, hubID api.HubID) {
+	preferences, err := h.service.GetNotificationPreferences(r.Context(), getCaller(r), hubID)
+	h.writeResult(w, r, http.StatusOK, preferences, err)
+}
+
+func (h *handler) UpdateNotificationPreferences(w http.ResponseWriter, r *http.Request, hubID api.HubID) {
+	respondToBody(h, w, r, http.StatusOK, func(update api.NotificationPreferences) (any, error) {
+		return h.service.UpdateNotificationPreferences(r.Context(), getCaller(r), hubID, update)
+	})
+}
