@@ -1,0 +1,56 @@
+package mail
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+const smtpTimeout = 15 * time.Second
+
+// SMTPOptions names the mail server. Username and Password are optional.
+type SMTPOptions struct {
+	Host       string
+	Port       int
+	From       string
+	Username   string
+	Password   string
+	RequireTLS bool
+}
+
+// SMTPSender delivers each Message over its own SMTP connection.
+type SMTPSender struct {
+	options SMTPOptions
+}
+
+// NewSMTPSender returns a Sender. It connects only to send.
+func NewSMTPSender(options SMTPOptions) *SMTPSender {
+	return &SMTPSender{options: options}
+}
+
+// Send implements Sender.
+func (s *SMTPSender) Send(ctx context.Context, message Message) error {
+	smtpMessage := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if err := smtpMessage.From(s.options.From); err != nil {
+		return fmt.Errorf("set sender: %w", err)
+	}
+	if err := smtpMessage.To(message.To); err != nil {
+		return fmt.Errorf("set recipient: %w", err)
+	}
+	smtpMessage.Subject(message.Subject)
+	smtpMessage.SetBodyString(gomail.TypeTextPlain, message.Text)
+	smtpMessage.AddAlternativeString(gomail.TypeTextHTML, message.HTML)
+
+	ctx, cancel := context.WithTimeout(ctx, smtpTimeout)
+	defer cancel()
+	client, err := gomail.NewClient(s.options.Host, s.getClientOptions(ctx)...)
+	if err != nil {
+		return fmt.Errorf("create SMTP client: host=%s: %w", s.options.Host, err)
+	}
+	if err := client.DialAndSendWithContext(ctx, smtpMessage); err != nil {
+		return fmt.Errorf("send mail: host=%s: %w", s.options.Host, err)
+	}
+	return nil
+}
