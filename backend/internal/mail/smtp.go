@@ -3,6 +3,7 @@ package mail
 import (
 	"context"
 	"fmt"
+	"net"
 	"time"
 
 	gomail "github.com/wneessen/go-mail"
@@ -53,4 +54,30 @@ func (s *SMTPSender) Send(ctx context.Context, message Message) error {
 		return fmt.Errorf("send mail: host=%s: %w", s.options.Host, err)
 	}
 	return nil
+}
+
+func (s *SMTPSender) getClientOptions(sendCtx context.Context) []gomail.Option {
+	tlsPolicy, authType := gomail.TLSMandatory, gomail.SMTPAuthAutoDiscover
+	if !s.options.RequireTLS {
+		tlsPolicy, authType = gomail.NoTLS, gomail.SMTPAuthPlainNoEnc
+	}
+	if s.options.Username == "" {
+		authType = gomail.SMTPAuthNoAuth
+	}
+	// go-mail applies its context to the dial alone, and leaves the connection open after a failed handshake.
+	dial := func(dialCtx context.Context, network, address string) (net.Conn, error) {
+		connection, err := new(net.Dialer).DialContext(dialCtx, network, address)
+		if err == nil {
+			context.AfterFunc(sendCtx, func() { connection.Close() })
+		}
+		return connection, err
+	}
+	return []gomail.Option{
+		gomail.WithPort(s.options.Port),
+		gomail.WithDialContextFunc(dial),
+		gomail.WithTLSPolicy(tlsPolicy),
+		gomail.WithSMTPAuth(authType),
+		gomail.WithUsername(s.options.Username),
+		gomail.WithPassword(s.options.Password),
+	}
 }

@@ -1,12 +1,15 @@
 package service
 
 import (
-	"net/mail"
+	"context"
+	netmail "net/mail"
 	"strings"
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
+	"mainstay/internal/db"
+	"mainstay/internal/mail"
 	"mainstay/internal/protocol"
 )
 
@@ -18,7 +21,7 @@ func normalizeEmail(input string) (string, error) {
 	if len(email) > maxEmailBytes {
 		return "", protocol.NewFieldError("email", "must have at most %d bytes, got %d", maxEmailBytes, len(email))
 	}
-	address, err := mail.ParseAddress(email)
+	address, err := netmail.ParseAddress(email)
 	if err != nil || address.Address != email || strings.ContainsFunc(email, isInvisible) {
 		return "", protocol.NewFieldError("email", "must be one address of the form name@example.com")
 	}
@@ -27,4 +30,13 @@ func normalizeEmail(input string) (string, error) {
 
 func isInvisible(character rune) bool {
 	return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf)
+}
+
+// enqueueContent renders content and adds it to the outbox.
+func (s *Service) enqueueContent(ctx context.Context, queries *db.Queries, to string, content mail.Content) error {
+	message, err := mail.Compose(to, content)
+	if err != nil {
+		return err
+	}
+	return enqueueMail(ctx, queries, message, s.Now())
 }

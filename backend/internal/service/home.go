@@ -4,6 +4,8 @@ import (
 	"context"
 	"encoding/hex"
 	"fmt"
+	"regexp"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -11,6 +13,8 @@ import (
 	"mainstay/internal/db"
 	"mainstay/internal/protocol"
 )
+
+var zoneNamePattern = regexp.MustCompile(`^[A-Z][\w+-]*(/[\w+-]+){0,2}$`)
 
 // ListHubs returns the caller's hubs in the order in which the caller joined them.
 func (s *Service) ListHubs(ctx context.Context, caller Caller) (api.HubList, error) {
@@ -48,7 +52,7 @@ func (s *Service) UpdateHub(ctx context.Context, caller Caller, hubID uuid.UUID,
 			return fmt.Errorf("update home: hub_id=%s: %w", hubID, err)
 		}
 		updatedHub = buildHub(hub, membership, s.Now())
-		return incrementSyncVersion(ctx, queries, hubID)
+		return bumpSyncVersion(ctx, queries, hubID)
 	})
 	return updatedHub, err
 }
@@ -74,4 +78,14 @@ func normalizeHubUpdate(update api.HubUpdate) (api.HubUpdate, error) {
 		return update, validateTimezone(*update.Timezone)
 	}
 	return update, nil
+}
+
+// validateTimezone accepts an IANA zone name. time.LoadLocation alone also accepts "", "Local" and host files.
+func validateTimezone(name string) error {
+	if zoneNamePattern.MatchString(name) && name != "Local" {
+		if _, err := time.LoadLocation(name); err == nil {
+			return nil
+		}
+	}
+	return protocol.NewFieldError("timezone", "must be an IANA zone name, got %.60q", name)
 }
