@@ -49,12 +49,12 @@ type deployment struct {
 // Server is one replica.
 type Server struct {
 	*deployment
-	URL     string
-	Pool    *pgxpool.Pool
-	Service *service.Service
-	Metrics *prometheus.Registry
+	URL        string
+	Pool       *pgxpool.Pool
+	Service    *service.Service
+	Metrics    *prometheus.Registry
 	httpClient *http.Client
-	stop    func()
+	stop       func()
 }
 
 // Start marks the test as parallel and runs a server until it ends.

@@ -28,18 +28,18 @@ type handler struct {
 	api.ServerInterface
 	service        *service.Service
 	trustedProxies []net.IPNet
-	forwardedFor realclientip.Strategy
+	forwardedFor   realclientip.Strategy
 	metrics        requestMetrics
 }
 
 // New returns the API's routes behind its middleware.
 func New(service *service.Service, options Options) http.Handler {
 	h := &handler{
-service: service,
-trustedProxies: options.TrustedProxies,
-forwardedFor: realclientip.Must(realclientip.NewRightmostTrustedRangeStrategy("X-Forwarded-For", options.TrustedProxies)),
-metrics: newRequestMetrics(options.Metrics),
-}
+		service:        service,
+		trustedProxies: options.TrustedProxies,
+		forwardedFor:   realclientip.Must(realclientip.NewRightmostTrustedRangeStrategy("X-Forwarded-For", options.TrustedProxies)),
+		metrics:        newRequestMetrics(options.Metrics),
+	}
 	return api.HandlerWithOptions(h, api.StdHTTPServerOptions{
 		BaseRouter:       newRouter(h, cmp.Or(options.MaxLongPolls, defaultMaxLongPolls)),
 		ErrorHandlerFunc: h.writeParameterError,
