@@ -1,3 +1,77 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
+import { useForm } from 'react-hook-form';
+import * as z from 'zod/mini';
+
+import {
+  Button,
+  Card,
+  FormPasswordField,
+  InlineError,
+  Screen,
+} from '../components/common';
+import { setPasswordFormError } from '../components/settings/account/setPasswordFormError';
+import { Footnote } from '../components/settings/Footnote';
+import { useChangePassword } from '../hooks/useAccount';
+import { LIMITS, passwordRule } from '../utils/fieldRules';
+import { showToast } from '../utils/toast';
+
+const schema = z.object({
+  currentPassword: passwordRule,
+  newPassword: passwordRule,
+});
+
 export function ChangePasswordScreen() {
-  return null;
+  const navigation = useNavigation();
+  const { mutate: changePassword, isPending } = useChangePassword();
+  const { control, handleSubmit, setError, setFocus, formState } = useForm({
+    resolver: zodResolver(schema),
+    defaultValues: { currentPassword: '', newPassword: '' },
+  });
+  const requestError = formState.errors.root?.message;
+
+  const submitForm = handleSubmit((passwords) => {
+    if (isPending) return;
+    changePassword(passwords, {
+      onError: (error) => setPasswordFormError(setError, error),
+      onSuccess: () => {
+        showToast('success', 'Password changed');
+        navigation.goBack();
+      },
+    });
+  });
+
+  return (
+    <Screen width="form">
+      <Card>
+        <FormPasswordField
+          control={control}
+          name="currentPassword"
+          label="Current password"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => setFocus('newPassword')}
+        />
+        <FormPasswordField
+          control={control}
+          name="newPassword"
+          label="New password"
+          autoComplete="new-password"
+          hint={`At least ${LIMITS.minPasswordLength} characters.`}
+          returnKeyType="done"
+          onSubmitEditing={() => submitForm()}
+        />
+        {!!requestError && <InlineError message={requestError} />}
+        <Button
+          label="Change password"
+          loading={isPending}
+          onPress={submitForm}
+        />
+      </Card>
+      <Footnote>
+        Your other phones and tablets are signed out, and get no alerts until
+        you sign in on them again.
+      </Footnote>
+    </Screen>
+  );
 }

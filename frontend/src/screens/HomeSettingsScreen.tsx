@@ -1,3 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { ListRow, RowGroup, Screen, SectionTitle } from '../components/common';
+import { HomeNameRow } from '../components/settings/home/HomeNameRow';
+import { RemoveHomeRow } from '../components/settings/home/RemoveHomeRow';
+import { ServerOfflineBanner } from '../components/settings/ServerOfflineBanner';
+import { useIsServerReachable } from '../hooks/useConnection';
+import { useHubPolling } from '../hooks/useHubPolling';
+import { useCurrentHub } from '../hooks/useHubs';
+
 export function HomeSettingsScreen() {
-  return null;
+  const navigation = useNavigation();
+  const refreshHub = useHubPolling();
+  const { serial, firmware } = useCurrentHub();
+  const isServerReachable = useIsServerReachable();
+  return (
+    <Screen onRefresh={refreshHub}>
+      <ServerOfflineBanner />
+      <RowGroup>
+        <HomeNameRow />
+      </RowGroup>
+      <SectionTitle>Hub</SectionTitle>
+      <RowGroup>
+        <ListRow title="Serial number" value={serial} />
+        <ListRow title="Firmware" value={firmware || 'Not reported yet'} />
+      </RowGroup>
+      <SectionTitle>Manage homes</SectionTitle>
+      <RowGroup>
+        <ListRow
+          icon="home-plus"
+          title="Add another home"
+          subtitle="Set up a hub or use an invitation"
+          disabled={!isServerReachable}
+          onPress={() => navigation.navigate('HubSetup')}
+        />
+        <RemoveHomeRow />
+      </RowGroup>
+    </Screen>
+  );
 }

@@ -1,0 +1,50 @@
+import type { IrrigationWindow } from '../../../api/types';
+import { useHomeTime } from '../../../hooks/useHomeTime';
+import { useCurrentHub } from '../../../hooks/useHubs';
+import { useReportedState } from '../../../hooks/useReportedState';
+import { formatWeekdays, formatWindowTimes } from '../../../utils/irrigation';
+import { formatDuration } from '../../../utils/time';
+import { formatTimeZone } from '../../../utils/timeZones';
+import { Banner, ListRow, RowGroup } from '../../common';
+import { Footnote } from '../Footnote';
+
+type Props = {
+  schedule: IrrigationWindow[];
+  /** Undefined while the hub is unreachable. */
+  onEdit?: (window: IrrigationWindow) => void;
+};
+
+export function WindowList({ schedule, onEdit }: Props) {
+  const { timezone } = useCurrentHub();
+  const { formatTime } = useHomeTime();
+  const irrigationUntil = useReportedState(
+    (state) => state.flowLimits?.irrigationUntil,
+  );
+  return (
+    <>
+      {!!irrigationUntil && onEdit && (
+        <Banner
+          tone="primary"
+          icon="sprinkler-variant"
+          title="Watering now"
+          message={`The flow limits come back at ${formatTime(irrigationUntil)}.`}
+        />
+      )}
+      <RowGroup>
+        {schedule.map((window, index) => (
+          <ListRow
+            key={index}
+            icon="sprinkler-variant"
+            title={formatWindowTimes(window)}
+            subtitle={`${formatWeekdays(window.weekdays)} · ${formatDuration(window.durationMinutes)}`}
+            disabled={!onEdit}
+            onPress={() => onEdit?.(window)}
+          />
+        ))}
+      </RowGroup>
+      <Footnote>
+        {`The flow limits are off at these times, and leak detectors still shut off the water. Times are in your home's time zone, ${formatTimeZone(timezone)}.`}
+      </Footnote>
+    </>
+  );
+}
