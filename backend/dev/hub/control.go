@@ -92,3 +92,9 @@ func (h *Hub) PressResetButton() {
 func (h *Hub) SetLocalAddress(address string) {
 	h.Update(func(*controller.Controller, *hardware.Simulator) { h.localAddress = &address })
 }
+
+// GetTimezone returns the zone that the server last sent.
+func (h *Hub) GetTimezone() string {
+	defer h.lock()()
+	return h.controller.Config.Timezone
+}

@@ -39,8 +39,9 @@ func (c *Controller) AddDevice(id uuid.UUID, deviceType api.DeviceType, name str
 	if name == "" {
 		name = c.getDefaultName(deviceType)
 	}
-	c.Devices = append(c.Devices, &Device{ID: id, Type: deviceType, Name: name, AddedAt: c.GetWallTime()})
-	c.recordEvent(api.EventTypeDeviceAdded, &id, api.EventPayload{UserID: userID})
+	device := &Device{ID: id, Type: deviceType, Name: name, AddedAt: c.GetWallTime()}
+	c.Devices = append(c.Devices, device)
+	c.recordInventoryEvent(api.EventTypeDeviceAdded, device, userID)
 	if deviceType == api.DeviceTypeValve {
 		c.startValveMove(c.Valve.Target, userID)
 	}
@@ -106,9 +107,17 @@ func (c *Controller) removeDevice(id uuid.UUID, userID *uuid.UUID) api.CommandEr
 	}
 	c.hardware.UnpairDevice(id)
 	c.Devices = slices.DeleteFunc(c.Devices, func(other *Device) bool { return other == device })
-	c.recordEvent(api.EventTypeDeviceRemoved, &id, api.EventPayload{UserID: userID})
+	c.recordInventoryEvent(api.EventTypeDeviceRemoved, device, userID)
 	if c.findValve() == nil {
 		c.Valve = newValve(c.Valve.CloseCount)
 	}
 	return accepted
+}
+
+// recordInventoryEvent names the device, because the server may never see it in a state.
+func (c *Controller) recordInventoryEvent(eventType api.EventType, device *Device, userID *uuid.UUID) {
+	c.recordEvent(eventType, new(device.ID), api.EventPayload{
+		UserID:               userID,
+		AdditionalProperties: map[string]any{"deviceName": device.Name, "deviceType": device.Type},
+	})
 }

@@ -3,6 +3,7 @@ package flow
 
 import (
 	"fmt"
+	"math"
 	"time"
 
 	"mainstay/dev/trace"
@@ -64,7 +65,7 @@ func NewSource(config Config) (Source, error) {
 // GetShiftWeeks returns the fewest whole weeks that move traceStart to notBefore or later, and
 // the moved start. Whole weeks keep each minute on its weekday.
 func GetShiftWeeks(traceStart, notBefore time.Time) (weekCount int, shiftedStart time.Time) {
-	weekCount = int((notBefore.Sub(traceStart) + week - 1) / week)
+	weekCount = int(math.Ceil(float64(notBefore.Sub(traceStart)) / float64(week)))
 	return weekCount, traceStart.Add(time.Duration(weekCount) * week)
 }
 
