@@ -1,6 +1,7 @@
 import {
   formatDayAndTime,
   formatInlineDayAndTime,
+  formatOccurrence,
   formatTime,
   toHomeDate,
   type Instant,
@@ -16,6 +17,7 @@ export function useHomeTime() {
   return {
     today,
     toDate,
+    formatOccurrence: (time: Instant) => formatOccurrence(toDate(time), today),
     formatTime: (time: Instant) => formatTime(toDate(time)),
     formatDayAndTime: (time: Instant) => formatDayAndTime(toDate(time), today),
     formatInlineDayAndTime: (time: Instant) =>

@@ -24,7 +24,7 @@ export function getProtectionStatus(
   { valve, settings, flowLimits, devices }: ReportedState,
   { now, units, utcOffsetMinutes }: Context,
 ): ProtectionStatus {
-  if (!valve) return createWarning('No valve', 'Not protected yet');
+  if (!valve) return createWarning('Off', 'No valve to close');
   if (!valve.protectMode) return createWarning('Off', 'No automatic shutoff');
 
   const hasOfflineValve = devices.some(

@@ -63,6 +63,14 @@ export function formatInlineDayAndTime(date: Date, today: Date): string {
   );
 }
 
+/** Follows a verb: `at 7:12 AM`, `yesterday at 2:40 AM` or `on May 2 at 7:12 AM`. */
+export function formatOccurrence(date: Date, today: Date): string {
+  const day =
+    getRelativeDayName(date, today)?.toLowerCase() ??
+    `on ${formatMonthAndDay(date, today)}`;
+  return `${day === 'today' ? '' : `${day} `}at ${formatTime(date)}`;
+}
+
 /** Formats the API's `HH:mm`. */
 export function formatTimeOfDay(timeOfDay: string): string {
   return formatTime(toHomeDate(`2000-01-01T${timeOfDay}:00Z`));

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAlerts, type HomeAlert } from '../../hooks/useAlerts';
+import { useAlertText } from '../../hooks/useAlertText';
+import { joinParts } from '../../utils/eventText';
+import { Banner } from '../common';
+
+type Props = { alert: HomeAlert; otherCount: number };
+
+function TopAlertBanner({ alert, otherCount }: Props) {
+  const navigation = useNavigation();
+  const { title, summary, icon, tone } = useAlertText(alert);
+  const others =
+    otherCount === 1 ? '1 more alert' : `${otherCount} more alerts`;
+  return (
+    <Banner
+      tone={tone}
+      icon={icon}
+      title={title}
+      message={joinParts(summary, otherCount > 0 ? others : null)}
+      onPress={() => navigation.navigate('Alerts')}
+    />
+  );
+}
+
+/** The most urgent active alert, and how many others there are. */
+export function AlertBanner() {
+  const [alert, ...otherAlerts] = useAlerts().alerts.filter(
+    ({ state }) => state === 'active',
+  );
+  if (!alert) return null;
+  return <TopAlertBanner alert={alert} otherCount={otherAlerts.length} />;
+}

@@ -1,0 +1,61 @@
+import type { Valve } from '../api/types';
+import { describeAlert } from '../utils/alertText';
+import type { HomeAlert } from '../utils/derivedAlerts';
+import { EVENT_TYPES, joinParts } from '../utils/eventText';
+import { formatDayAndTime, toHomeDate } from '../utils/time';
+import { getValvePhase } from '../utils/valveText';
+import { useIsHubReachable } from './useConnection';
+import { useHomeTime, type HomeTime } from './useHomeTime';
+import { useReportedState } from './useReportedState';
+import { useUnits } from './useUser';
+
+function describeWaterSupply(valve: Valve | null, time: HomeTime): string {
+  if (!valve) return 'There is no valve. Shut off the water by hand.';
+  switch (getValvePhase(valve)) {
+    case 'closed':
+      return valve.changedAt
+        ? `Water was shut off ${time.formatOccurrence(valve.changedAt)}`
+        : 'The water is off';
+    case 'closing':
+      return 'Shutting off the water…';
+    case 'fault':
+      return 'The water may still be on. Shut it off by hand.';
+    default:
+      return 'The water is on';
+  }
+}
+
+/** An alert in the user's words. The summary of a critical alert says whether the water is off. */
+export function useAlertText(alert: HomeAlert) {
+  const { event } = alert;
+  const units = useUnits();
+  const time = useHomeTime();
+  const isHubReachable = useIsHubReachable();
+  const valve = useReportedState((state) => state.valve);
+  const deviceStatus = useReportedState(
+    ({ devices }) => devices.find(({ id }) => id === event.deviceId)?.status,
+  );
+
+  const text = describeAlert(alert, {
+    units,
+    deviceStatus: isHubReachable ? deviceStatus : undefined,
+    formatInstant: time.formatInlineDayAndTime,
+  });
+  const subtitle = joinParts(
+    alert.isDerived
+      ? 'From your hub'
+      : formatDayAndTime(toHomeDate(alert.event.createdAt), time.today),
+    text.reading,
+  );
+  const isSupplyKnown = event.severity === 'critical' && valve !== undefined;
+  return {
+    title: text.title,
+    subtitle,
+    summary: isSupplyKnown
+      ? describeWaterSupply(valve, time)
+      : (text.summary ?? subtitle),
+    explanation: text.explanation,
+    icon: text.icon ?? EVENT_TYPES[event.type].icon,
+    tone: EVENT_TYPES[event.type].tone,
+  };
+}
