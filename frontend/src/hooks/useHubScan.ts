@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { discoverHubs, type DiscoveredHub } from '../connection/discovery';
@@ -9,11 +10,12 @@ export type ScanOutcome = Awaited<ReturnType<typeof discoverHubs>>['outcome'];
 type Scan = { hubs: DiscoveredHub[]; outcome?: ScanOutcome };
 
 /**
- * Scans the local network on mount and on each return to the foreground, which also
- * follows the iOS permission prompt and a visit to the system settings.
+ * Scans the local network whenever the screen is shown or returns to the foreground, as after
+ * the iOS permission prompt or a visit to the system settings.
  */
 export function useHubScan() {
   const [scan, setScan] = useState<Scan>({ hubs: [] });
+  const isFocused = useIsFocused();
   const controllerRef = useRef<AbortController>(null);
 
   const startScan = useCallback(async () => {
@@ -30,7 +32,7 @@ export function useHubScan() {
     if (!signal.aborted) setScan(result);
   }, []);
 
-  useForegroundEffect(startScan);
+  useForegroundEffect(isFocused ? startScan : undefined);
   useEffect(() => () => controllerRef.current?.abort(), []);
 
   return { ...scan, startScan };

@@ -50,6 +50,7 @@ export function ListRow({
   return (
     <Touchable
       {...accessibilityProps}
+      accessibilityState={{ selected }}
       disabled={disabled}
       onPress={() => onPress()}
       style={[styles.row, selected && { backgroundColor: colors.raised }]}

@@ -20,7 +20,11 @@ export function UiProvider({ children }: { children: ReactNode }) {
     >
       <View style={styles.fill}>
         <PaperProvider theme={paper}>
-          <View aria-hidden={isSheetOpen} style={styles.fill}>
+          <View
+            collapsable={false}
+            aria-hidden={isSheetOpen}
+            style={styles.fill}
+          >
             {children}
           </View>
         </PaperProvider>
