@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { ListRow, RowGroup, Screen, SectionTitle } from '../components/common';
+import {
+  ListRow,
+  ReadingList,
+  RowGroup,
+  Screen,
+  SectionTitle,
+} from '../components/common';
 import { HomeNameRow } from '../components/settings/home/HomeNameRow';
 import { RemoveHomeRow } from '../components/settings/home/RemoveHomeRow';
 import { ServerOfflineBanner } from '../components/settings/ServerOfflineBanner';
@@ -20,10 +26,12 @@ export function HomeSettingsScreen() {
         <HomeNameRow />
       </RowGroup>
       <SectionTitle>Hub</SectionTitle>
-      <RowGroup>
-        <ListRow title="Serial number" value={serial} />
-        <ListRow title="Firmware" value={firmware || 'Not reported yet'} />
-      </RowGroup>
+      <ReadingList
+        readings={[
+          { label: 'Serial number', value: serial },
+          { label: 'Firmware', value: firmware || 'Not reported yet' },
+        ]}
+      />
       <SectionTitle>Manage homes</SectionTitle>
       <RowGroup>
         <ListRow
