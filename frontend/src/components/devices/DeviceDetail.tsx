@@ -8,9 +8,14 @@ import { getCycleKind } from '../../utils/cycleProgress';
 import { CYCLE_KIND_LABELS } from '../../utils/cycleText';
 import { getDeviceReadings } from '../../utils/deviceReadings';
 import { DEVICE_TYPES } from '../../utils/deviceText';
-import { ListRow, RowGroup, SectionTitle, StatusPill } from '../common';
-import { DetailHeader } from '../common/DetailHeader';
-import { ReadingList } from '../common/ReadingList';
+import {
+  DetailHeader,
+  ListRow,
+  ReadingList,
+  RowGroup,
+  SectionTitle,
+  StatusPill,
+} from '../common';
 import { DeviceNotices } from './DeviceNotices';
 import { RemoveDeviceButton } from './RemoveDeviceButton';
 import { RenameDeviceRow } from './RenameDeviceRow';

@@ -2,13 +2,18 @@ import { format } from 'date-fns/format';
 
 import type { HubEvent } from '../../api/types';
 import { useHomeTime } from '../../hooks/useHomeTime';
+import { useHubPolling } from '../../hooks/useHubPolling';
 import { useUser } from '../../hooks/useUser';
 import { getEventReadings } from '../../utils/eventReadings';
 import { describeEvent } from '../../utils/eventText';
 import { formatTime, toHomeDate } from '../../utils/time';
-import { Screen, SectionTitle, StatusPill } from '../common';
-import { DetailHeader } from '../common/DetailHeader';
-import { ReadingList } from '../common/ReadingList';
+import {
+  DetailHeader,
+  ReadingList,
+  Screen,
+  SectionTitle,
+  StatusPill,
+} from '../common';
 import { EventContext } from './EventContext';
 import { EventSnapshotCard } from './EventSnapshotCard';
 
@@ -19,6 +24,7 @@ const SEVERITY_PILLS = {
 };
 
 export function EventDetail({ event }: { event: HubEvent }) {
+  const refreshHub = useHubPolling();
   const { id: userId, units } = useUser();
   const { formatDayAndTime } = useHomeTime();
   const { title, icon, tone } = describeEvent(event, { units, userId });
@@ -26,7 +32,7 @@ export function EventDetail({ event }: { event: HubEvent }) {
   const readings = getEventReadings(event, units, formatDayAndTime);
   const { snapshotId } = event.payload;
   return (
-    <Screen>
+    <Screen onRefresh={refreshHub}>
       <DetailHeader
         icon={icon}
         tone={tone}

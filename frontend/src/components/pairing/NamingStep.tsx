@@ -14,12 +14,12 @@ import { PAIRING_TEXT } from '../../utils/pairingText';
 import { showToast } from '../../utils/toast';
 import {
   Button,
+  DetailHeader,
   FilterChip,
   FormTextField,
   Screen,
   useAnnouncement,
 } from '../common';
-import { DetailHeader } from '../common/DetailHeader';
 import { HubOfflineBanner } from '../connection/HubOfflineBanner';
 
 const formSchema = z.object({ name: nameRule });
