@@ -67,7 +67,7 @@ describe('changing the password', () => {
     await advanceTime(10_000);
     expect(screen.getByText(/^This is taking too long/)).toBeOnTheScreen();
     backend.server = 'up';
-    await pressButton('Change password');
+    await pressButton('Retry');
     expect(screen.getByText('Password changed')).toBeOnTheScreen();
   });
 });

@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useForm } from 'react-hook-form';
 import * as z from 'zod/mini';
 
+import { SubmitButton } from '../components/auth/SubmitButton';
 import {
-  Button,
   Card,
   FormPasswordField,
   InlineError,
@@ -23,7 +23,7 @@ const schema = z.object({
 
 export function ChangePasswordScreen() {
   const navigation = useNavigation();
-  const { mutate: changePassword, isPending } = useChangePassword();
+  const mutation = useChangePassword();
   const { control, handleSubmit, setError, setFocus, formState } = useForm({
     resolver: zodResolver(schema),
     defaultValues: { currentPassword: '', newPassword: '' },
@@ -31,8 +31,8 @@ export function ChangePasswordScreen() {
   const requestError = formState.errors.root?.message;
 
   const submitForm = handleSubmit((passwords) => {
-    if (isPending) return;
-    changePassword(passwords, {
+    if (mutation.isPending) return;
+    mutation.mutate(passwords, {
       onError: (error) => setPasswordFormError(setError, error),
       onSuccess: () => {
         showToast('success', 'Password changed');
@@ -62,9 +62,9 @@ export function ChangePasswordScreen() {
           onSubmitEditing={() => submitForm()}
         />
         {!!requestError && <InlineError message={requestError} />}
-        <Button
+        <SubmitButton
           label="Change password"
-          loading={isPending}
+          mutation={mutation}
           onPress={submitForm}
         />
       </Card>

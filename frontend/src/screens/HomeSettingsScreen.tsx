@@ -37,7 +37,7 @@ export function HomeSettingsScreen() {
         <ListRow
           icon="home-plus"
           title="Add another home"
-          subtitle="Set up a hub or use an invitation"
+          subtitle="Set up a new hub"
           disabled={!isServerReachable}
           onPress={() => navigation.navigate('HubSetup')}
         />
