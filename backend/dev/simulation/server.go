@@ -1,7 +1,9 @@
 package simulation
 
 import (
+	"context"
 	"net/http"
+	"sync"
 
 	"golang.org/x/crypto/bcrypt"
 
@@ -12,10 +14,11 @@ import (
 // jwtSecret is fixed so that sessions outlive a restart of the dev server.
 const jwtSecret = "mainstay-development-only-jwt-secret"
 
-// server is one run of the server process. Its hubs do not long-poll, so it needs no LISTEN.
+// server is one run of the server process.
 type server struct {
 	service *service.Service
 	handler http.Handler
+	stop    func()
 }
 
 // StartServer replaces the server with a new one on the same database, as a restart does.
@@ -30,12 +33,25 @@ func (s *Simulation) StartServer() {
 		JWTSecret:         []byte(jwtSecret),
 		BcryptCost:        bcrypt.MinCost,
 	})
-	s.server.Store(&server{service: newService, handler: handler.New(newService, handler.Options{})})
+	ctx, cancel := context.WithCancel(context.Background())
+	var group sync.WaitGroup
+	group.Go(func() { newService.Listen(ctx) })
+	stop := func() {
+		cancel()
+		group.Wait()
+	}
+	s.replaceServer(&server{service: newService, handler: handler.New(newService, handler.Options{}), stop: stop})
 }
 
 // StopServer drops every API connection and runs no jobs until StartServer.
 func (s *Simulation) StopServer() {
-	s.server.Store(nil)
+	s.replaceServer(nil)
+}
+
+func (s *Simulation) replaceServer(next *server) {
+	if previous := s.server.Swap(next); previous != nil {
+		previous.stop()
+	}
 }
 
 // IsServerRunning reports whether the API responds.
