@@ -1,0 +1,81 @@
+import { expect, type Page } from '@playwright/test';
+
+import type { DevControls, DevOptions } from '../../dev/app/controls';
+import type { NetworkKind, PushData } from '../../frontend/src/services/types';
+import { OWNER_EMAIL, PASSWORD, type Simulator } from './Simulator';
+
+declare const mainstayDev: DevControls;
+
+type TabName = 'Home' | 'Usage' | 'Cycle' | 'Events' | 'Settings';
+
+/** One installation of the app, with the controls of its device stand-ins. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly appUrl: string,
+    private readonly simulator: Simulator,
+  ) {}
+
+  /** Starts the app cold. The keystore and the cache survive from an earlier launch. */
+  async launch(options: DevOptions = {}) {
+    await this.page.addInitScript(
+      (devOptions) => Object.assign(globalThis, { mainstayDev: devOptions }),
+      { serverUrl: this.simulator.serverUrl, ...options },
+    );
+    await this.page.goto(this.appUrl);
+  }
+
+  /** Completes the Sign in form and waits until the app leaves it. */
+  async submitSignIn(email = OWNER_EMAIL, password = PASSWORD) {
+    const submitButton = this.getButton('Sign in');
+    await this.page.getByRole('textbox', { name: 'E-mail' }).fill(email);
+    await this.page.getByLabel('Password', { exact: true }).fill(password);
+    await submitButton.click();
+    await expect(submitButton).toBeHidden();
+  }
+
+  /** Launches the app and signs in. */
+  async signIn(email = OWNER_EMAIL, options: DevOptions = {}) {
+    await this.launch(options);
+    await this.submitSignIn(email);
+  }
+
+  /** A string must equal the whole accessible name. */
+  getButton(name: string | RegExp) {
+    return this.page.getByRole('button', { name, exact: true });
+  }
+
+  /** Finds visible text only, since the screens beneath this one stay mounted. */
+  getText(text: string | RegExp) {
+    return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  tapButton(name: string | RegExp) {
+    return this.getButton(name).click();
+  }
+
+  openTab(name: TabName) {
+    return this.page.getByRole('tab', { name }).click();
+  }
+
+  setNetwork(kind: NetworkKind) {
+    return this.page.evaluate((value) => mainstayDev.setNetwork(value), kind);
+  }
+
+  openLink(url: string) {
+    return this.page.evaluate((value) => mainstayDev.openLink(value), url);
+  }
+
+  tapPush(data: PushData) {
+    return this.page.evaluate((value) => mainstayDev.tapPush(value), data);
+  }
+
+  async listPushes() {
+    const token = await this.page.evaluate(() => mainstayDev.getPushToken());
+    return this.simulator.listPushes(token);
+  }
+
+  getSharedFiles() {
+    return this.page.evaluate(() => mainstayDev.getSharedFiles());
+  }
+}
