@@ -25,7 +25,6 @@ type Options struct {
 }
 
 type handler struct {
-	api.ServerInterface
 	service        *service.Service
 	trustedProxies []net.IPNet
 	forwardedFor   realclientip.Strategy

@@ -3,6 +3,7 @@ package push
 
 import (
 	"context"
+	"errors"
 
 	"github.com/google/uuid"
 
@@ -26,7 +27,10 @@ type Data struct {
 	EventType api.EventType `json:"eventType"`
 }
 
-// Sender delivers a Message. After an error the caller retries.
+// ErrUnregistered means that the token will never work again, as after the app was uninstalled.
+var ErrUnregistered = errors.New("push token is unregistered")
+
+// Sender delivers a Message. After an error other than ErrUnregistered the caller retries.
 type Sender interface {
 	Send(ctx context.Context, message Message) error
 }

@@ -16,16 +16,34 @@ const listenRetryInterval = 500 * time.Millisecond
 // ctx ends and the sends in flight have ended.
 func (s *Service) Run(ctx context.Context) {
 	var loops sync.WaitGroup
+	for _, queue := range s.outboxQueues {
+		wakes, unsubscribe := s.wakeups.Subscribe(db.OutboxChannel)
+		defer unsubscribe()
+		loops.Go(func() { queue.Run(ctx, s.Now, wakes) })
+	}
 	loops.Go(func() { s.Listen(ctx) })
-	wakes, unsubscribe := s.wakeups.Subscribe(db.OutboxChannel)
-	defer unsubscribe()
-	loops.Go(func() { s.newMailQueue().Run(ctx, s.Now, wakes) })
+	loops.Go(func() { s.repeatJob(ctx, time.Second, 30*time.Second, s.runDueDeadlines) })
+	loops.Go(func() { s.repeatJob(ctx, 5*time.Second, 5*time.Second, s.measureOutboxAge) })
+	loops.Go(func() { s.repeatJob(ctx, time.Minute, 30*time.Minute, s.deleteExpiredRows) })
 	loops.Wait()
 }
 
-// RunDueJobs runs every job that is due at now and then attempts every due outbox row.
-func (s *Service) RunDueJobs(ctx context.Context, now time.Time) error {
-	return s.newMailQueue().Drain(ctx, now)
+func (s *Service) repeatJob(ctx context.Context, interval, timeout time.Duration, run func(ctx context.Context, now time.Time) error) {
+	for ctx.Err() == nil {
+		runContext, cancel := context.WithTimeout(ctx, timeout)
+		if err := run(runContext, s.Now()); err != nil && ctx.Err() == nil {
+			s.Logger.Error("job failed", "error", err)
+		}
+		cancel()
+		waitForDuration(ctx, interval)
+	}
+}
+
+func waitForDuration(ctx context.Context, duration time.Duration) {
+	select {
+	case <-time.After(duration):
+	case <-ctx.Done():
+	}
 }
 
 // Listen wakes long polls and the outbox when any replica commits a change for them. When ctx
@@ -39,11 +57,7 @@ func (s *Service) Listen(ctx context.Context) {
 			return
 		}
 		s.Logger.Warn("database listener disconnected", "error", err)
-		select {
-		case <-time.After(listenRetryInterval):
-		case <-ctx.Done():
-			return
-		}
+		waitForDuration(ctx, listenRetryInterval)
 	}
 }
 

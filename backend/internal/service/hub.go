@@ -2,6 +2,7 @@ package service
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"sync"
 	"time"
@@ -93,4 +94,12 @@ func eraseHubHistory(ctx context.Context, queries *db.Queries, hub db.Hub, now t
 	hub.UsageAcceptedThrough, hub.AnomalyDetector, hub.CycleOverrunAt = nil, nil, nil
 	hub.HasUnclearedAlerts = false
 	return saveHub(ctx, queries, hub)
+}
+
+// hideHubID replaces the client error of requireMember, which names a hub that the caller did not.
+func hideHubID(err, notFoundError error) error {
+	if _, isClientError := errors.AsType[*protocol.Error](err); isClientError {
+		return notFoundError
+	}
+	return err
 }

@@ -14,6 +14,7 @@ import (
 
 	"mainstay/internal/db"
 	"mainstay/internal/mail"
+	"mainstay/internal/outbox"
 	"mainstay/internal/push"
 	"mainstay/internal/wakeup"
 )
@@ -41,9 +42,19 @@ type Service struct {
 	wakeups wakeup.Registry
 	// shutdown is closed when the long polls must return.
 	shutdown chan struct{}
+	// outboxQueues is ordered by urgency.
+	outboxQueues []*outbox.Queue
+	metrics      outboxMetrics
 }
 
 // New returns a Service.
 func New(dependencies Dependencies) *Service {
-	return &Service{Dependencies: dependencies, queries: db.New(dependencies.Pool), shutdown: make(chan struct{})}
+	s := &Service{
+		Dependencies: dependencies,
+		queries:      db.New(dependencies.Pool),
+		shutdown:     make(chan struct{}),
+		metrics:      newOutboxMetrics(dependencies.Metrics),
+	}
+	s.outboxQueues = []*outbox.Queue{s.newPushQueue("critical_push", true), s.newPushQueue("warning_push", false), s.newMailQueue()}
+	return s
 }

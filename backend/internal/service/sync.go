@@ -62,9 +62,9 @@ func (s *Service) waitForSyncVersion(ctx context.Context, hubID uuid.UUID, after
 // getHubSync reads the version first, so a change between its statements causes another sync.
 func (s *Service) getHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync, error) {
 	now := s.Now()
-	config, err := s.queries.GetHubConfig(ctx, hubID)
+	config, err := getHubConfig(ctx, s.queries, hubID)
 	if err != nil {
-		return api.HubSync{}, fmt.Errorf("get hub config: hub_id=%s: %w", hubID, err)
+		return api.HubSync{}, err
 	}
 	memberships, err := listHubMemberships(ctx, s.queries, hubID)
 	if err != nil {
@@ -100,6 +100,14 @@ func (s *Service) getHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync,
 		result.HighRateTelemetrySeconds = max(0, int(config.HighRateUntil.Sub(now).Seconds()))
 	}
 	return result, nil
+}
+
+func getHubConfig(ctx context.Context, queries *db.Queries, hubID uuid.UUID) (db.GetHubConfigRow, error) {
+	config, err := queries.GetHubConfig(ctx, hubID)
+	if err != nil {
+		return config, fmt.Errorf("get hub config: hub_id=%s: %w", hubID, err)
+	}
+	return config, nil
 }
 
 func listHubMemberships(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]db.ListHubMembershipsRow, error) {

@@ -1,0 +1,102 @@
+package telemetry
+
+import (
+	"encoding/json"
+	"fmt"
+	"slices"
+	"time"
+
+	"github.com/google/uuid"
+
+	"mainstay/internal/api"
+	"mainstay/internal/protocol"
+)
+
+// maxPayloadBytes is the size past which a payload loses the properties that the API does not define.
+const maxPayloadBytes = 4 << 10
+
+// eventReport is api.EventReport with the fields that may be invalid left undecoded.
+type eventReport struct {
+	ID       json.RawMessage `json:"id"`
+	TS       *time.Time      `json:"ts"`
+	Type     string          `json:"type"`
+	DeviceID *uuid.UUID      `json:"deviceId"`
+	Payload  json.RawMessage `json:"payload"`
+}
+
+func (d *decoder) decodeEvents(raw *envelope, messageTS time.Time) []Event {
+	// Without a valid ts, two messages with the same content may be two leaks.
+	identityTS := d.now
+	if ts := d.filterTime("ts", raw.TS); ts != nil {
+		identityTS = *ts
+	}
+	events := decodeElements(d, "events", raw.Events, len(raw.Events), func(element json.RawMessage) *Event {
+		return d.decodeEvent(element, messageTS, identityTS)
+	})
+	if len(raw.Events) <= protocol.MaxEventsPerMessage {
+		return events
+	}
+	events = slices.DeleteFunc(events, func(event Event) bool { return protocol.GetSeverity(event.Type) != api.SeverityCritical })
+	return events[:min(len(events), protocol.MaxEventsPerMessage)]
+}
+
+func (d *decoder) decodeEvent(raw json.RawMessage, messageTS, identityTS time.Time) *Event {
+	report := decodeObject[eventReport](d, "events", raw)
+	if report == nil {
+		return nil
+	}
+	eventType := (*api.EventType)(normalizeText(&report.Type))
+	if eventType == nil || !eventType.Valid() {
+		d.drop("events.type", "has the unknown value %q", report.Type)
+		return nil
+	}
+	event := &Event{
+		Type:     *eventType,
+		DeviceID: filterID(report.DeviceID),
+		TS:       d.clampTime("events.ts", report.TS, messageTS),
+		Payload:  d.decodePayload(report.Payload),
+	}
+	event.ID, event.HasDerivedID = getEventID(report.ID, raw, identityTS)
+	return event
+}
+
+// getEventID returns the hub's id if it is a UUID. Any other id, or else the content and
+// identityTS, is hashed, so a repeated message yields the same result.
+func getEventID(rawID, rawEvent json.RawMessage, identityTS time.Time) (id uuid.UUID, isDerived bool) {
+	if json.Unmarshal(rawID, &id) == nil && id != uuid.Nil {
+		return id, false
+	}
+	var content any
+	if err := json.Unmarshal(rawEvent, &content); err != nil {
+		content = string(rawEvent)
+	}
+	// fmt prints maps sorted by key, so neither the order of properties nor spacing matters.
+	identity := fmt.Appendf(nil, "%#v", content)
+	if !slices.Contains([]string{"", "null", `""`, "0", `"` + uuid.Nil.String() + `"`}, string(rawID)) {
+		return uuid.NewSHA1(uuid.Nil, identity), false
+	}
+	return uuid.NewSHA1(uuid.Nil, identityTS.AppendFormat(identity, time.RFC3339Nano)), true
+}
+
+func (d *decoder) decodePayload(raw json.RawMessage) api.EventPayload {
+	payload := decodeObject[api.EventPayload](d, "events.payload", raw)
+	if payload == nil {
+		return api.EventPayload{}
+	}
+	if len(raw) > maxPayloadBytes {
+		d.drop("events.payload", "has %d bytes, limit %d", len(raw), maxPayloadBytes)
+		payload.AdditionalProperties = nil
+	}
+	payload.FlowGpm = filterRange(d, "events.payload.flowGpm", payload.FlowGpm, 0, protocol.MaxReadingGpm)
+	payload.MaxFlowGpm = filterRange(d, "events.payload.maxFlowGpm", payload.MaxFlowGpm, 0, protocol.MaxReadingGpm)
+	payload.Reason = filterEnum(d, "events.payload.reason", payload.Reason)
+	payload.CycleKind = filterEnum(d, "events.payload.cycleKind", payload.CycleKind)
+	payload.FailureReason = filterEnum(d, "events.payload.failureReason", payload.FailureReason)
+	payload.Pattern = filterEnum(d, "events.payload.pattern", payload.Pattern)
+	payload.LikelyCause = filterEnum(d, "events.payload.likelyCause", payload.LikelyCause)
+	payload.Settings = d.filterSettings("events.payload.settings", payload.Settings)
+	payload.PreviousSettings = d.filterSettings("events.payload.previousSettings", payload.PreviousSettings)
+	payload.ShutoffAt = d.filterTime("events.payload.shutoffAt", payload.ShutoffAt)
+	payload.Since = d.filterTime("events.payload.since", payload.Since)
+	return *payload
+}
