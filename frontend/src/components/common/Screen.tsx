@@ -36,7 +36,6 @@ export function Screen({
   return (
     <View style={styles.screen}>
       <ScrollView
-        tabIndex={0}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[

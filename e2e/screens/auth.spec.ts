@@ -1,0 +1,66 @@
+import { expect, OWNER_EMAIL, PASSWORD, test } from '../support/fixtures';
+import { fillField, WRONG_CODE } from '../support/steps/setup';
+
+test('sign in', async ({ simulator, phone, captureScreen }) => {
+  await phone.launch();
+  await expect(phone.getButton('Sign in')).toBeVisible();
+  await captureScreen('auth-sign-in');
+
+  await fillField(phone, 'E-mail', OWNER_EMAIL);
+  await fillField(phone, 'Password', PASSWORD);
+  await phone.tapButton('Sign in');
+  await expect(phone.getText(/don't match/)).toBeVisible();
+  await captureScreen('auth-sign-in-rejected');
+
+  await simulator.setServerRunning(false);
+  await phone.tapButton('Sign in');
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen('auth-sign-in-retry');
+});
+
+test('create account', async ({ phone, captureScreen }) => {
+  await phone.launch();
+  await phone.openLink('mainstay://join?code=7K4M92QD');
+  await phone.page.getByRole('radio', { name: 'Create account' }).click();
+  await expect(phone.getText("You're invited")).toBeVisible();
+  await captureScreen('auth-create-account-invited');
+
+  await phone.tapButton('Create account');
+  await expect(phone.getText('Use at least 8 characters.')).toBeVisible();
+  await captureScreen('auth-create-account-invalid');
+});
+
+test('revoked session', async ({ simulator, phone, captureScreen }) => {
+  const hub = await simulator.createHome();
+  await phone.signIn();
+  await simulator.send(
+    'PUT',
+    '/me/password',
+    { currentPassword: PASSWORD, newPassword: 'battery staple' },
+    hub.accounts[0]?.token,
+  );
+  await expect(phone.getText('Sign in again')).toBeVisible();
+  await captureScreen('auth-session-ended');
+});
+
+test('homes that fail to load', async ({ simulator, phone, captureScreen }) => {
+  await simulator.createAccount(OWNER_EMAIL);
+  await phone.page.route('**/hubs', (route) => route.abort());
+  await phone.signIn();
+  await expect(phone.getText("Couldn't load your homes")).toBeVisible();
+  await captureScreen('auth-homes-error');
+});
+
+test('forgot password', async ({ phone, captureScreen }) => {
+  await phone.launch();
+  await phone.tapButton('Forgot password?');
+  await fillField(phone, 'E-mail', OWNER_EMAIL);
+  await captureScreen('auth-forgot-password');
+
+  await phone.tapButton('Send code');
+  await fillField(phone, 'Reset code', WRONG_CODE);
+  await fillField(phone, 'New password', PASSWORD);
+  await phone.tapButton('Set new password');
+  await expect(phone.getText(/wrong or has expired/)).toBeVisible();
+  await captureScreen('auth-reset-rejected');
+});
