@@ -5,6 +5,7 @@ import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
   type PersistedClient,
+  type Persister,
 } from '@tanstack/react-query-persist-client';
 
 import { HUBS_QUERY_KEY, queryClient } from './queryClient';
@@ -46,30 +47,28 @@ function serializeCache(cache: PersistedClient): string {
   return JSON.stringify({ ...cache, clientState: { queries, mutations: [] } });
 }
 
-const persister = createAsyncStoragePersister({
-  storage: AsyncStorage,
-  key: 'offlineCache',
-  serialize: serializeCache,
-});
+let persister: Persister | undefined;
 
-const persistOptions = {
-  queryClient,
-  persister,
-  buster: CACHE_VERSION,
-  maxAge: Infinity,
-  dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
-};
-
-export function restoreOfflineCache(): Promise<void> {
-  return persistQueryClientRestore(persistOptions);
-}
-
-/** Saves the cache after each change until the returned function is called. */
-export function startSavingOfflineCache(): () => void {
-  return persistQueryClientSubscribe(persistOptions);
+/** Loads the cache, then saves it after each change until the returned function is called. */
+export async function openOfflineCache(): Promise<() => void> {
+  persister = createAsyncStoragePersister({
+    storage: AsyncStorage,
+    key: 'offlineCache',
+    serialize: serializeCache,
+  });
+  const options = {
+    queryClient,
+    persister,
+    buster: CACHE_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: { shouldDehydrateQuery: shouldPersistQuery },
+  };
+  // The library discards a cache that it cannot read; the app then starts without one.
+  await Promise.allSettled([persistQueryClientRestore(options)]);
+  return persistQueryClientSubscribe(options);
 }
 
 export function clearOfflineCache(): void {
   queryClient.clear();
-  void persister.removeClient();
+  void persister?.removeClient();
 }

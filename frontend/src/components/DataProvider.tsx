@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
 
 import { queryClient } from '../api/queryClient';
-import { restoreAppData, startSynchronization } from '../connection/lifecycle';
+import { startDataLayer } from '../connection/lifecycle';
 import { HubsProvider } from '../hooks/useHubs';
 
 /** Renders `children` once the phone's stored data is read. It waits for no request. */
@@ -10,12 +10,10 @@ export function DataProvider({ children }: { children: ReactNode }) {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    void restoreAppData().then(() => setIsRestored(true));
+    const startup = startDataLayer();
+    void startup.then(() => setIsRestored(true));
+    return () => void startup.then((stop) => stop());
   }, []);
-
-  useEffect(() => {
-    if (isRestored) return startSynchronization();
-  }, [isRestored]);
 
   if (!isRestored) return null;
   return (

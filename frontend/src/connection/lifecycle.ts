@@ -1,11 +1,7 @@
 import { focusManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 
-import {
-  clearOfflineCache,
-  restoreOfflineCache,
-  startSavingOfflineCache,
-} from '../api/offlineCache';
+import { clearOfflineCache, openOfflineCache } from '../api/offlineCache';
 import { queryClient, refetchFailedQueries } from '../api/queryClient';
 import { getServices, type NetworkKind } from '../services';
 import { setNetworkKind, useConnectionStore } from '../stores/connection';
@@ -13,18 +9,6 @@ import { useHomeStore } from '../stores/home';
 import { restoreLocalAccess } from '../stores/localAccess';
 import { restoreSession, useSessionStore } from '../stores/session';
 import { renewSession, revokePendingSessions } from './session';
-
-/** Reads everything that the first screen needs from the phone. A store that fails stays empty. */
-export async function restoreAppData(): Promise<void> {
-  await Promise.allSettled([
-    restoreSession(),
-    restoreLocalAccess(),
-    restoreOfflineCache(),
-    useHomeStore.persist.rehydrate(),
-    getServices().network.getKind().then(setNetworkKind),
-  ]);
-  if (!useSessionStore.getState().session) clearOfflineCache();
-}
 
 function handleNetworkChange(kind: NetworkKind): void {
   setNetworkKind(kind);
@@ -45,8 +29,24 @@ function watchServerRecovery() {
   });
 }
 
-/** Starts the work that lasts as long as the app runs. Returns a function that stops it. */
-export function startSynchronization(): () => void {
+/**
+ * Reads what the first screen needs from the phone, waiting for no request, and starts the work
+ * that lasts as long as the app runs. Resolves with a function that stops that work.
+ */
+export async function startDataLayer(): Promise<() => void> {
+  const { network } = getServices();
+  const [closeOfflineCache] = await Promise.all([
+    openOfflineCache(),
+    // A store that cannot be read stays empty.
+    Promise.allSettled([
+      restoreSession(),
+      restoreLocalAccess(),
+      useHomeStore.persist.rehydrate(),
+      network.getKind().then(setNetworkKind),
+    ]),
+  ]);
+  if (!useSessionStore.getState().session) clearOfflineCache();
+
   void renewSession();
   void revokePendingSessions();
   const appStateSubscription = AppState.addEventListener('change', (state) =>
@@ -54,9 +54,9 @@ export function startSynchronization(): () => void {
   );
   const stopFunctions = [
     () => appStateSubscription.remove(),
-    getServices().network.onChange(handleNetworkChange),
+    network.onChange(handleNetworkChange),
     watchServerRecovery(),
-    startSavingOfflineCache(),
+    closeOfflineCache,
   ];
   return () => stopFunctions.forEach((stop) => stop());
 }

@@ -1,13 +1,12 @@
-import { getErrorText } from '../utils/errorText';
-import { showToast } from '../utils/toast';
+import { showResultToast } from '../utils/showResultToast';
 import { useUpdateHub } from './useUpdateHub';
 
 export function useTurnOnRemoteAccess() {
   const { mutateAsync, isPending } = useUpdateHub();
   const turnOn = () =>
-    mutateAsync({ remoteEnabled: true }).then(
-      () => showToast('success', 'Remote access is on'),
-      (error) => showToast('error', getErrorText(error)),
+    showResultToast(
+      mutateAsync({ remoteEnabled: true }),
+      'Remote access is on',
     );
   return { turnOn, isPending };
 }
