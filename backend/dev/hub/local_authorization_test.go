@@ -2,13 +2,12 @@ package hub_test
 
 import (
 	"net/http"
-	"os"
 	"strings"
 	"testing"
 	"time"
 
+	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/google/uuid"
-	"go.yaml.in/yaml/v4"
 
 	"mainstay/dev/servertest"
 	"mainstay/internal/api"
@@ -44,20 +43,14 @@ var alterationByName = map[string]func(*localRequest){
 
 // forEachRoute runs test for every route of hub.yaml, with a new hub that knows knownCommandID.
 func forEachRoute(t *testing.T, test func(t *testing.T, f *fixture, sign func(api.HubMember) localRequest, expected expectation)) {
-	var contract struct {
-		Paths map[string]map[string]any `yaml:"paths"`
+	loader := openapi3.NewLoader()
+	loader.IsExternalRefsAllowed = true
+	contract, err := loader.LoadFromFile("../../api/hub.yaml")
+	if err != nil {
+		t.Fatalf("load hub.yaml: %v", err)
 	}
-	content, err := os.ReadFile("../../api/hub.yaml")
-	if err == nil {
-		err = yaml.Unmarshal(content, &contract)
-	}
-	if err != nil || len(contract.Paths) == 0 {
-		t.Fatalf("read hub.yaml: path_count=%d: %v", len(contract.Paths), err)
-	}
-	for path, operations := range contract.Paths {
-		delete(operations, "parameters")
-		for method := range operations {
-			method = strings.ToUpper(method)
+	for path, item := range contract.Paths.Map() {
+		for method := range item.Operations() {
 			t.Run(method+" "+path, func(t *testing.T) {
 				expected, exists := expectationByRoute[method+" "+path]
 				if !exists {
