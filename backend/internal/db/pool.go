@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"strings"
 	"time"
 
 	"github.com/jackc/pgx/v5"
@@ -11,6 +12,7 @@ import (
 )
 
 const (
+	defaultMaxConnections = 16
 	defaultConnectTimeout = 5 * time.Second
 	// A replica that loses its network must not keep a hub's row locked.
 	sessionTimeoutsSQL = "SET idle_in_transaction_session_timeout = '30s'; SET statement_timeout = '60s'"
@@ -21,6 +23,9 @@ func OpenPool(ctx context.Context, databaseURL string) (*pgxpool.Pool, error) {
 	config, err := parseDatabaseURL(databaseURL)
 	if err != nil {
 		return nil, err
+	}
+	if !strings.Contains(databaseURL, "pool_max_conns") {
+		config.MaxConns = defaultMaxConnections
 	}
 	config.AfterConnect = func(ctx context.Context, connection *pgx.Conn) error {
 		_, err := connection.Exec(ctx, sessionTimeoutsSQL)

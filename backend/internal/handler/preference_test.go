@@ -1,0 +1,63 @@
+package handler_test
+
+import (
+	"net/http"
+	"testing"
+
+	"mainstay/dev/servertest"
+	"mainstay/internal/api"
+)
+
+func disableNotifications(home *servertest.Home, user *servertest.User, eventTypes ...api.EventType) servertest.Response {
+	var update api.NotificationPreferences
+	for _, eventType := range eventTypes {
+		update.Preferences = append(update.Preferences, api.NotificationPreference{EventType: eventType})
+	}
+	return user.Put(home.Path("/notification-preferences"), update)
+}
+
+func listDisabledNotifications(home *servertest.Home, user *servertest.User) (eventTypes []api.EventType) {
+	for _, preference := range servertest.Decode[api.NotificationPreferences](user.Get(home.Path("/notification-preferences"))).Preferences {
+		if !preference.Enabled {
+			eventTypes = append(eventTypes, preference.EventType)
+		}
+	}
+	return eventTypes
+}
+
+func TestGetNotificationPreferences_MarksTheLockedTypes(t *testing.T) {
+	home := servertest.Start(t).CreateHome()
+
+	var actual []api.EventType
+	for _, preference := range servertest.Decode[api.NotificationPreferences](home.Owner.Get(home.Path("/notification-preferences"))).Preferences {
+		if *preference.Locked {
+			actual = append(actual, preference.EventType)
+		}
+	}
+
+	servertest.ExpectEqual(t, []api.EventType{api.EventTypeLeakDetected, api.EventTypeShutoffFailed}, actual)
+}
+
+func TestUpdateNotificationPreferences_AffectsOnlyTheCaller(t *testing.T) {
+	home := servertest.Start(t).CreateHome()
+	member := home.AddMember(memberEmail)
+
+	disableNotifications(home, member, api.EventTypeSaltLow).ExpectStatus(http.StatusOK)
+
+	servertest.ExpectEqual(t, []api.EventType{api.EventTypeSaltLow}, listDisabledNotifications(home, member))
+	servertest.ExpectEqual(t, nil, listDisabledNotifications(home, home.Owner))
+}
+
+func TestUpdateNotificationPreferences_StoresNothingWithALockedType(t *testing.T) {
+	home := servertest.Start(t).CreateHome()
+
+	expectInvalidField(t, disableNotifications(home, home.Owner, api.EventTypeSaltLow, api.EventTypeLeakDetected), "enabled")
+
+	servertest.ExpectEqual(t, nil, listDisabledNotifications(home, home.Owner))
+}
+
+func TestUpdateNotificationPreferences_RefusesATypeWithoutAnAlert(t *testing.T) {
+	home := servertest.Start(t).CreateHome()
+
+	expectInvalidField(t, disableNotifications(home, home.Owner, api.EventTypeValveOpened), "eventType")
+}
