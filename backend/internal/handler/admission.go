@@ -18,7 +18,10 @@ func newCapacity(maxRequestCount int) *capacity {
 }
 
 // getRequestWeight counts a request once for each MaxBodyBytes that its body may hold.
-func getRequestWeight(r *http.Request) int64 {
+func getRequestWeight(class routeClass, r *http.Request) int64 {
+	if !class.acceptsLargeBodies {
+		return 1
+	}
 	bodyBytes := r.ContentLength
 	if bodyBytes < 0 || bodyBytes > protocol.MaxTelemetryBodyBytes {
 		bodyBytes = protocol.MaxTelemetryBodyBytes
@@ -29,7 +32,7 @@ func getRequestWeight(r *http.Request) int64 {
 // admitRequests applies the class's capacity, deadline and authentication.
 func (h *handler) admitRequests(class routeClass, next http.HandlerFunc) http.HandlerFunc {
 	return func(w http.ResponseWriter, r *http.Request) {
-		weight := getRequestWeight(r)
+		weight := getRequestWeight(class, r)
 		if !class.capacity.TryAcquire(weight) {
 			h.writeError(w, r, errUnavailable)
 			return

@@ -9,7 +9,7 @@ import (
 )
 
 func TestAdmitRequests_CountsALargeBodyAsSeveralRequests(t *testing.T) {
-	class := routeClass{timeout: requestTimeout, capacity: newCapacity(4)}
+	class := routeClass{timeout: requestTimeout, capacity: newCapacity(4), acceptsLargeBodies: true}
 	admit := new(handler).admitRequests(class, func(http.ResponseWriter, *http.Request) {})
 	for contentLength, expected := range map[int64]int{
 		0:                         http.StatusOK,

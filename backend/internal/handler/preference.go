@@ -4,6 +4,7 @@ import (
 	"net/http"
 
 	"mainstay/internal/api"
+	"mainstay/internal/service"
 )
 
 func (h *handler) GetNotificationPreferences(w http.ResponseWriter, r *http.Request, hubID api.HubID) {
@@ -12,7 +13,7 @@ func (h *handler) GetNotificationPreferences(w http.ResponseWriter, r *http.Requ
 }
 
 func (h *handler) UpdateNotificationPreferences(w http.ResponseWriter, r *http.Request, hubID api.HubID) {
-	respondToBody(h, w, r, http.StatusOK, func(update api.NotificationPreferences) (any, error) {
+	respondToBody(h, w, r, http.StatusOK, func(update service.PreferenceUpdate) (any, error) {
 		return h.service.UpdateNotificationPreferences(r.Context(), getCaller(r), hubID, update)
 	})
 }

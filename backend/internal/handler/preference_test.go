@@ -61,3 +61,9 @@ func TestUpdateNotificationPreferences_RefusesATypeWithoutAnAlert(t *testing.T) 
 
 	expectInvalidField(t, disableNotifications(home, home.Owner, api.EventTypeValveOpened), "eventType")
 }
+
+func TestUpdateNotificationPreferences_RequiresEnabled(t *testing.T) {
+	home := servertest.Start(t).CreateHome()
+
+	expectInvalidField(t, home.Owner.Put(home.Path("/notification-preferences"), `{"preferences":[{"eventType":"high_flow"}]}`), "enabled")
+}

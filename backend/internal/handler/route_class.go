@@ -24,6 +24,8 @@ type routeClass struct {
 	authenticate func(ctx context.Context, token string) (context.Context, error)
 	timeout      time.Duration
 	capacity     *capacity
+	// acceptsLargeBodies is set where a body may exceed protocol.MaxBodyBytes.
+	acceptsLargeBodies bool
 	// logLevel applies to a request that succeeds.
 	logLevel slog.Level
 }
@@ -34,11 +36,24 @@ type routeClasses struct {
 
 func newRouteClasses(h *handler, maxLongPolls int) routeClasses {
 	return routeClasses{
-		probe:    routeClass{nil, requestTimeout, newCapacity(maxRequestsInFlight), slog.LevelDebug},
-		public:   routeClass{nil, requestTimeout, newCapacity(maxRequestsInFlight), slog.LevelInfo},
-		user:     routeClass{h.authenticateUser, requestTimeout, newCapacity(maxRequestsInFlight), slog.LevelInfo},
-		hub:      routeClass{h.authenticateHub, hubRequestTimeout, newCapacity(maxRequestsInFlight), slog.LevelDebug},
-		longPoll: routeClass{h.authenticateHub, longPollTimeout, newCapacity(maxLongPolls), slog.LevelDebug},
+		probe: routeClass{
+			timeout: requestTimeout, capacity: newCapacity(maxRequestsInFlight), logLevel: slog.LevelDebug,
+		},
+		public: routeClass{
+			timeout: requestTimeout, capacity: newCapacity(maxRequestsInFlight), logLevel: slog.LevelInfo,
+		},
+		user: routeClass{
+			timeout: requestTimeout, capacity: newCapacity(maxRequestsInFlight), logLevel: slog.LevelInfo,
+			authenticate: h.authenticateUser,
+		},
+		hub: routeClass{
+			timeout: hubRequestTimeout, capacity: newCapacity(maxRequestsInFlight), logLevel: slog.LevelDebug,
+			authenticate: h.authenticateHub, acceptsLargeBodies: true,
+		},
+		longPoll: routeClass{
+			timeout: longPollTimeout, capacity: newCapacity(maxLongPolls), logLevel: slog.LevelDebug,
+			authenticate: h.authenticateHub,
+		},
 	}
 }
 

@@ -13,6 +13,14 @@ import (
 	"mainstay/internal/protocol"
 )
 
+// PreferenceUpdate is api.NotificationPreferences with `enabled` as a pointer, so that leaving it out cannot disable an alert.
+type PreferenceUpdate struct {
+	Preferences []struct {
+		EventType api.EventType `json:"eventType"`
+		Enabled   *bool         `json:"enabled"`
+	} `json:"preferences"`
+}
+
 // GetNotificationPreferences returns the caller's preference for every alert type.
 func (s *Service) GetNotificationPreferences(ctx context.Context, caller Caller, hubID uuid.UUID) (api.NotificationPreferences, error) {
 	membership, err := requireMember(ctx, s.queries, caller, hubID)
@@ -23,13 +31,13 @@ func (s *Service) GetNotificationPreferences(ctx context.Context, caller Caller,
 }
 
 // UpdateNotificationPreferences sets the listed preferences, or none if one is invalid, and returns all of them.
-func (s *Service) UpdateNotificationPreferences(ctx context.Context, caller Caller, hubID uuid.UUID, update api.NotificationPreferences) (preferences api.NotificationPreferences, err error) {
+func (s *Service) UpdateNotificationPreferences(ctx context.Context, caller Caller, hubID uuid.UUID, update PreferenceUpdate) (preferences api.NotificationPreferences, err error) {
 	err = db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		_, membership, err := lockMemberHub(ctx, queries, caller, hubID)
 		if err != nil {
 			return err
 		}
-		enabledByType, err := indexPreferences(update.Preferences)
+		enabledByType, err := indexPreferences(update)
 		if err != nil {
 			return err
 		}
@@ -45,20 +53,23 @@ func (s *Service) UpdateNotificationPreferences(ctx context.Context, caller Call
 	return preferences, err
 }
 
-// indexPreferences validates preferences. Of two entries with one type, the later wins.
-func indexPreferences(preferences []api.NotificationPreference) (map[api.EventType]bool, error) {
-	if preferences == nil {
+// indexPreferences validates update. Of two entries with one type, the later wins.
+func indexPreferences(update PreferenceUpdate) (map[api.EventType]bool, error) {
+	if update.Preferences == nil {
 		return nil, protocol.NewFieldError("preferences", "is required")
 	}
 	enabledByType := map[api.EventType]bool{}
-	for _, preference := range preferences {
+	for _, preference := range update.Preferences {
 		if !slices.Contains(alerting.Types, preference.EventType) {
 			return nil, protocol.NewFieldError("eventType", "must be a type that raises an alert, got %.60q", string(preference.EventType))
 		}
-		if !preference.Enabled && alerting.IsLocked(preference.EventType) {
+		if preference.Enabled == nil {
+			return nil, protocol.NewFieldError("enabled", "is required")
+		}
+		if !*preference.Enabled && alerting.IsLocked(preference.EventType) {
 			return nil, protocol.NewFieldError("enabled", "must be true for eventType %s", preference.EventType)
 		}
-		enabledByType[preference.EventType] = preference.Enabled
+		enabledByType[preference.EventType] = *preference.Enabled
 	}
 	return enabledByType, nil
 }
