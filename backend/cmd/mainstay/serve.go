@@ -1,0 +1,80 @@
+package main
+
+import (
+	"context"
+	"fmt"
+	"io"
+	"os"
+	"time"
+
+	"golang.org/x/crypto/bcrypt"
+	"golang.org/x/sync/errgroup"
+
+	"mainstay/internal/config"
+	"mainstay/internal/db"
+	"mainstay/internal/handler"
+	"mainstay/internal/logging"
+	"mainstay/internal/mail"
+	"mainstay/internal/metrics"
+	"mainstay/internal/push"
+	"mainstay/internal/service"
+)
+
+// serveAPI runs until ctx ends, then releases the long polls and finishes the requests and sends in flight.
+func serveAPI(ctx context.Context, environment map[string]string, logOutput io.Writer) error {
+	settings, err := config.LoadServer(environment)
+	if err != nil {
+		return err
+	}
+	if err := os.MkdirAll(settings.SnapshotDirectory, 0o750); err != nil {
+		return fmt.Errorf("create SNAPSHOT_DIR: %w", err)
+	}
+	if err := db.Migrate(settings.DatabaseURL); err != nil {
+		return err
+	}
+	pool, err := db.OpenPool(context.WithoutCancel(ctx), settings.DatabaseURL)
+	if err != nil {
+		return err
+	}
+	defer pool.Close()
+
+	logger := logging.NewLogger(logOutput, settings.LogLevel)
+	registry := metrics.NewRegistry(pool)
+	replica := service.New(service.Dependencies{
+		Pool:              pool,
+		Now:               func() time.Time { return time.Now().UTC() },
+		Logger:            logger,
+		PushSender:        push.NewGateway(settings.PushGatewayURL, settings.PushIOSTopic),
+		MailSender:        newMailSender(settings),
+		SnapshotDirectory: settings.SnapshotDirectory,
+		JWTSecret:         []byte(settings.JWTSecret),
+		BcryptCost:        bcrypt.DefaultCost,
+		Metrics:           registry,
+	})
+	routes := handler.New(replica, handler.Options{
+		TrustedProxies: settings.TrustedProxies.Ranges,
+		MaxLongPolls:   settings.MaxLongPolls,
+		Metrics:        registry,
+	})
+
+	group, ctx := errgroup.WithContext(ctx)
+	group.Go(func() error { return serveHTTP(ctx, "LISTEN_ADDRESS", settings.ListenAddress, routes, logger) })
+	if settings.MetricsAddress != "" {
+		group.Go(func() error {
+			return serveHTTP(ctx, "METRICS_ADDRESS", settings.MetricsAddress, metrics.NewHandler(registry), logger)
+		})
+	}
+	replica.Run(ctx)
+	return group.Wait()
+}
+
+func newMailSender(settings config.Server) mail.Sender {
+	return mail.NewSMTPSender(mail.SMTPOptions{
+		Host:       settings.SMTPHost,
+		Port:       int(settings.SMTPPort),
+		From:       settings.MailFrom,
+		Username:   settings.SMTPUsername,
+		Password:   settings.SMTPPassword,
+		RequireTLS: settings.SMTPTLS == config.TLSRequired,
+	})
+}
