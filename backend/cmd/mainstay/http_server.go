@@ -22,12 +22,9 @@ const (
 	maxHeaderBytes  = 16 << 10
 )
 
-// serveHTTP serves routes at address, the value of variableName, and shuts down gracefully when ctx ends.
-func serveHTTP(ctx context.Context, variableName, address string, routes http.Handler, logger *slog.Logger) error {
-	listener, err := net.Listen("tcp", address)
-	if err != nil {
-		return fmt.Errorf("listen on %s: %w", variableName, err)
-	}
+// serveHTTP serves routes on listener, and shuts down gracefully when ctx ends.
+func serveHTTP(ctx context.Context, listener net.Listener, routes http.Handler, logger *slog.Logger) error {
+	address := listener.Addr().String()
 	server := &http.Server{
 		Handler:           routes,
 		ReadHeaderTimeout: readHeaderTimeout,
@@ -37,20 +34,19 @@ func serveHTTP(ctx context.Context, variableName, address string, routes http.Ha
 		MaxHeaderBytes:    maxHeaderBytes,
 		ErrorLog:          slog.NewLogLogger(logger.Handler(), slog.LevelWarn),
 	}
-	logger.Info("listening", "listener", variableName, "address", listener.Addr().String())
 	serveErrors := make(chan error, 1)
 	go func() { serveErrors <- server.Serve(listener) }()
 	select {
 	case err := <-serveErrors:
-		return fmt.Errorf("serve on %s: %w", variableName, err)
+		return fmt.Errorf("serve on %s: %w", address, err)
 	case <-ctx.Done():
 	}
 
-	logger.Info("shutting down", "listener", variableName)
+	logger.Info("shutting down", "address", address)
 	shutdownCtx, cancel := context.WithTimeout(context.WithoutCancel(ctx), shutdownTimeout)
 	defer cancel()
 	if err := server.Shutdown(shutdownCtx); err != nil {
-		return errors.Join(fmt.Errorf("shut down %s: %w", variableName, err), server.Close())
+		return errors.Join(fmt.Errorf("shut down %s: %w", address, err), server.Close())
 	}
 	return nil
 }

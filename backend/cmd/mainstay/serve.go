@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"io"
+	"net"
 	"os"
 	"time"
 
@@ -26,8 +27,10 @@ func serveAPI(ctx context.Context, environment map[string]string, logOutput io.W
 	if err != nil {
 		return err
 	}
+	logger := logging.NewLogger(logOutput, settings.LogLevel)
+	// Leak alerts must not depend on the snapshot volume, and hubs retry their uploads.
 	if err := os.MkdirAll(settings.SnapshotDirectory, 0o750); err != nil {
-		return fmt.Errorf("create SNAPSHOT_DIR: %w", err)
+		logger.Error("create SNAPSHOT_DIR", "error", err)
 	}
 	if err := db.Migrate(settings.DatabaseURL); err != nil {
 		return err
@@ -38,7 +41,6 @@ func serveAPI(ctx context.Context, environment map[string]string, logOutput io.W
 	}
 	defer pool.Close()
 
-	logger := logging.NewLogger(logOutput, settings.LogLevel)
 	registry := metrics.NewRegistry(pool)
 	replica := service.New(service.Dependencies{
 		Pool:              pool,
@@ -57,13 +59,24 @@ func serveAPI(ctx context.Context, environment map[string]string, logOutput io.W
 		Metrics:        registry,
 	})
 
-	group, ctx := errgroup.WithContext(ctx)
-	group.Go(func() error { return serveHTTP(ctx, "LISTEN_ADDRESS", settings.ListenAddress, routes, logger) })
-	if settings.MetricsAddress != "" {
-		group.Go(func() error {
-			return serveHTTP(ctx, "METRICS_ADDRESS", settings.MetricsAddress, metrics.NewHandler(registry), logger)
-		})
+	apiListener, err := net.Listen("tcp", settings.ListenAddress)
+	if err != nil {
+		return fmt.Errorf("listen on LISTEN_ADDRESS: %w", err)
 	}
+	defer apiListener.Close()
+	addresses := []any{"address", apiListener.Addr().String()}
+
+	group, ctx := errgroup.WithContext(ctx)
+	if settings.MetricsAddress != "" {
+		metricsListener, err := net.Listen("tcp", settings.MetricsAddress)
+		if err != nil {
+			return fmt.Errorf("listen on METRICS_ADDRESS: %w", err)
+		}
+		addresses = append(addresses, "metrics_address", metricsListener.Addr().String())
+		group.Go(func() error { return serveHTTP(ctx, metricsListener, metrics.NewHandler(registry), logger) })
+	}
+	group.Go(func() error { return serveHTTP(ctx, apiListener, routes, logger) })
+	logger.Info("listening", addresses...)
 	replica.Run(ctx)
 	return group.Wait()
 }

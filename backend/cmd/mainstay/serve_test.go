@@ -5,6 +5,8 @@ import (
 	"encoding/json"
 	"io"
 	"net/http"
+	"os"
+	"path/filepath"
 	"strings"
 	"sync"
 	"testing"
@@ -28,8 +30,14 @@ func createEnvironment(t *testing.T) map[string]string {
 	}
 }
 
-// startServe runs `serve` and returns its URLs by variable name, and a function that stops it.
-func startServe(t *testing.T, environment map[string]string) (urlByListener map[string]string, stop func() error) {
+// listenAddresses is the log record "listening".
+type listenAddresses struct {
+	API     string `json:"address"`
+	Metrics string `json:"metrics_address"`
+}
+
+// startServe runs `serve` and returns its addresses and a function that stops it.
+func startServe(t *testing.T, environment map[string]string) (addresses listenAddresses, stop func() error) {
 	ctx, cancel := context.WithCancel(t.Context())
 	logReader, logWriter := io.Pipe()
 	results := make(chan error, 1)
@@ -43,23 +51,18 @@ func startServe(t *testing.T, environment map[string]string) (urlByListener map[
 	})
 	t.Cleanup(func() { _ = stop() })
 
-	urlByListener = map[string]string{}
-	for decoder := json.NewDecoder(logReader); len(urlByListener) < 2; {
-		var record struct{ Listener, Address string }
-		if err := decoder.Decode(&record); err != nil {
+	for decoder := json.NewDecoder(logReader); addresses.API == ""; {
+		if err := decoder.Decode(&addresses); err != nil {
 			t.Fatalf("serve ended before listening: %v", stop())
-		}
-		if record.Address != "" {
-			urlByListener[record.Listener] = "http://" + record.Address
 		}
 	}
 	logReader.Close()
-	return urlByListener, stop
+	return addresses, stop
 }
 
 // sendGet returns the status 0 and the error's text if there is no response.
-func sendGet(url, token string) (statusCode int, body string) {
-	request, err := http.NewRequest(http.MethodGet, url, nil)
+func sendGet(target, token string) (statusCode int, body string) {
+	request, err := http.NewRequest(http.MethodGet, "http://"+target, nil)
 	if err != nil {
 		return 0, err.Error()
 	}
@@ -73,10 +76,10 @@ func sendGet(url, token string) (statusCode int, body string) {
 	return response.StatusCode, string(bodyBytes)
 }
 
-func waitForMetric(t *testing.T, metricsURL, expectedLine string) {
+func waitForMetric(t *testing.T, metricsAddress, expectedLine string) {
 	t.Helper()
 	for deadline := time.Now().Add(10 * time.Second); ; time.Sleep(10 * time.Millisecond) {
-		_, actual := sendGet(metricsURL+"/metrics", "")
+		_, actual := sendGet(metricsAddress+"/metrics", "")
 		if strings.Contains(actual, expectedLine) {
 			return
 		}
@@ -87,12 +90,12 @@ func waitForMetric(t *testing.T, metricsURL, expectedLine string) {
 }
 
 func TestServe_ExposesMetricsOnlyOnTheirOwnListener(t *testing.T) {
-	urls, _ := startServe(t, createEnvironment(t))
+	addresses, _ := startServe(t, createEnvironment(t))
 
-	if actual, body := sendGet(urls["LISTEN_ADDRESS"]+"/metrics", ""); actual != http.StatusNotFound {
+	if actual, body := sendGet(addresses.API+"/metrics", ""); actual != http.StatusNotFound {
 		t.Errorf("expected status 404, actual %d: %s", actual, body)
 	}
-	waitForMetric(t, urls["METRICS_ADDRESS"], `mainstay_http_request_duration_seconds_count{route="/",status="404"} 1`)
+	waitForMetric(t, addresses.Metrics, `mainstay_http_request_duration_seconds_count{route="/",status="404"} 1`)
 }
 
 func TestServe_ShutdownRespondsToOpenLongPolls(t *testing.T) {
@@ -101,13 +104,13 @@ func TestServe_ShutdownRespondsToOpenLongPolls(t *testing.T) {
 	if err != nil {
 		t.Fatal(err)
 	}
-	urls, stop := startServe(t, environment)
+	addresses, stop := startServe(t, environment)
 	statusCodes := make(chan int)
 	go func() {
-		statusCode, _ := sendGet(urls["LISTEN_ADDRESS"]+"/hub/sync?afterVersion=1", hub.HubToken)
+		statusCode, _ := sendGet(addresses.API+"/hub/sync?afterVersion=1", hub.HubToken)
 		statusCodes <- statusCode
 	}()
-	waitForMetric(t, urls["METRICS_ADDRESS"], `mainstay_http_requests_in_flight{route="GET /hub/sync"} 1`)
+	waitForMetric(t, addresses.Metrics, `mainstay_http_requests_in_flight{route="GET /hub/sync"} 1`)
 
 	err = stop()
 
@@ -118,8 +121,22 @@ func TestServe_ShutdownRespondsToOpenLongPolls(t *testing.T) {
 
 func TestServe_NamesTheVariableOfAnAddressInUse(t *testing.T) {
 	environment := createEnvironment(t)
-	urls, _ := startServe(t, environment)
-	environment["LISTEN_ADDRESS"] = strings.TrimPrefix(urls["LISTEN_ADDRESS"], "http://")
+	addresses, _ := startServe(t, environment)
+	environment["LISTEN_ADDRESS"] = addresses.API
 
 	expectErrorContaining(t, "LISTEN_ADDRESS", runCommand(t.Context(), []string{"serve"}, environment, io.Discard, io.Discard))
+}
+
+func TestServe_StartsWithoutAUsableSnapshotDirectory(t *testing.T) {
+	environment := createEnvironment(t)
+	environment["SNAPSHOT_DIR"] = filepath.Join(environment["SNAPSHOT_DIR"], "file")
+	if err := os.WriteFile(environment["SNAPSHOT_DIR"], nil, 0o600); err != nil {
+		t.Fatal(err)
+	}
+
+	addresses, _ := startServe(t, environment)
+
+	if actual, body := sendGet(addresses.API+"/readyz", ""); actual != http.StatusOK {
+		t.Errorf("expected status 200, actual %d: %s", actual, body)
+	}
 }
