@@ -1,3 +1,5 @@
+import { act } from '@testing-library/react-native';
+
 import type {
   HapticFeedback,
   NetworkKind,
@@ -22,7 +24,7 @@ function createChannel<Value>() {
     },
     emit(value: Value) {
       if (listeners.size === 0) pendingValues.push(value);
-      listeners.forEach((listener) => listener(value));
+      act(() => listeners.forEach((listener) => listener(value)));
     },
   };
 }

@@ -67,5 +67,7 @@ export async function rediscoverHub(hubId: string): Promise<void> {
       ? Math.min(previous.intervalMs * 2, MAX_INTERVAL_MS)
       : MIN_INTERVAL_MS,
   });
-  if (!(await tryReportedAddress(hubId))) await scanForHub(hubId);
+  if (await tryReportedAddress(hubId)) return;
+  // Listing the addresses fails while the phone changes network; the next attempt repeats it.
+  await scanForHub(hubId).catch(() => undefined);
 }

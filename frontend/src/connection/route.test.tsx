@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend, errorReply } from '../../test/fakeBackend';
 import {
@@ -38,7 +38,7 @@ describe('choosing a route', () => {
   it('becomes Local as soon as the phone joins the home network', async () => {
     const { services } = await renderApp({ network: 'cellular' });
 
-    act(() => services.setNetwork('wifi'));
+    services.setNetwork('wifi');
     await advanceTime();
 
     expect(screen.getByText('Local')).toBeOnTheScreen();
@@ -92,7 +92,7 @@ describe('offline', () => {
   it('disables every control when the phone has no network', async () => {
     const { services } = await renderApp();
 
-    act(() => services.setNetwork('none'));
+    services.setNetwork('none');
     await advanceTime();
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
@@ -156,7 +156,7 @@ describe('ordering', () => {
       });
       const { services } = await renderApp({ backend });
 
-      act(() => services.setNetwork('cellular'));
+      services.setNetwork('cellular');
       await advanceTime(5_000);
 
       expect(screen.getByLabelText('3.3 gallons per minute')).toBeOnTheScreen();

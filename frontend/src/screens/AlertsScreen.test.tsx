@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend, errorReply } from '../../test/fakeBackend';
 import {
@@ -180,7 +180,7 @@ describe('a tapped push', () => {
     const alert = buildAlert({ event: buildEvent(SALT_EVENT) });
     backend.alerts.push(alert);
 
-    act(() => services.tapPush({ hubId: HUB_ID, alertId: alert.id }));
+    services.tapPush({ hubId: HUB_ID, alertId: alert.id });
     await advanceTime();
 
     expect(getCardTitles()).toEqual([
@@ -192,7 +192,7 @@ describe('a tapped push', () => {
   it('says so when its alert has cleared', async () => {
     const { services } = await renderApp();
 
-    act(() => services.tapPush({ hubId: HUB_ID, alertId: 'cleared-alert' }));
+    services.tapPush({ hubId: HUB_ID, alertId: 'cleared-alert' });
     await advanceTime();
 
     expect(screen.getByText('That alert has cleared')).toBeOnTheScreen();
@@ -234,7 +234,7 @@ describe('states', () => {
       route,
     });
 
-    act(() => services.setNetwork('none'));
+    services.setNetwork('none');
     await advanceTime();
 
     expect(screen.getByText('Last updated 9:41 AM')).toBeOnTheScreen();
