@@ -3,7 +3,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"io"
 	"os"
@@ -36,7 +35,7 @@ func main() {
 
 func runCommand(ctx context.Context, args []string, environment map[string]string, stdout, stderr io.Writer) error {
 	if len(args) == 0 {
-		return errors.New("a command is required\n\n" + usage)
+		return fmt.Errorf("a command is required\n\n%s", usage)
 	}
 	switch command, hasArguments := args[0], len(args) > 1; {
 	case command == "serve" && !hasArguments:

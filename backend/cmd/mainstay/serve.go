@@ -29,7 +29,7 @@ func serveAPI(ctx context.Context, environment map[string]string, logOutput io.W
 	}
 	logger := logging.NewLogger(logOutput, settings.LogLevel)
 	// Leak alerts must not depend on the snapshot volume, and hubs retry their uploads.
-	if err := os.MkdirAll(settings.SnapshotDirectory, 0o750); err != nil {
+	if err := os.MkdirAll(settings.SnapshotDirectory, 0o700); err != nil {
 		logger.Error("create SNAPSHOT_DIR", "error", err)
 	}
 	if err := db.Migrate(settings.DatabaseURL); err != nil {

@@ -40,7 +40,7 @@ func TestRegister_CreatesOneAccountFromConcurrentRequests(t *testing.T) {
 func TestRegister_RefusesAnInvalidAddress(t *testing.T) {
 	client := servertest.Start(t).Anonymous()
 	for _, email := range []string{
-		"", "owner", "owner@", "a@example.com, b@example.com", "Owner <owner@example.com>", "own er@example.com",
+		"", "owner", "owner@", "owner@example", "a@example.com, b@example.com", "Owner <owner@example.com>", "own er@example.com",
 		"owner@example.com\r\nBcc: stranger@example.com", "own\x00er@example.com", strings.Repeat("a", 243) + "@example.com",
 	} {
 		expectInvalidField(t, client.Post("/auth/register", api.Credentials{Email: email, Password: newPassword}), "email")

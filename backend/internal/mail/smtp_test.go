@@ -2,6 +2,7 @@ package mail_test
 
 import (
 	"context"
+	"errors"
 	"io"
 	"slices"
 	"strings"
@@ -101,7 +102,7 @@ func TestSMTPSender_ClosesTheConnectionToASilentServerWhenTheContextEnds(t *test
 	if err := <-sendErrors; err == nil || strings.Contains(err.Error(), "timeout") {
 		t.Errorf("expected an error before the timeout, actual %v", err)
 	}
-	if _, err := connection.Read(make([]byte, 1)); err != io.EOF {
+	if _, err := connection.Read(make([]byte, 1)); !errors.Is(err, io.EOF) {
 		t.Errorf("expected EOF, actual %v", err)
 	}
 }

@@ -22,7 +22,8 @@ func normalizeEmail(input string) (string, error) {
 		return "", protocol.NewFieldError("email", "must have at most %d bytes, got %d", maxEmailBytes, len(email))
 	}
 	address, err := netmail.ParseAddress(email)
-	if err != nil || address.Address != email || strings.ContainsFunc(email, isInvisible) {
+	_, domain, _ := strings.Cut(email, "@")
+	if err != nil || address.Address != email || !strings.Contains(domain, ".") || strings.ContainsFunc(email, isInvisible) {
 		return "", protocol.NewFieldError("email", "must be one address of the form name@example.com")
 	}
 	return email, nil
