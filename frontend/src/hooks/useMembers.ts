@@ -5,17 +5,22 @@ import { getHubQueryKey, queryClient } from '../api/queryClient';
 import { useCurrentHub } from './useHubs';
 import { useScreenQuery } from './useScreenQuery';
 
+const INVITATION_POLL_INTERVAL_MS = 10_000;
+
 const getMembersKey = (hubId: string) => getHubQueryKey(hubId, 'members');
 
 const refreshMembers = (hubId: string) =>
   queryClient.invalidateQueries({ queryKey: getMembersKey(hubId) });
 
-/** Only the owner may list members. */
+/** Owner only. Polls while an invitation is pending, so that its acceptance appears. */
 export function useMembers() {
   const hubId = useCurrentHub().id;
   return useScreenQuery({
     queryKey: getMembersKey(hubId),
     queryFn: () => listMembers(hubId),
+    refetchInterval: ({ state }) =>
+      !!state.data?.some(({ status }) => status === 'pending') &&
+      INVITATION_POLL_INTERVAL_MS,
   });
 }
 

@@ -1,0 +1,34 @@
+import type { Phone } from '../Phone';
+
+/** Opens the Settings tab, then each row whose title is in `titles`. */
+export async function openSettings(phone: Phone, ...titles: string[]) {
+  await phone.openTab('Settings');
+  for (const title of titles) await tapRow(phone, title);
+}
+
+export function getRow(phone: Phone, title: string, role: RowRole = 'button') {
+  return phone.page.getByRole(role).filter({
+    has: phone.page.getByText(title, { exact: true }),
+  });
+}
+
+type RowRole = 'button' | 'checkbox' | 'radio' | 'switch';
+
+export function tapRow(phone: Phone, title: string, role?: RowRole) {
+  return getRow(phone, title, role).click();
+}
+
+export function getField(phone: Phone, label: string) {
+  return phone.page.getByRole('textbox', { name: label, exact: true });
+}
+
+/** Types `text` into the field with `label`, then taps `buttonName`. */
+export async function submitField(
+  phone: Phone,
+  label: string,
+  text: string,
+  buttonName = 'Save',
+) {
+  await getField(phone, label).fill(text);
+  await phone.tapButton(buttonName);
+}
