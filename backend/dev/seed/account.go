@@ -40,12 +40,6 @@ func SignIn(ctx context.Context, sim *simulation.Simulation, email string) (Acco
 	return Account{Session: session, Client: sim.NewClient(session.Token)}, nil
 }
 
-// RegisterPushToken gives the account a phone whose push token is its e-mail address.
-func (a Account) RegisterPushToken(ctx context.Context) error {
-	registration := api.PushTokenRegistration{Token: a.User.Email, Platform: api.PlatformIos}
-	return a.Client.Call(ctx, http.MethodPost, "/me/push-tokens", registration, nil)
-}
-
 // addMember goes through the invitation: mail, sign-in and code.
 func addMember(ctx context.Context, sim *simulation.Simulation, owner Account, hubID uuid.UUID, email string) (Account, error) {
 	member, err := SignIn(ctx, sim, email)
