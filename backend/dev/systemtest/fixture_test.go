@@ -14,7 +14,6 @@ import (
 	"mainstay/dev/seed"
 	"mainstay/dev/servertest"
 	"mainstay/dev/simulation"
-	"mainstay/internal/api"
 	"mainstay/internal/db/dbtest"
 )
 
