@@ -1,0 +1,59 @@
+import { expect, test } from '../support/fixtures';
+import { startCycle } from '../support/steps/devices';
+
+test('a running cycle', async ({ simulator, phone, page, captureScreen }) => {
+  await simulator.createHome({ events: true });
+  await phone.signIn();
+  await phone.openTab('Cycle');
+  await phone.tapButton('Start Regeneration');
+  await expect(phone.getButton('Start now')).toBeVisible();
+  await captureScreen('cycle-start');
+
+  await phone.tapButton('Start now');
+  await phone.getText('Running').waitFor();
+  await simulator.advanceClock({ minutes: 26 });
+  await expect(page.getByLabel(/^Brine draw, in progress/)).toBeVisible();
+  await expect(phone.getText('Regeneration started')).toBeHidden();
+  await captureScreen('cycle');
+
+  await phone.tapButton('Cancel');
+  await expect(phone.getButton('Keep running')).toBeVisible();
+  await captureScreen('cycle-cancel');
+
+  await phone.tapButton('Keep running');
+  await phone.setNetwork('none');
+  await expect(phone.getText('Was running')).toBeVisible();
+  await captureScreen('cycle-offline');
+});
+
+test('cycles that wait or fail', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
+  const hub = await simulator.createHome();
+  await phone.signIn();
+  await phone.openTab('Cycle');
+  await startCycle(phone, 'Regeneration', 'Tonight at 2:00 AM');
+  await startCycle(phone, 'Backwash');
+  await expect(phone.getText('Running')).toBeVisible();
+  await captureScreen('cycle-scheduled');
+
+  await hub.updateDevice('Laundry room', { wet: true });
+  await simulator.advanceClock({ seconds: 10 });
+  await expect(phone.getText('Backwash failed')).toBeVisible();
+  await expect(phone.getText('Cycles are on hold')).toBeVisible();
+  await captureScreen('cycle-failed');
+
+  await phone.tapButton('Start Backwash');
+  await expect(phone.getText('Clear the leak alert first')).toBeVisible();
+  await captureScreen('cycle-leak');
+});
+
+test('no treatment device', async ({ simulator, phone, captureScreen }) => {
+  await simulator.createHome({ devices: [{ type: 'valve' }] });
+  await phone.signIn();
+  await phone.openTab('Cycle');
+  await expect(phone.getText('No softener or filter yet')).toBeVisible();
+  await captureScreen('cycle-empty');
+});

@@ -1,0 +1,56 @@
+import { expect, test } from '../support/fixtures';
+import { getHourlyChart, tapBar } from '../support/steps/charts';
+
+test('usage', async ({ simulator, phone, captureScreen }) => {
+  await simulator.createHome({ usageDays: 100, events: true });
+  await phone.signIn();
+  await phone.openTab('Usage');
+  await phone.tapButton('Previous day');
+  await expect(phone.getText(/^Shut off /)).toBeVisible();
+  await expect(getHourlyChart(phone)).toHaveAccessibleName(/Yesterday/);
+  await captureScreen('usage');
+
+  await phone.setNetwork('none');
+  await phone.tapButton('Previous day');
+  await expect(phone.getText("Couldn't load this chart.")).toBeVisible();
+  await captureScreen('usage-offline');
+});
+
+test('usage in liters, with gaps', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
+  const hub = await simulator.createHome({ usageDays: 40 });
+  await simulator.send('PATCH', '/me', { units: 'L' }, hub.accounts[0]?.token);
+  await phone.signIn();
+  await phone.openTab('Usage');
+  await tapBar(getHourlyChart(phone), 7);
+  await expect(phone.getText(/^7 AM · /)).toBeVisible();
+  await captureScreen('usage-liters');
+});
+
+test('usage without data', async ({
+  simulator,
+  phone,
+  page,
+  captureScreen,
+}) => {
+  await simulator.createHome({ devices: [] });
+  await page.route('**/usage?*', () => {});
+  await phone.signIn();
+  await phone.openTab('Usage');
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+  await captureScreen('usage-loading');
+
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen('usage-error');
+
+  await page.unrouteAll();
+  await phone.launch();
+  await phone.openTab('Usage');
+  await expect(phone.getText('No usage recorded yet.')).toBeVisible();
+  await captureScreen('usage-empty');
+});
