@@ -21,7 +21,7 @@ test('resets the password with a mailed code and signs out other phones', async 
   await phone.tapButton('Set new password');
 
   await expect(phone.getText('Maple Street')).toBeVisible();
-  await expect(secondPhone.getText('Sign in again')).toBeVisible();
+  await expect(secondPhone.getText('Your session has ended')).toBeVisible();
   await secondPhone.submitSignIn(OWNER_EMAIL, NEW_PASSWORD);
   await expect(secondPhone.getText('Maple Street')).toBeVisible();
 });

@@ -39,7 +39,7 @@ test('revoked session', async ({ simulator, phone, captureScreen }) => {
     { currentPassword: PASSWORD, newPassword: 'battery staple' },
     hub.accounts[0]?.token,
   );
-  await expect(phone.getText('Sign in again')).toBeVisible();
+  await expect(phone.getText('Your session has ended')).toBeVisible();
   await captureScreen('auth-session-ended');
 });
 

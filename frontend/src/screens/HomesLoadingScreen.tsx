@@ -1,3 +1,5 @@
+import { useState } from 'react';
+
 import { Button, ErrorState, Screen, Skeleton } from '../components/common';
 import { signOut } from '../connection/session';
 import { useHubs } from '../hooks/useHubs';
@@ -6,7 +8,11 @@ import { getErrorText } from '../utils/errorText';
 /** Shown after signing in, until the list of homes has loaded once. */
 export function HomesLoadingScreen() {
   const { error, refetch } = useHubs();
-  if (!error) {
+  // Each automatic retry clears `error`, which would flash the skeleton.
+  const [lastError, setLastError] = useState(error);
+  if (error && error !== lastError) setLastError(error);
+
+  if (!lastError) {
     return (
       <Screen>
         <Skeleton heights={[282, 100, 64]} />
@@ -20,8 +26,9 @@ export function HomesLoadingScreen() {
     >
       <ErrorState
         title="Couldn't load your homes"
-        message={getErrorText(error)}
+        message={getErrorText(lastError)}
         onRetry={refetch}
+        isRetrying={!error}
       />
     </Screen>
   );

@@ -35,7 +35,7 @@ export function JoinHomeScreen() {
       <IconIllustration icon="home-heart" />
       <StepHeading
         title="Enter your invitation code"
-        message="It's the 8 characters in your invitation e-mail."
+        message="It's the 8 characters in the e-mail that we sent you."
       />
       <FormCodeField
         control={control}

@@ -41,6 +41,13 @@ it('accepts a pasted code with a dash, lower case and look-alike letters', async
   ]);
 });
 
+it('replaces the typed characters with a pasted code', async () => {
+  await openClaimStep();
+  await enterText('Claim code', '222');
+  await enterText('Claim code', '2227k4m-92qd');
+  expect(screen.getByLabelText('Claim code')).toHaveDisplayValue('7K4M92QD');
+});
+
 it('spends no try on an incomplete code', async () => {
   const { backend } = await openClaimStep();
   await submitCode('7K4M');

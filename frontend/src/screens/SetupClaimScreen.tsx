@@ -44,7 +44,6 @@ export function SetupClaimScreen({
         control={control}
         name="code"
         label="Claim code"
-        autoFocus
         invalid={hasErrorCode(claim.error, 'claim_code_rejected')}
         onChangeText={() => claim.isError && claim.reset()}
         onSubmitEditing={() => submitForm()}

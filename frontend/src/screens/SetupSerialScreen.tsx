@@ -43,7 +43,6 @@ export function SetupSerialScreen({
         control={control}
         name="serial"
         label="Serial number"
-        autoFocus
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

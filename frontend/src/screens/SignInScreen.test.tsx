@@ -91,7 +91,7 @@ it('returns with a notice after a 401', async () => {
     errorReply(401, 'unauthenticated'),
   );
   await advanceTime(6_000);
-  expect(screen.getByText('Sign in again')).toBeOnTheScreen();
+  expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
 });
 
 it('offers Retry when the homes fail to load', async () => {

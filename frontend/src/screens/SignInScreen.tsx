@@ -26,7 +26,7 @@ export function SignInScreen() {
           <Banner
             tone="warning"
             icon="account-alert-outline"
-            title="Sign in again"
+            title="Your session has ended"
             message={notice}
           />
         )}

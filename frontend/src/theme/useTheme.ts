@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { darkColors, lightColors, type Colors } from './colors';
 import { createNavigationTheme, createPaperTheme } from './libraryThemes';
@@ -15,6 +16,11 @@ function createTheme(colors: Colors, isDark: boolean) {
 const lightTheme = createTheme(lightColors, false);
 const darkTheme = createTheme(darkColors, true);
 
-export function useTheme() {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+function getSystemTheme() {
+  return Appearance.getColorScheme() === 'dark' ? darkTheme : lightTheme;
 }
+
+/** One subscription serves every component, so all of them switch in the same render. */
+export const useTheme = create(getSystemTheme);
+
+Appearance.addChangeListener(() => useTheme.setState(getSystemTheme(), true));

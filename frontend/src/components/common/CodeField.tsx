@@ -12,6 +12,14 @@ type Props = Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> & {
   invalid?: boolean;
 };
 
+/** A pasted whole code replaces `code`, although the input appends it. */
+function applyEdit(code: string, text: string): string {
+  const addedCode = text.startsWith(code)
+    ? normalizeCode(text.slice(code.length))
+    : '';
+  return addedCode.length === CODE_LENGTH ? addedCode : normalizeCode(text);
+}
+
 /** One box per character, under a single invisible input that takes typing and pasting. */
 export function CodeField({
   label,
@@ -56,7 +64,7 @@ export function CodeField({
         {...inputProps}
         aria-label={label}
         value={value}
-        onChangeText={(text) => onChangeText(normalizeCode(text))}
+        onChangeText={(text) => onChangeText(applyEdit(value, text))}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         selection={{ start: value.length, end: value.length }}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { size, spacing } from '../../theme';
+import { size, spacing, useLayout } from '../../theme';
 import { usePullToRefresh } from './usePullToRefresh';
 import { useScreenPadding } from './useScreenPadding';
 
@@ -17,7 +17,7 @@ type Props = {
   children: ReactNode;
   width?: keyof typeof MAX_WIDTHS;
   onRefresh?: () => Promise<unknown>;
-  /** Stays at the bottom of the screen, above the keyboard. */
+  /** Stays at the bottom of the screen, above the keyboard. On a tablet it follows a form's content. */
   footer?: ReactNode;
   floatingButton?: ReactNode;
 };
@@ -32,6 +32,8 @@ export function Screen({
 }: Props) {
   const padding = useScreenPadding();
   const refreshControl = usePullToRefresh(onRefresh);
+  const isFooterInline = useLayout().isTablet && width === 'form';
+  const isFooterPinned = !!footer && !isFooterInline;
   const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   return (
     <View style={styles.screen}>
@@ -41,7 +43,7 @@ export function Screen({
         contentContainerStyle={[
           styles.grow,
           padding,
-          !!footer && { paddingBottom: spacing.sm },
+          isFooterPinned && { paddingBottom: spacing.sm },
         ]}
       >
         <View
@@ -52,9 +54,12 @@ export function Screen({
           ]}
         >
           {children}
+          {!!footer && isFooterInline && (
+            <View style={[styles.footer, styles.footerColumn]}>{footer}</View>
+          )}
         </View>
       </ScrollView>
-      {!!footer && (
+      {isFooterPinned && (
         <View style={[styles.footer, padding]}>
           <View style={[columnStyle, styles.footerColumn]}>{footer}</View>
         </View>

@@ -63,6 +63,8 @@ export function TextField({
   const idleColor: ColorName = isFocused ? 'primary' : 'muted';
   const stateColor = error ? 'error' : idleColor;
   const supportingText = error ?? hint;
+  const isLabelResting =
+    !isFocused && !inputProps.value && !inputProps.placeholder;
   return (
     <View style={styles.field}>
       <Pressable
@@ -82,7 +84,11 @@ export function TextField({
         />
         {icon && <Icon name={icon} size={22} />}
         <View style={styles.texts}>
-          <Text aria-hidden variant="caption" color={stateColor}>
+          <Text
+            aria-hidden
+            variant={isLabelResting ? 'bodyLarge' : 'caption'}
+            color={stateColor}
+          >
             {label}
           </Text>
           <TextInput
@@ -104,6 +110,7 @@ export function TextField({
             }}
             style={[
               styles.input,
+              isLabelResting && StyleSheet.absoluteFill,
               { color: disabled ? colors.muted : colors.text },
             ]}
           />

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   radius,
   shadow,
   spacing,
   TONES,
+  useIsHeightCompact,
   useTheme,
   type Tone,
 } from '../../theme';
@@ -14,13 +15,12 @@ import { Icon, Pulse, Text, type IconName } from '../common';
 type BackdropProps = { tone?: Tone; isPulsing?: boolean; children: ReactNode };
 
 const DIAMETER = 172;
-const MIN_WINDOW_HEIGHT = 640;
 
-/** The disc behind a decorative drawing. A short window keeps its height for the form. */
+/** The disc behind a decorative drawing. */
 function Backdrop({ tone = 'primary', isPulsing, children }: BackdropProps) {
   const { colors } = useTheme();
-  const { height } = useWindowDimensions();
-  if (height < MIN_WINDOW_HEIGHT) return null;
+  const isHeightCompact = useIsHeightCompact();
+  if (isHeightCompact) return null;
   const Disc = isPulsing ? Pulse : View;
   return (
     <View aria-hidden style={styles.frame}>

@@ -42,7 +42,7 @@ export function ScanFailure({ outcome }: { outcome: ScanOutcome }) {
         {outcome !== 'likely_permission_denied' && (
           <ListRow
             icon="wifi"
-            title="Use the hub's Wi-Fi"
+            title="Join your home Wi-Fi"
             subtitle="Not a guest network, and with any VPN off"
           />
         )}
