@@ -29,7 +29,7 @@ export function Banner({ tone, icon, title, message, onPress, action }: Props) {
     <>
       <Icon name={icon} size={26} color={foreground} />
       <View style={styles.texts}>
-        <Text variant="section" color={foreground}>
+        <Text variant="section" color={foreground} numberOfLines={onPress && 2}>
           {title}
         </Text>
         {!!message && (
