@@ -3,8 +3,6 @@ package service
 import (
 	"context"
 
-	"github.com/google/uuid"
-
 	"mainstay/internal/api"
 	"mainstay/internal/protocol"
 	"mainstay/internal/telemetry"
@@ -34,8 +32,7 @@ func (c *hubChange) failOverrunCycles(ctx context.Context) error {
 func (c *hubChange) failCycle(ctx context.Context, cycle *api.Cycle) error {
 	cycle.State, cycle.FailureReason, cycle.EndedAt = api.CycleStateFailed, new(api.CycleFailureReasonOverrun), &c.now
 	return c.recordServerEvent(ctx, telemetry.Event{
-		// The id is derived from the cycle's, so a cycle overruns once.
-		ID:       uuid.NewSHA1(cycle.ID, []byte(api.CycleFailureReasonOverrun)),
+		ID:       telemetry.GetCycleFailureID(cycle.ID),
 		Type:     api.EventTypeCycleFailed,
 		DeviceID: &cycle.DeviceID,
 		Payload:  api.EventPayload{CycleID: &cycle.ID, CycleKind: &cycle.Kind, FailureReason: cycle.FailureReason},

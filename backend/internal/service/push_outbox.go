@@ -19,7 +19,7 @@ func (s *Service) newPushQueue(name string, isCritical bool) *outbox.Queue {
 		Concurrency: 256,
 		SendTimeout: 10 * time.Second,
 		MinBackoff:  time.Second,
-		MaxBackoff:  time.Minute,
+		MaxBackoff:  30 * time.Second,
 		ClaimRows: func(ctx context.Context, claim outbox.Claim) ([]outbox.Delivery, error) {
 			return s.claimPushes(ctx, claim, isCritical)
 		},

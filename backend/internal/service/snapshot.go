@@ -16,6 +16,8 @@ import (
 	"mainstay/internal/protocol"
 )
 
+const snapshotRetryDelay = 30 * time.Second
+
 // SnapshotFile is an api.Snapshot as JSON. The caller closes File.
 type SnapshotFile struct {
 	ID         uuid.UUID
@@ -69,9 +71,7 @@ func (s *Service) PutSnapshot(ctx context.Context, hubID, snapshotID uuid.UUID, 
 	}
 	if err := s.writeSnapshotFile(hub, snapshotID, upload); err != nil {
 		s.Logger.ErrorContext(ctx, "snapshot not written", "hub_id", hubID, "error", err)
-		unavailableError := protocol.NewError(api.ErrorCodeUnavailable, "snapshot storage is unavailable")
-		unavailableError.Details = &api.ErrorDetails{RetryAfterSeconds: new(30)}
-		return unavailableError
+		return protocol.NewRetryError(api.ErrorCodeUnavailable, snapshotRetryDelay, "snapshot storage is unavailable")
 	}
 	return s.insertSnapshot(ctx, hub, snapshotID, upload.TriggeredAt)
 }

@@ -57,7 +57,16 @@ func (d *decoder) decodeEvent(raw json.RawMessage, messageTS, identityTS time.Ti
 		Payload:  d.decodePayload(report.Payload),
 	}
 	event.ID, event.HasDerivedID = getEventID(report.ID, raw, identityTS)
+	if cycleID := filterID(event.Payload.CycleID); event.Type == api.EventTypeCycleFailed && cycleID != nil {
+		event.ID = GetCycleFailureID(*cycleID)
+	}
 	return event
+}
+
+// GetCycleFailureID returns the id of a cycle's cycle_failed event. The hub and the server may
+// both detect the failure, and it is stored once.
+func GetCycleFailureID(cycleID uuid.UUID) uuid.UUID {
+	return uuid.NewSHA1(cycleID, []byte(api.EventTypeCycleFailed))
 }
 
 // getEventID returns the hub's id if it is a UUID. Any other id, or else the content and

@@ -1,6 +1,7 @@
 package telemetry
 
 import (
+	"cmp"
 	"encoding/json"
 	"math"
 	"net"
@@ -56,6 +57,9 @@ func (d *decoder) decodeCycle(raw json.RawMessage) *api.Cycle {
 	}
 	cycle.Step = normalizeText(cycle.Step)
 	cycle.Steps = cycle.Steps[:min(len(cycle.Steps), protocol.MaxCycleSteps)]
+	for index, step := range cycle.Steps {
+		cycle.Steps[index].Name = *cmp.Or(normalizeText(&step.Name), new(""))
+	}
 	cycle.FailureReason = filterEnum(d, "cycles.failureReason", cycle.FailureReason)
 	cycle.ScheduledFor = d.filterTime("cycles.scheduledFor", cycle.ScheduledFor)
 	cycle.StartedAt = d.filterTime("cycles.startedAt", cycle.StartedAt)

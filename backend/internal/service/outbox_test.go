@@ -1,0 +1,184 @@
+package service_test
+
+import (
+	"context"
+	"errors"
+	"net/http"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"mainstay/dev/servertest"
+	"mainstay/internal/handler"
+	"mainstay/internal/mail"
+	"mainstay/internal/push"
+	"mainstay/internal/service"
+)
+
+type senderFunc[Message any] func(ctx context.Context, message Message) error
+
+func (send senderFunc[Message]) Send(ctx context.Context, message Message) error {
+	return send(ctx, message)
+}
+
+// interceptPushes calls intercept before each send, and fails the send with its error.
+func interceptPushes(intercept func() error) servertest.Option {
+	return func(dependencies *service.Dependencies, _ *handler.Options) {
+		recorder := dependencies.PushSender
+		dependencies.PushSender = senderFunc[push.Message](func(ctx context.Context, message push.Message) error {
+			if err := intercept(); err != nil {
+				return err
+			}
+			return recorder.Send(ctx, message)
+		})
+	}
+}
+
+// runReplica runs the production loops of another replica, with its own senders, until the test ends.
+func (f *fixture) runReplica(pushSender senderFunc[push.Message], mailSender senderFunc[mail.Message]) {
+	dependencies := f.Service.Dependencies
+	dependencies.PushSender, dependencies.MailSender, dependencies.Metrics = pushSender, mailSender, nil
+	var loops sync.WaitGroup
+	loops.Go(func() { service.New(dependencies).Run(f.t.Context()) })
+	f.t.Cleanup(loops.Wait)
+}
+
+func TestOutbox_RetriesWithBackoff(t *testing.T) {
+	var attemptCount atomic.Int32
+	f := startHome(t, interceptPushes(func() error {
+		if attemptCount.Add(1) <= 3 {
+			return errors.New("gateway is down")
+		}
+		return nil
+	}))
+	f.report(buildLeak(kitchenID))
+
+	for range 20 {
+		f.Advance(time.Second)
+	}
+
+	f.expectPushCount(1)
+	servertest.ExpectEqual(t, (1+2+4)*time.Second, f.Pushes()[0].SentAt.Sub(servertest.StartTime))
+}
+
+func TestOutbox_DropsAnUnregisteredToken(t *testing.T) {
+	var attemptCount atomic.Int32
+	f := startHome(t, interceptPushes(func() error {
+		attemptCount.Add(1)
+		return push.ErrUnregistered
+	}))
+
+	for _, leak := range []object{buildLeak(kitchenID), buildLeak(laundryID)} {
+		f.report(leak)
+		f.Advance(time.Minute)
+	}
+
+	servertest.ExpectEqual(t, 1, attemptCount.Load())
+}
+
+func TestOutbox_SendsACriticalPushBeforeAnOlderWarning(t *testing.T) {
+	f := startHome(t)
+
+	f.reportDevice(laundryID, object{"battery": 5})
+	f.report(buildLeak(kitchenID))
+
+	servertest.ExpectEqual(t, "leak_detected", f.Pushes()[0].Data.EventType)
+}
+
+func TestOutbox_SendsOnceFromTwoReplicas(t *testing.T) {
+	f := startHome(t)
+	f.addMemberWithPhone()
+	leak := f.buildMessage(buildLeak(kitchenID))
+
+	var requests sync.WaitGroup
+	for _, replica := range []*servertest.Server{f.Server, f.StartReplica()} {
+		for range 3 {
+			requests.Go(func() {
+				f.Hub.Via(replica).Post("/telemetry", leak).ExpectStatus(http.StatusOK)
+				replica.DrainOutbox()
+			})
+		}
+	}
+	requests.Wait()
+
+	f.expectEvents("leak_detected")
+	f.expectPushTokens(memberToken, ownerToken)
+}
+
+func TestOutbox_RepeatsThePushOfAStalledReplicaAfterItsLease(t *testing.T) {
+	f := startHome(t)
+	started := make(chan struct{}, 1)
+	f.runReplica(func(context.Context, push.Message) error {
+		started <- struct{}{}
+		<-t.Context().Done()
+		return nil
+	}, nil)
+	f.report(buildLeak(kitchenID))
+	receive(t, started)
+
+	f.Advance(29 * time.Second)
+	f.expectPushCount(0)
+	f.Advance(time.Second)
+	f.expectPushCount(1)
+}
+
+func TestOutbox_DoesNotRepeatAPushWhoseConnectionWasDroppedAfterSending(t *testing.T) {
+	var f *fixture
+	f = startHome(t, interceptPushes(func() error {
+		f.terminateConnections()
+		return nil
+	}))
+	f.report(buildLeak(kitchenID))
+	f.DrainOutbox()
+
+	f.Restart()
+	f.Advance(time.Minute)
+
+	f.expectPushCount(1)
+}
+
+func TestOutbox_DeliversAPushWhileAnotherPushAndAMailHang(t *testing.T) {
+	f := startHome(t)
+	hanging, delivered := make(chan struct{}, 2), make(chan string, 1)
+	hang := func() error {
+		hanging <- struct{}{}
+		<-t.Context().Done()
+		return nil
+	}
+	f.runReplica(func(_ context.Context, message push.Message) error {
+		if message.Body == "Kitchen detected water. The water is off." {
+			return hang()
+		}
+		delivered <- message.Body
+		return nil
+	}, func(context.Context, mail.Message) error { return hang() })
+	f.Owner.Post(f.Path("/members"), object{"email": "member@example.com"}).ExpectStatus(http.StatusCreated)
+	f.report(buildLeak(kitchenID))
+	receive(t, hanging)
+	receive(t, hanging)
+
+	f.report(buildLeak(laundryID))
+
+	servertest.ExpectEqual(t, "Laundry detected water. The water is off.", receive(t, delivered))
+}
+
+func TestOutbox_MeasuresTheTimeFromLeakToPush(t *testing.T) {
+	f := startHome(t)
+	f.report(buildLeak(kitchenID))
+
+	f.Jump(2 * time.Second)
+	f.DrainOutbox()
+
+	families, err := f.Metrics.Gather()
+	if err != nil {
+		t.Fatal(err)
+	}
+	var actual float64
+	for _, family := range families {
+		if family.GetName() == "mainstay_leak_to_push_seconds" {
+			actual = family.GetMetric()[0].GetHistogram().GetSampleSum()
+		}
+	}
+	servertest.ExpectEqual(t, 2, actual)
+}

@@ -1,0 +1,83 @@
+package telemetry
+
+import (
+	"testing"
+
+	"github.com/google/uuid"
+
+	"mainstay/internal/api"
+	"mainstay/internal/protocol"
+)
+
+const (
+	addDetector = `{"devices":[{"id":"DEVICE","type":"leak_detector","status":"ok","battery":80}]}`
+	allSettings = `{"settings":{"protectMode":true,"maxFlowGpm":10,"maxDurationMin":60,"nightlyCycleTime":"02:00","hardnessGrains":15}}`
+)
+
+func mergeAll(t *testing.T, bodies ...string) (state *api.ReportedState) {
+	t.Helper()
+	for _, body := range bodies {
+		state = MergeState(state, mustDecode(t, body))
+	}
+	return state
+}
+
+func TestMergeState_AddsADeviceWithADefaultName(t *testing.T) {
+	expected := []api.Device{{ID: uuid.MustParse(deviceID), Type: "leak_detector", Name: "Leak detector", Status: "ok", Battery: new(80), AddedAt: &now}}
+
+	expectEqual(t, expected, mergeAll(t, addDetector).Devices)
+}
+
+func TestMergeState_AddsNoDeviceWithoutAType(t *testing.T) {
+	expectEqual(t, []api.Device{}, mergeAll(t, `{"devices":[{"id":"DEVICE","status":"ok"}]}`).Devices)
+}
+
+func TestMergeState_AddsNoDevicePastTheLimit(t *testing.T) {
+	full := &api.ReportedState{Devices: make([]api.Device, protocol.MaxDevices)}
+
+	expectEqual(t, protocol.MaxDevices, len(MergeState(full, mustDecode(t, addDetector)).Devices))
+}
+
+func TestMergeState_KeepsAnOmittedReading(t *testing.T) {
+	expectEqual(t, new(80), mergeAll(t, addDetector, `{"devices":[{"id":"DEVICE","status":"ok"}]}`).Devices[0].Battery)
+}
+
+func TestMergeState_KeepsTheStatusWhenTheListIsOmitted(t *testing.T) {
+	expectEqual(t, "ok", mergeAll(t, addDetector, `{}`).Devices[0].Status)
+}
+
+func TestMergeState_KeepsADeviceThatWasPairedAgainAfterItsRemoval(t *testing.T) {
+	events := `{"events":[{"type":"device_removed","deviceId":"DEVICE"},{"type":"device_added","deviceId":"DEVICE"}]}`
+
+	expectEqual(t, 1, len(mergeAll(t, addDetector, events).Devices))
+}
+
+func TestMergeState_LeavesThePreviousStateUnchanged(t *testing.T) {
+	previous := mergeAll(t, addDetector)
+
+	MergeState(previous, mustDecode(t, `{"devices":[]}`))
+
+	expectEqual(t, mergeAll(t, addDetector), previous)
+}
+
+func TestMergeState_KeepsTheCloseReasonOnlyWhileClosed(t *testing.T) {
+	closed := `{"valve":{"position":"closed","protectMode":true,"closeCount":3,"closeReason":"high_flow"}}`
+
+	expectEqual(t, mergeAll(t, closed).Valve, mergeAll(t, closed, `{"valve":{"position":"closed"}}`).Valve)
+	expectEqual(t, &api.Valve{Position: "moving", ProtectMode: true, CloseCount: new(3)}, mergeAll(t, closed, `{"valve":{"position":"moving"}}`).Valve)
+}
+
+func TestMergeState_AppliesPartialSettings(t *testing.T) {
+	expected := mergeAll(t, allSettings).Settings
+	expected.AwayMode = true
+
+	expectEqual(t, expected, mergeAll(t, allSettings, `{"settings":{"awayMode":true}}`).Settings)
+}
+
+func TestMergeState_IgnoresSettingsOutOfRange(t *testing.T) {
+	expectEqual(t, 10, mergeAll(t, allSettings, `{"settings":{"maxFlowGpm":99}}`).Settings.MaxFlowGpm)
+}
+
+func TestMergeState_HasNoSettingsUntilAllLimitsAreKnown(t *testing.T) {
+	expectEqual(t, nil, mergeAll(t, `{"settings":{"awayMode":true}}`).Settings)
+}
