@@ -83,12 +83,14 @@ func (c *Controller) startValveMove(target api.ValvePosition, userID *uuid.UUID)
 	c.Valve.IsFailureReported = false
 }
 
-// updateValve keeps driving every valve that is not at the target, also after a fault.
+// updateValve keeps driving every valve toward the target, also after a fault.
 func (c *Controller) updateValve() {
 	var laggingValve *Device
 	for _, device := range c.Devices {
-		if c.isValveLagging(device) {
+		if device.Type == api.DeviceTypeValve {
 			c.hardware.MoveValve(device.ID, c.Valve.Target)
+		}
+		if c.isValveLagging(device) {
 			laggingValve = device
 		}
 	}

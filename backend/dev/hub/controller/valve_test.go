@@ -95,3 +95,13 @@ func TestValve_IsAbsentAfterTheLastOneIsRemoved(t *testing.T) {
 	expectEqual(t, nil, f.ReportState().Valve)
 	f.expectOutcome("no_valve", "close_valve", api.CommandArgs{})
 }
+
+func TestValve_StaysOpenWhenAStalledCloseWasTakenBack(t *testing.T) {
+	f := newFixture(t)
+	f.valve.IsStalled = true
+	closeValve(f)
+	f.runCommand("open_valve", f.getOpenArgs())
+	f.valve.IsStalled = false
+	f.advance(5 * time.Second)
+	f.expectPosition("open")
+}
