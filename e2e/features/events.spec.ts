@@ -47,6 +47,6 @@ test('names the member who closed the valve', async ({ simulator, phone }) => {
   await simulator.createHome({ events: true, members: [MEMBER_EMAIL] });
   await phone.signIn();
   await phone.openTab('Events');
-  await phone.tapButton(/Valve closed .*by member@example.com/);
+  await phone.tapButton(/Valve closed .*by member/);
   await expect(phone.getText('By member@example.com')).toBeVisible();
 });

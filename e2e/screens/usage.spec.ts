@@ -10,7 +10,7 @@ test('usage', async ({ simulator, phone, captureScreen }) => {
   await expect(getHourlyChart(phone)).toHaveAccessibleName(/Yesterday/);
   await captureScreen('usage');
 
-  await phone.setNetwork('none');
+  await simulator.setServerRunning(false);
   await phone.tapButton('Previous day');
   await expect(phone.getText("Couldn't load this chart.")).toBeVisible();
   await captureScreen('usage-offline');

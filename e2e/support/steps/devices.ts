@@ -12,7 +12,7 @@ export function buildDeviceSpecs(deviceCount: number): DeviceSpec[] {
 
 /** Opens the list of devices from the Dashboard's system health. */
 export function openDevices(phone: Phone) {
-  return phone.tapButton(/Everything is working|attention|No devices/);
+  return phone.tapButton(/Everything is working|attention|Your hub is online/);
 }
 
 /** Opens a device from its card on the Dashboard. */

@@ -39,7 +39,7 @@ describe('readings', () => {
     expect(screen.getByText('Dry')).toBeOnTheScreen();
     expect(getReadings()).toEqual([
       'Battery: 86%',
-      'Signal: Strong · -58 dBm',
+      'Signal: Strong (-58 dBm)',
       'Temperature: 68 °F',
       'Firmware: 2.1.0',
     ]);
@@ -58,7 +58,7 @@ describe('readings', () => {
   it('shows no battery, salt or warning for a filter without them', async () => {
     await renderDevice([buildDevice({ type: 'filter', battery: null })]);
     expect(getReadings()).toEqual([
-      'Signal: Strong · -58 dBm',
+      'Signal: Strong (-58 dBm)',
       'Firmware: 2.1.0',
     ]);
     expect(screen.queryByText(/^This device/)).toBeNull();

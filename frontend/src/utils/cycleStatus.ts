@@ -6,6 +6,8 @@ import { formatAge } from './time';
 
 type CycleStatus = { label: string; tone: Tone; icon?: IconName };
 
+const RECENT_CYCLE_AGE_MS = 3_600_000;
+
 /** A device that is offline or faulty cannot start a cycle. */
 export function isOperational({ status }: Device): boolean {
   return status === 'ok';
@@ -45,10 +47,12 @@ export function describeLastCycle(
   now: number,
 ): string {
   const kindLabel = CYCLE_KIND_LABELS[kind];
-  if (cycle?.state === 'done' && cycle.endedAt) {
-    return `${kindLabel} done ${formatAge(cycle.endedAt, now)}`;
+  const doneAt = cycle?.state === 'done' ? cycle.endedAt : undefined;
+  if (doneAt && now - Date.parse(doneAt) < RECENT_CYCLE_AGE_MS) {
+    return `${kindLabel} done ${formatAge(doneAt, now)}`;
   }
-  return device.lastCycleAt
-    ? `Last ${kindLabel.toLowerCase()} ${formatAge(device.lastCycleAt, now)}`
-    : `No ${kindLabel.toLowerCase()} finished yet`;
+  const lastCycleAt = doneAt ?? device.lastCycleAt;
+  return lastCycleAt
+    ? `Last ${kindLabel.toLowerCase()} ${formatAge(lastCycleAt, now)}`
+    : 'No cycle yet';
 }

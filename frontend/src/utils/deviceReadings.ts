@@ -3,6 +3,15 @@ import { describeSignal } from './deviceText';
 import { buildReading, formatPercent, type Reading } from './readings';
 import { formatTemperature, formatVolume } from './units';
 
+export function getTreatmentReadings(device: Device, units: Units): Reading[] {
+  return [
+    ...buildReading('Salt', device.saltPercent, formatPercent),
+    ...buildReading('Capacity left', device.capacityGallons, (gallons) =>
+      formatVolume(gallons, units),
+    ),
+  ];
+}
+
 /** Leaves out every reading that `device` does not have. */
 export function getDeviceReadings(device: Device, units: Units): Reading[] {
   return [
@@ -10,15 +19,12 @@ export function getDeviceReadings(device: Device, units: Units): Reading[] {
     ...buildReading(
       'Signal',
       device.rssi,
-      (rssi) => `${describeSignal(rssi).label} · ${rssi} dBm`,
+      (rssi) => `${describeSignal(rssi).label} (${rssi} dBm)`,
     ),
     ...buildReading('Temperature', device.temperatureF, (temperatureF) =>
       formatTemperature(temperatureF, units),
     ),
-    ...buildReading('Salt', device.saltPercent, formatPercent),
-    ...buildReading('Capacity left', device.capacityGallons, (gallons) =>
-      formatVolume(gallons, units),
-    ),
+    ...getTreatmentReadings(device, units),
     ...buildReading('Firmware', device.firmware || undefined, String),
   ];
 }

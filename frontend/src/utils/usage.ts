@@ -4,7 +4,7 @@ import type { Units, UsageBucket } from '../api/types';
 import { toHomeDate } from './time';
 import { convertFromGallons } from './units';
 
-export type RecordedBucket = UsageBucket & { gallons: number };
+type RecordedBucket = UsageBucket & { gallons: number };
 
 export function isRecorded(bucket: UsageBucket): bucket is RecordedBucket {
   return bucket.gallons !== null;
@@ -26,13 +26,16 @@ export function getBucketVolumes(buckets: UsageBucket[], units: Units) {
   );
 }
 
-/** Returns the first bucket with the most gallons, or undefined if no water was used. */
-export function findHighestBucket(buckets: UsageBucket[]) {
-  const recordedBuckets = buckets.filter(isRecorded);
-  const maxGallons = Math.max(...recordedBuckets.map(({ gallons }) => gallons));
-  return recordedBuckets.find(
-    ({ gallons }) => gallons > 0 && gallons === maxGallons,
-  );
+/** Returns the first bucket with the highest `field`, or undefined if no water was used. */
+export function findHighestBucket(
+  buckets: UsageBucket[],
+  field: 'gallons' | 'peakGpm' = 'gallons',
+) {
+  const maxValue = Math.max(0, ...buckets.map((bucket) => bucket[field] ?? 0));
+  if (maxValue === 0) return undefined;
+  return buckets
+    .filter(isRecorded)
+    .find((bucket) => bucket[field] === maxValue);
 }
 
 /** Averages the recorded days except the last of `days`, which is incomplete. */

@@ -1,5 +1,10 @@
 import type { Units, UsageBucket } from '../api/types';
-import { formatFlow, formatVolume } from './units';
+import {
+  convertFromGallons,
+  formatFlow,
+  formatNumber,
+  formatVolume,
+} from './units';
 import { findHighestBucket, formatBucketStart, getDailyAverage } from './usage';
 
 export const DAY_PATTERN = 'MMM d';
@@ -20,7 +25,7 @@ export function describeBucket(
 export function describeDailyAverage(days: UsageBucket[], units: Units) {
   const average = getDailyAverage(days);
   if (average === undefined) return 'Your daily average starts tomorrow';
-  return `Average ${formatVolume(Math.round(average), units)} a day`;
+  return `Average ${formatNumber(convertFromGallons(average, units))} ${units} a day`;
 }
 
 export function summarizeDays(days: UsageBucket[], units: Units): string {

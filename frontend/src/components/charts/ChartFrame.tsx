@@ -26,7 +26,6 @@ type Props = {
 
 const TOP_INSET = 10;
 const BOTTOM_INSET = 2;
-const VERTICAL_AXIS_WIDTH = 34;
 
 /** The grid and both axes of a chart, as wide as its parent. */
 export function ChartFrame({
@@ -44,8 +43,8 @@ export function ChartFrame({
   const getY = (value: number) =>
     TOP_INSET + valueHeight * (1 - value / axisMaximum);
   const plot = { width, height, getY };
-  const ticks = [0, axisMaximum / 2, axisMaximum];
-  const tickOffset = (typography.small.lineHeight * textScale) / 2;
+  const ticks = [axisMaximum, axisMaximum / 2, 0];
+  const tickHeight = typography.small.lineHeight * textScale;
 
   return (
     <View style={styles.row}>
@@ -69,14 +68,17 @@ export function ChartFrame({
         <HorizontalAxis labels={labels} />
         {renderOverlay?.(plot)}
       </View>
-      <View style={{ width: VERTICAL_AXIS_WIDTH * textScale }}>
+      <View
+        style={[
+          styles.verticalAxis,
+          {
+            marginTop: TOP_INSET - tickHeight / 2,
+            height: valueHeight + tickHeight,
+          },
+        ]}
+      >
         {ticks.map((tick) => (
-          <AxisText
-            key={tick}
-            style={[styles.tick, { top: getY(tick) - tickOffset }]}
-          >
-            {formatNumber(tick, 0)}
-          </AxisText>
+          <AxisText key={tick}>{formatNumber(tick)}</AxisText>
         ))}
       </View>
     </View>
@@ -84,12 +86,11 @@ export function ChartFrame({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
+  row: { flexDirection: 'row', gap: spacing.xs + 2 },
   plot: { flex: 1, gap: spacing.xs },
-  tick: {
-    position: 'absolute',
-    left: -spacing.lg,
-    right: 0,
-    textAlign: 'right',
+  verticalAxis: {
+    minWidth: spacing.xl,
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
   },
 });

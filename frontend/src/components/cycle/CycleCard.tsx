@@ -6,12 +6,13 @@ import { useReportedState } from '../../hooks/useReportedState';
 import { useLayout } from '../../theme';
 import { describeLastCycle, getCycleStatus } from '../../utils/cycleStatus';
 import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from '../../utils/cycleText';
-import { DEVICE_TYPES } from '../../utils/deviceText';
+import { describeDeviceStatus, DEVICE_TYPES } from '../../utils/deviceText';
 import { joinParts } from '../../utils/eventText';
 import { Banner, Card, RowContent, StatusPill, Text } from '../common';
 import { CancelCycleButton } from './CancelCycleButton';
 import { CycleProgress } from './CycleProgress';
 import { StartCycleButton } from './StartCycleButton';
+import { TreatmentLevels } from './TreatmentLevels';
 
 type Props = { device: Device; kind: CycleKind };
 
@@ -24,7 +25,7 @@ export function CycleCard({ device, kind }: Props) {
   const status = getCycleStatus(device, cycle, isLive);
   const subtitle =
     cycle?.state === 'running'
-      ? `${CYCLE_KIND_LABELS[kind]} in progress`
+      ? describeDeviceStatus(device, { cycle }).text
       : describeLastCycle(device, kind, cycle, now);
   const { isLargeText } = useLayout();
   return (
@@ -36,13 +37,14 @@ export function CycleCard({ device, kind }: Props) {
         value={isLargeText ? status.label : undefined}
         trailing={!isLargeText && <StatusPill {...status} />}
       />
+      {cycle?.state !== 'running' && <TreatmentLevels device={device} />}
       <CycleCardBody device={device} kind={kind} cycle={cycle} />
     </Card>
   );
 }
 
 function CycleCardBody({ device, kind, cycle }: Props & { cycle?: Cycle }) {
-  const { formatInlineDayAndTime } = useHomeTime();
+  const { formatTime, formatInlineDayAndTime } = useHomeTime();
   const kindLabel = CYCLE_KIND_LABELS[kind];
   switch (cycle?.state) {
     case 'running':
@@ -67,7 +69,7 @@ function CycleCardBody({ device, kind, cycle }: Props & { cycle?: Cycle }) {
             title={`${kindLabel} tonight`}
             message={
               cycle.scheduledFor
-                ? `Starts ${formatInlineDayAndTime(cycle.scheduledFor)}`
+                ? `Starts at ${formatTime(cycle.scheduledFor)}`
                 : undefined
             }
           />

@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useIsOwner } from '../../hooks/useHubs';
 import { useReportedState } from '../../hooks/useReportedState';
-import { useLayout } from '../../theme';
 import { getCycleKind } from '../../utils/cycleProgress';
 import { EmptyState, TwoColumns } from '../common';
 import { CycleCard } from './CycleCard';
+import { CycleSettingsCard } from './CycleSettingsCard';
 import { LeakAlertBanner } from './LeakAlertBanner';
 
 export function CycleCardGrid() {
   const navigation = useNavigation();
   const isOwner = useIsOwner();
-  const { isTablet } = useLayout();
   const devices = useReportedState((state) => state.devices) ?? [];
   const cards = devices.flatMap((device) => {
     const kind = getCycleKind(device);
@@ -40,17 +39,19 @@ export function CycleCardGrid() {
       />
     );
   }
+  const leftCount = Math.ceil(cards.length / 2);
   return (
     <>
       <LeakAlertBanner />
-      {isTablet ? (
-        <TwoColumns
-          left={cards.filter((_, index) => index % 2 === 0)}
-          right={cards.filter((_, index) => index % 2 === 1)}
-        />
-      ) : (
-        cards
-      )}
+      <TwoColumns
+        left={cards.slice(0, leftCount)}
+        right={
+          <>
+            {cards.slice(leftCount)}
+            <CycleSettingsCard />
+          </>
+        }
+      />
     </>
   );
 }

@@ -25,7 +25,7 @@ export function StartModeSheet({
     <Sheet
       {...sheetProps}
       icon="autorenew"
-      message={`Water that you use while ${deviceName} runs its cycle is untreated, so night is the best time.`}
+      message={`${deviceName} doesn't treat your water while its cycle runs.`}
     >
       <Button
         label="Start now"

@@ -1,6 +1,9 @@
+import { format } from 'date-fns/format';
+
 import type { Device } from '../../api/types';
 import { useIsHubReachable } from '../../hooks/useConnection';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
+import { useHomeTime } from '../../hooks/useHomeTime';
 import { useIsOwner } from '../../hooks/useHubs';
 import { useUnits } from '../../hooks/useUser';
 import { useOpenTab } from '../../navigation/useOpenTab';
@@ -8,6 +11,7 @@ import { getCycleKind } from '../../utils/cycleProgress';
 import { CYCLE_KIND_LABELS } from '../../utils/cycleText';
 import { getDeviceReadings } from '../../utils/deviceReadings';
 import { DEVICE_TYPES } from '../../utils/deviceText';
+import { joinParts } from '../../utils/eventText';
 import {
   DetailHeader,
   ListRow,
@@ -24,6 +28,7 @@ type Props = { device: Device; onRemoved?: () => void };
 
 export function DeviceDetail({ device, onRemoved }: Props) {
   const openTab = useOpenTab();
+  const { toDate } = useHomeTime();
   const isOwner = useIsOwner();
   const isLive = useIsHubReachable() && device.status !== 'offline';
   const readings = getDeviceReadings(device, useUnits());
@@ -36,7 +41,11 @@ export function DeviceDetail({ device, onRemoved }: Props) {
         icon={icon}
         tone={tone}
         title={device.name}
-        subtitle={typeLabel}
+        subtitle={joinParts(
+          typeLabel,
+          device.addedAt &&
+            `added ${format(toDate(device.addedAt), 'MMM d, yyyy')}`,
+        )}
         status={<StatusPill label={statusText} tone={tone} />}
       />
       <DeviceNotices device={device} />

@@ -14,7 +14,7 @@ export function DeviceRow({ device, isSelected, onPress }: Props) {
       icon={icon}
       tone={tone}
       title={device.name}
-      subtitle={joinParts(label, text)}
+      subtitle={label === device.name ? text : joinParts(label, text)}
       selected={isSelected}
       onPress={onPress}
     />

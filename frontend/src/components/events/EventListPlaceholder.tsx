@@ -13,7 +13,7 @@ type Props = {
 export function EventListPlaceholder({ query, filter, onClearFilter }: Props) {
   const isFiltered = filter !== ALL_EVENTS_FILTER;
   return (
-    <Screen onRefresh={query.refetch}>
+    <Screen width="wide" onRefresh={query.refetch}>
       <QueryView
         query={query}
         skeleton={<Skeleton heights={[64, 64, 64, 64, 64, 64]} />}
@@ -24,7 +24,7 @@ export function EventListPlaceholder({ query, filter, onClearFilter }: Props) {
             title={filter.emptyTitle}
             message={
               isFiltered
-                ? 'When it happens, it will be listed here.'
+                ? 'Events of this kind will be listed here.'
                 : 'Add a device or work the valve, and it will be listed here.'
             }
             action={

@@ -16,6 +16,11 @@ type Props = {
   onSelect: (event: HubEvent) => void;
 };
 
+/** A zero-width space lets a narrow row wrap an address at its `@`. */
+function allowBreakInEmail(text: string): string {
+  return text.replace('@', '\u200B@');
+}
+
 /** The rows of a day are separate list cells that together look like one card. */
 export const EventRow = memo(function EventRow({
   event,
@@ -26,6 +31,7 @@ export const EventRow = memo(function EventRow({
 }: Props) {
   const { colors } = useTheme();
   const { id: userId, units } = useUser();
+  const description = describeEvent(event, { units, userId });
   return (
     <View
       style={[
@@ -37,7 +43,8 @@ export const EventRow = memo(function EventRow({
     >
       {!isFirstOfDay && <Divider />}
       <ListRow
-        {...describeEvent(event, { units, userId })}
+        {...description}
+        subtitle={allowBreakInEmail(description.subtitle)}
         value={formatTime(toHomeDate(event.createdAt))}
         chevron={false}
         selected={isSelected}

@@ -1,6 +1,5 @@
 import type { UsageBucket } from '../../api/types';
 import { useUnits } from '../../hooks/useUser';
-import { useLayout } from '../../theme';
 import { formatBucketStart, getBucketVolumes } from '../../utils/usage';
 import {
   DAY_PATTERN,
@@ -13,6 +12,7 @@ import { Card, RowContent } from '../common';
 
 type Props = {
   days: UsageBucket[];
+  height: number;
   selectedIndex: number;
   onSelect: (index: number) => void;
 };
@@ -30,9 +30,13 @@ function getDayLabels(days: UsageBucket[]) {
   );
 }
 
-export function DailyUsageCard({ days, selectedIndex, onSelect }: Props) {
+export function DailyUsageCard({
+  days,
+  height,
+  selectedIndex,
+  onSelect,
+}: Props) {
   const units = useUnits();
-  const { isTablet } = useLayout();
   return (
     <Card>
       <RowContent
@@ -42,7 +46,7 @@ export function DailyUsageCard({ days, selectedIndex, onSelect }: Props) {
       <BarChart
         values={getBucketVolumes(days, units)}
         labels={getDayLabels(days)}
-        height={isTablet ? 140 : 112}
+        height={height}
         summary={summarizeDays(days, units)}
         describeBar={(index) => describeBucket(days[index], DAY_PATTERN, units)}
         selectedIndex={selectedIndex}

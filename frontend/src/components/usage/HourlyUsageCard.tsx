@@ -5,7 +5,7 @@ import type { UsageBucket } from '../../api/types';
 import { useHomeTime } from '../../hooks/useHomeTime';
 import { useHourlyUsage } from '../../hooks/useUsage';
 import { useUnits } from '../../hooks/useUser';
-import { spacing, useLayout } from '../../theme';
+import { spacing } from '../../theme';
 import { formatDay, toHomeDate } from '../../utils/time';
 import {
   formatBucketStart,
@@ -24,6 +24,7 @@ import { Card, IconButton, RowContent } from '../common';
 
 type Props = {
   day: UsageBucket;
+  height: number;
   hasPrevious: boolean;
   hasNext: boolean;
   onStep: (dayCount: 1 | -1) => void;
@@ -46,10 +47,15 @@ function getHourLabels(hours: UsageBucket[]) {
   ];
 }
 
-export function HourlyUsageCard({ day, hasPrevious, hasNext, onStep }: Props) {
+export function HourlyUsageCard({
+  day,
+  height,
+  hasPrevious,
+  hasNext,
+  onStep,
+}: Props) {
   const units = useUnits();
   const { today } = useHomeTime();
-  const height = useLayout().isTablet ? 116 : 88;
   const query = useHourlyUsage(getBucketDate(day));
   const [selectedStart, setSelectedStart] = useState<string>();
 

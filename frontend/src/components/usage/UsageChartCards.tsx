@@ -6,11 +6,15 @@ import { QueryView } from '../connection/QueryView';
 import { DailyUsageCard } from './DailyUsageCard';
 import { HourlyUsageCard } from './HourlyUsageCard';
 
-type Props = {
+export type DateSelection = {
   /** The selected `yyyy-MM-dd`. Today is selected when it is undefined or out of range. */
   date: string | undefined;
   onDateChange: (date: string) => void;
 };
+
+type Props = DateSelection & { chartHeight?: number };
+
+const HOURLY_HEIGHT_RATIO = 0.8;
 
 /** The daily chart and the hourly chart of the day that is selected in it. */
 export function UsageChartCards(props: Props) {
@@ -29,6 +33,7 @@ function LoadedChartCards({
   days,
   date,
   onDateChange,
+  chartHeight = 112,
 }: Props & { days: UsageBucket[] }) {
   const dateIndex = days.findIndex((day) => getBucketDate(day) === date);
   const selectedIndex = dateIndex === -1 ? days.length - 1 : dateIndex;
@@ -45,7 +50,7 @@ function LoadedChartCards({
         <EmptyState
           icon="chart-bar"
           title="No usage recorded yet."
-          message="Run a tap for a minute. Once your hub has a valve, every hour of use shows up here."
+          message="Run a tap. Usage shows up a minute after water flows through your valve."
         />
       </Card>
     );
@@ -54,11 +59,13 @@ function LoadedChartCards({
     <>
       <DailyUsageCard
         days={days}
+        height={chartHeight}
         selectedIndex={selectedIndex}
         onSelect={selectDay}
       />
       <HourlyUsageCard
         day={selectedDay}
+        height={Math.round(chartHeight * HOURLY_HEIGHT_RATIO)}
         hasPrevious={selectedIndex > 0}
         hasNext={selectedIndex < days.length - 1}
         onStep={(step) => selectDay(selectedIndex + step)}

@@ -32,9 +32,9 @@ export function UsageTotalsCard() {
             {label}
           </Text>
           <Text variant="headline">
-            {formatVolumeValue(usage.totals[period], units)}
+            {formatVolumeValue(usage.totals[period], units)}{' '}
             <Text variant="caption" color="muted">
-              {` ${units}`}
+              {units}
             </Text>
           </Text>
         </View>
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
-    columnGap: spacing.sm,
+    columnGap: spacing.xs,
   },
 });
