@@ -27,7 +27,7 @@ export function Header({ leading, children, trailing }: Props) {
           {leading}
         </View>
         <View style={styles.title}>{children}</View>
-        <View style={[styles.trailing, { minWidth: sideWidth }]}>
+        <View style={[styles.trailing, { flexBasis: sideWidth }]}>
           {trailing}
         </View>
       </View>
