@@ -65,7 +65,7 @@ func (e Evidence) hasConditionEnded(progress Progress) bool {
 	case api.EventTypeHighFlow, api.EventTypeLongFlow:
 		return progress.Shutoff == ShutoffReopened || e.isValveRemoved()
 	case api.EventTypeShutoffFailed:
-		return e.hasValvePosition(api.ValvePositionClosed) || e.isValveRemoved() || e.isDeviceRemoved()
+		return e.hasValvePosition(api.ValvePositionClosed) || e.isValveRemoved()
 	case api.EventTypeLongFlowWarning:
 		return e.isFlowBelow(minFlowGpm) || e.hasValvePosition(api.ValvePositionClosed) || e.isFlowAllowed(progress)
 	case api.EventTypeAbnormalUsage:

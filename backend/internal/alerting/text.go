@@ -18,6 +18,7 @@ type Notice struct {
 	Payload    api.EventPayload
 	// State is the hub's state now, and may be nil.
 	State           *api.ReportedState
+	IsCleared       bool
 	LeakAlertActive bool
 	Units           api.Units
 }
@@ -50,6 +51,9 @@ func (n Notice) FormatTitle() string {
 // mentions an active leak, because a phone that is offline keeps only the latest push.
 func (n Notice) FormatBody() string {
 	sentences := []string{n.formatCause()}
+	if n.IsCleared {
+		sentences = append(sentences, "This alert has since cleared.")
+	}
 	mentionsLeak := n.LeakAlertActive && n.EventType != api.EventTypeLeakDetected
 	if mentionsLeak {
 		sentences = append(sentences, "A leak alert is still active.")

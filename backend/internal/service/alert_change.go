@@ -97,6 +97,21 @@ func (c *hubChange) clearHubAlert(ctx context.Context, eventType api.EventType) 
 	return c.saveAlert(ctx, alert)
 }
 
+// endAlertsOfRemovedDevice spares a leak that the device reported after it was paired again.
+func (c *hubChange) endAlertsOfRemovedDevice(ctx context.Context, removal telemetry.Event) error {
+	for _, alert := range c.getUnclearedAlerts() {
+		isLaterLeak := alert.EventType == api.EventTypeLeakDetected && alert.Progress.EventAt.After(removal.TS)
+		if !alerting.IsSameDevice(alert.DeviceID, removal.DeviceID) || isLaterLeak {
+			continue
+		}
+		alert.Progress.HasConditionEnded = true
+		if err := c.saveAlert(ctx, alert); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 // saveAlert writes alert, as cleared if its progress says that it is over.
 func (c *hubChange) saveAlert(ctx context.Context, alert *db.Alert) error {
 	if alert.Progress.IsCleared(alert.EventType, alert.State == api.AlertStateAcknowledged) {

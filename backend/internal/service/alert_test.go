@@ -95,6 +95,16 @@ func TestAlert_ClearsWhenItsDeviceIsRemoved(t *testing.T) {
 	f.expectAlerts()
 }
 
+func TestAlert_ClearsWhenTheRemovalOfItsDeviceArrivesLate(t *testing.T) {
+	f := startHome(t)
+	f.report(object{"sequence": 9, "devices": buildDevices(uuid.Nil, nil)[1:]})
+	f.expectAlerts("device_offline active")
+
+	f.report(object{"sequence": 8, "ts": f.Now().Add(-time.Second), "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
+
+	f.expectAlerts()
+}
+
 func TestAlert_WithoutAReadingClearsAfterAnAcknowledgement(t *testing.T) {
 	f := startHome(t)
 	f.reportEvent(object{"type": "salt_low", "deviceId": softenerID})

@@ -31,9 +31,15 @@ func (c *hubChange) recordReportedEvents(ctx context.Context, message *telemetry
 		if err := c.raiseAlert(ctx, *stored, event, message.Sequence); err != nil {
 			return err
 		}
+		if event.Type != api.EventTypeDeviceRemoved || event.DeviceID == nil {
+			continue
+		}
 		// telemetry.MergeState has applied the removals of a current message.
-		if !isCurrent && event.Type == api.EventTypeDeviceRemoved && event.DeviceID != nil {
+		if !isCurrent {
 			telemetry.RemoveDevice(c.hub.ReportedState, *event.DeviceID)
+		}
+		if err := c.endAlertsOfRemovedDevice(ctx, event); err != nil {
+			return err
 		}
 	}
 	return nil

@@ -130,7 +130,8 @@ func TestOutbox_DoesNotRepeatAPushWhoseConnectionWasDroppedAfterSending(t *testi
 		return nil
 	}))
 	f.report(buildLeak(kitchenID))
-	f.DrainOutbox()
+	// The run may fail on another dropped connection after it has sent the push.
+	t.Log(f.Service.RunDueJobs(t.Context(), f.Now()))
 
 	f.Restart()
 	f.Advance(time.Minute)

@@ -43,11 +43,13 @@ func (s *Service) claimPushes(ctx context.Context, claim outbox.Claim, isCritica
 
 // sendPush composes the text at each attempt, so a delayed push says whether the water is off now.
 func (s *Service) sendPush(ctx context.Context, row db.ClaimPushesRow) error {
-	if !row.IsTokenOfMember {
+	isCleared := row.AlertState == api.AlertStateCleared
+	// A long_flow_warning announces a shutoff, which is no longer ahead once it has cleared.
+	if !row.IsTokenOfMember || (isCleared && row.Event.EventType == api.EventTypeLongFlowWarning) {
 		return nil
 	}
 	notice := buildNotice(row.Event, row.HubName, row.ReportedState, row.LeakAlertActive)
-	notice.Units = row.Units
+	notice.Units, notice.IsCleared = row.Units, isCleared
 	err := s.PushSender.Send(ctx, push.Message{
 		Token:    row.Token,
 		Platform: row.Platform,

@@ -146,6 +146,18 @@ func TestPush_OfAWarningThatRecursInsideTheWindowIsMerged(t *testing.T) {
 	f.expectPushCount(1)
 }
 
+func TestPush_OfALongFlowWarningIsDroppedAfterTheShutoff(t *testing.T) {
+	f := startHome(t)
+
+	f.report(object{"valve": buildValve("closed"), "events": []object{
+		{"type": "long_flow_warning", "ts": f.Now().Add(-12 * time.Minute)},
+		{"type": "long_flow"},
+	}})
+
+	f.expectPushCount(1)
+	servertest.ExpectEqual(t, "long_flow", f.Pushes()[0].Data.EventType)
+}
+
 func TestPush_SkipsAMemberWhoDisabledItsType(t *testing.T) {
 	f := startHome(t)
 	preferences := object{"preferences": []object{{"eventType": "low_battery", "enabled": false}}}

@@ -113,8 +113,8 @@ func TestSync_SeesAnUnannouncedChangeAfterTheListenerReconnects(t *testing.T) {
 	f := startHome(t)
 	responses := f.startLongPolls(f.Server, 1)
 
-	f.terminateConnections("UPDATE hubs SET sync_version = 1000")
 	f.Pool.Reset()
+	f.terminateConnections("UPDATE hubs SET sync_version = 1000")
 
 	servertest.ExpectEqual(t, 1000, servertest.Decode[api.HubSync](receive(t, responses)).SyncVersion)
 }

@@ -54,7 +54,7 @@ WITH claimed AS (
     RETURNING *
 )
 SELECT claimed.id, claimed.alert_id, claimed.token, claimed.attempt_count, claimed.created_at,
-    push_tokens.platform, users.units, hubs.name AS hub_name, hubs.reported_state, sqlc.embed(events),
+    alerts.state AS alert_state, push_tokens.platform, users.units, hubs.name AS hub_name, hubs.reported_state, sqlc.embed(events),
     (push_tokens.user_id = memberships.user_id)::boolean AS is_token_of_member,
     EXISTS (
         SELECT FROM alerts AS leak
