@@ -9,8 +9,12 @@ import { useHomeTime, type HomeTime } from './useHomeTime';
 import { useReportedState } from './useReportedState';
 import { useUnits } from './useUser';
 
-function describeWaterSupply(valve: Valve | null, time: HomeTime): string {
-  if (!valve) return 'There is no valve. Shut off the water by hand.';
+function describeWaterSupply(
+  valve: Valve | null,
+  isLive: boolean,
+  time: HomeTime,
+): string {
+  if (!valve) return 'Shut off the water by hand';
   switch (getValvePhase(valve)) {
     case 'closed':
       return valve.changedAt
@@ -19,9 +23,9 @@ function describeWaterSupply(valve: Valve | null, time: HomeTime): string {
     case 'closing':
       return 'Shutting off the water…';
     case 'fault':
-      return 'The water may still be on. Shut it off by hand.';
+      return 'Water may still be on – shut it off by hand';
     default:
-      return 'The water is on';
+      return isLive ? 'The water is on' : 'The water was on when last seen';
   }
 }
 
@@ -52,7 +56,7 @@ export function useAlertText(alert: HomeAlert) {
     title: text.title,
     subtitle,
     summary: isSupplyKnown
-      ? describeWaterSupply(valve, time)
+      ? describeWaterSupply(valve, isHubReachable, time)
       : (text.summary ?? subtitle),
     explanation: text.explanation,
     icon: text.icon ?? EVENT_TYPES[event.type].icon,

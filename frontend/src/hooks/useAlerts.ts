@@ -34,9 +34,10 @@ export function useAlerts() {
       : deriveAlerts(hub, state),
   );
   const serverAlerts = query.data;
+  const isStateNewer = isLocal && !isServerCurrent;
   const alerts = useMemo(
-    () => mergeAlerts(serverAlerts ?? [], derivedAlerts, isLocal),
-    [serverAlerts, derivedAlerts, isLocal],
+    () => mergeAlerts(serverAlerts ?? [], derivedAlerts, isStateNewer),
+    [serverAlerts, derivedAlerts, isStateNewer],
   );
   return { alerts, query };
 }

@@ -4,6 +4,7 @@ import { createFakeBackend, errorReply } from '../../test/fakeBackend';
 import {
   buildAlert,
   buildEvent,
+  buildValve,
   getTimeFromNow,
   HUB_ID,
   SOFTENER_ID,
@@ -59,6 +60,19 @@ describe('a leak', () => {
     await pressButton('Open valve');
 
     expect(backend.state.valve?.position).toBe('open');
+  });
+
+  it('disappears when the valve is reopened while the server is unreachable', async () => {
+    const { backend } = await renderApp({
+      backend: createLeakBackend({ isStillWet: false }),
+      route,
+    });
+
+    backend.server = 'down';
+    backend.updateState({ valve: buildValve() });
+    await advanceTime(5_000);
+
+    expect(screen.queryByText('Leak in Laundry room')).toBeNull();
   });
 
   it('offers to shut off water that is still on', async () => {
@@ -226,6 +240,18 @@ describe('states', () => {
     await pressButton('Retry');
 
     expect(screen.getByText('No active alerts')).toBeOnTheScreen();
+  });
+
+  it('keeps the error on screen while a poll tries again', async () => {
+    const { backend } = await renderApp({
+      backend: createFakeBackend({ server: 'down' }),
+      route,
+    });
+
+    backend.server = 'hanging';
+    await advanceTime(6_000);
+
+    expect(screen.getByText("Couldn't load this")).toBeOnTheScreen();
   });
 
   it('shows cached alerts with their age and no usable control when offline', async () => {

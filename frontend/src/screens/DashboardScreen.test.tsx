@@ -215,6 +215,22 @@ describe('the alert banner', () => {
     expect(screen.getByText('The water is on')).toBeOnTheScreen();
   });
 
+  it('leaves an offline hub to the offline banner', async () => {
+    const alerts = [
+      buildAlert({
+        event: buildEvent({ type: 'device_offline', deviceId: null }),
+      }),
+    ];
+
+    await renderWithState(
+      {},
+      { alerts, hub: 'down', hubs: [buildHub({ online: false })] },
+    );
+
+    expect(screen.getByText("Can't reach your hub")).toBeOnTheScreen();
+    expect(screen.queryByText('Your hub went offline')).toBeNull();
+  });
+
   it('shows the critical alert and counts the others', async () => {
     const backend = createLeakBackend();
     backend.alerts.unshift(

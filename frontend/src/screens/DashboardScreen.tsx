@@ -1,22 +1,27 @@
-import { Screen, Skeleton } from '../components/common';
+import { Screen } from '../components/common';
 import { HubStateView } from '../components/connection/HubStateView';
-import { AddDeviceButton } from '../components/dashboard/AddDeviceButton';
+import {
+  AddDeviceButton,
+  useAddDevicePlacement,
+} from '../components/dashboard/AddDeviceButton';
 import { AlertBanner } from '../components/dashboard/AlertBanner';
 import { DashboardCards } from '../components/dashboard/DashboardCards';
+import { DashboardSkeleton } from '../components/dashboard/DashboardSkeleton';
 import { useHubPolling } from '../hooks/useHubPolling';
-import { useIsOwner } from '../hooks/useHubs';
 
 export function DashboardScreen() {
   const refreshHub = useHubPolling();
-  const isOwner = useIsOwner();
+  const placement = useAddDevicePlacement();
   return (
     <Screen
       width="wide"
       onRefresh={refreshHub}
-      floatingButton={isOwner && <AddDeviceButton />}
+      floatingButton={
+        placement === 'floating' && <AddDeviceButton placement={placement} />
+      }
     >
       <AlertBanner />
-      <HubStateView skeleton={<Skeleton heights={[284, 100, 64, 112]} />}>
+      <HubStateView skeleton={<DashboardSkeleton />}>
         <DashboardCards />
       </HubStateView>
     </Screen>

@@ -113,11 +113,13 @@ export function describeAlert(
       return event.deviceId === null
         ? {
             title: 'Your hub went offline',
+            summary: 'Check its power and internet connection',
             explanation:
               "It can't send you alerts until it is back. Check its power and Wi-Fi.",
           }
         : {
             title: `${name} is offline`,
+            summary: 'Check its power or battery',
             explanation:
               'Check its power or battery, and that it is in range of the hub.',
           };
@@ -149,6 +151,7 @@ export function describeAlert(
     default:
       return {
         title: `${name} has a fault`,
+        summary: 'Check the device',
         explanation: 'Check the device, and restart it if you can.',
       };
   }

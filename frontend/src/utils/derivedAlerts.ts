@@ -99,16 +99,16 @@ function getRank({ state, event }: HomeAlert): number {
 }
 
 /**
- * Adds each derived alert that the server has not raised. With `isStateLive`, also drops each
+ * Adds each derived alert that the server has not raised. With `isStateNewer`, also drops each
  * critical server alert whose condition the hub no longer reports.
  */
 export function mergeAlerts(
   serverAlerts: Alert[],
   derivedAlerts: HomeAlert[] | null | undefined,
-  isStateLive: boolean,
+  isStateNewer: boolean,
 ): HomeAlert[] {
   const isResolved = (alert: Alert) =>
-    isStateLive &&
+    isStateNewer &&
     alert.event.severity === 'critical' &&
     derivedAlerts?.every((derived) => !isSameCondition(alert, derived));
   return [

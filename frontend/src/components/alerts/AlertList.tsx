@@ -9,8 +9,11 @@ type Props = {
   openedAlertId?: string;
 };
 
-function AlertColumns({ alerts, openedAlertId }: Props) {
-  const { isTablet } = useLayout();
+function AlertColumns({
+  alerts,
+  openedAlertId,
+  hasTwoColumns,
+}: Props & { hasTwoColumns: boolean }) {
   const cards = alerts.map((alert) => (
     <AlertCard
       key={alert.id}
@@ -18,7 +21,7 @@ function AlertColumns({ alerts, openedAlertId }: Props) {
       isHighlighted={alert.id === openedAlertId}
     />
   ));
-  if (!isTablet || cards.length < 2) return cards;
+  if (!hasTwoColumns || cards.length === 0) return cards;
   return (
     <TwoColumns
       left={cards.filter((_, index) => index % 2 === 0)}
@@ -28,6 +31,7 @@ function AlertColumns({ alerts, openedAlertId }: Props) {
 }
 
 export function AlertList({ alerts, openedAlertId }: Props) {
+  const hasTwoColumns = useLayout().isTablet && alerts.length > 1;
   const openedAlerts = alerts.filter(({ id }) => id === openedAlertId);
   const otherAlerts = alerts.filter(({ id }) => id !== openedAlertId);
   const activeAlerts = otherAlerts.filter(({ state }) => state === 'active');
@@ -37,13 +41,14 @@ export function AlertList({ alerts, openedAlertId }: Props) {
   return (
     <>
       <AlertColumns
+        hasTwoColumns={hasTwoColumns}
         alerts={[...openedAlerts, ...activeAlerts]}
         openedAlertId={openedAlertId}
       />
       {acknowledgedAlerts.length > 0 && (
         <SectionTitle>Acknowledged</SectionTitle>
       )}
-      <AlertColumns alerts={acknowledgedAlerts} />
+      <AlertColumns hasTwoColumns={hasTwoColumns} alerts={acknowledgedAlerts} />
     </>
   );
 }

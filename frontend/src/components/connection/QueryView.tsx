@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { useLastError } from '../../hooks/useLastError';
 import { getErrorText } from '../../utils/errorText';
 import { ErrorState } from '../common';
 import { StaleDataBanner } from './StaleDataBanner';
@@ -20,6 +21,7 @@ export function QueryView<Data>({
   hideOfflineBanner,
   children,
 }: Props<Data>) {
+  const error = useLastError(query);
   if (query.data !== undefined) {
     return (
       <>
@@ -28,8 +30,12 @@ export function QueryView<Data>({
       </>
     );
   }
-  if (!query.error) return skeleton;
+  if (!error) return skeleton;
   return (
-    <ErrorState message={getErrorText(query.error)} onRetry={query.refetch} />
+    <ErrorState
+      message={getErrorText(error)}
+      onRetry={query.refetch}
+      isRetrying={query.isFetching}
+    />
   );
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useAlerts, type HomeAlert } from '../../hooks/useAlerts';
 import { useAlertText } from '../../hooks/useAlertText';
+import { useOfflineReason } from '../../hooks/useConnection';
 import { joinParts } from '../../utils/eventText';
 import { Banner } from '../common';
 
@@ -25,8 +26,12 @@ function TopAlertBanner({ alert, otherCount }: Props) {
 
 /** The most urgent active alert, and how many others there are. */
 export function AlertBanner() {
+  const isOffline = useOfflineReason() !== null;
+  // The offline banner already says that the hub is offline.
+  const isExplained = ({ event }: HomeAlert) =>
+    isOffline && event.type === 'device_offline' && event.deviceId === null;
   const [alert, ...otherAlerts] = useAlerts().alerts.filter(
-    ({ state }) => state === 'active',
+    (candidate) => candidate.state === 'active' && !isExplained(candidate),
   );
   if (!alert) return null;
   return <TopAlertBanner alert={alert} otherCount={otherAlerts.length} />;

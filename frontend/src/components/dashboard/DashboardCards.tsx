@@ -10,7 +10,7 @@ import { SystemHealthCard } from './SystemHealthCard';
 import { TodayUsageCard } from './TodayUsageCard';
 import { ValveCard } from './ValveCard';
 
-const RIGHT_COLUMN_RATIO = 1.5;
+export const RIGHT_COLUMN_RATIO = 1.5;
 
 export function DashboardCards() {
   const { isTablet } = useLayout();

@@ -5,6 +5,7 @@ import { useIsOwner } from '../../hooks/useHubs';
 import { useReportedState } from '../../hooks/useReportedState';
 import { sortByUrgency } from '../../utils/deviceProblems';
 import { Button, Card, RowContent, SectionTitle } from '../common';
+import { AddDeviceButton, useAddDevicePlacement } from './AddDeviceButton';
 import { CardGrid } from './CardGrid';
 import { DeviceCard } from './DeviceCard';
 
@@ -33,6 +34,7 @@ export function DeviceGrid() {
     useReportedState(({ devices }) =>
       sortByUrgency(devices).map(({ id }) => id),
     ) ?? [];
+  const placement = useAddDevicePlacement();
   const isStale = useOfflineReason() !== null;
   const [isExpanded, setIsExpanded] = useState(false);
   const shownIds = isExpanded
@@ -41,7 +43,13 @@ export function DeviceGrid() {
 
   return (
     <>
-      <SectionTitle>Devices</SectionTitle>
+      <SectionTitle
+        trailing={
+          placement === 'inline' && <AddDeviceButton placement={placement} />
+        }
+      >
+        Devices
+      </SectionTitle>
       {deviceIds.length === 0 ? (
         <NoDevicesCard />
       ) : (

@@ -30,7 +30,6 @@ export function FlowGauge() {
       fraction={flowGpm / fullScaleGpm}
       value={formatFlowValue(flowGpm, units)}
       caption={`${units === 'L' ? 'liters' : 'gallons'} per minute`}
-      color={flowGpm > fullScaleGpm ? 'warning' : 'accent'}
     />
   );
 }

@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, typography } from '../../theme';
 import { Card, Text } from '../common';
+
+/** A longer value does not fit half of a 320-point screen at the large size. */
+const MAX_LARGE_VALUE_LENGTH = 7;
 
 type Props = {
   label: string;
@@ -27,10 +30,15 @@ export function StatCard({ label, value, unit, detail, icon, onPress }: Props) {
         </Text>
         {icon}
       </View>
-      <Text variant="value">
-        {value}
-        {!!unit && <Text color="muted">{` ${unit}`}</Text>}
-      </Text>
+      <View style={styles.value}>
+        <Text
+          variant={value.length > MAX_LARGE_VALUE_LENGTH ? 'headline' : 'value'}
+          style={styles.valueText}
+        >
+          {value}
+        </Text>
+        {!!unit && <Text color="muted">{unit}</Text>}
+      </View>
       <Text variant="caption" color="muted">
         {detail}
       </Text>
@@ -39,7 +47,14 @@ export function StatCard({ label, value, unit, detail, icon, onPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, paddingVertical: spacing.md + 2 },
+  card: { flexGrow: 1, gap: 0, padding: spacing.md + 2 },
   heading: { minHeight: 22, flexDirection: 'row', alignItems: 'center' },
   label: { flex: 1 },
+  value: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
+  valueText: { lineHeight: typography.value.lineHeight },
 });
