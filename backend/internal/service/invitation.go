@@ -133,13 +133,7 @@ func (s *Service) joinHub(ctx context.Context, queries *db.Queries, caller Calle
 
 func (s *Service) getInvitation(ctx context.Context, queries *db.Queries, code string) (db.Invitation, error) {
 	invitation, err := queries.GetInvitationByCode(ctx, s.hashInvitationCode(code), s.Now())
-	if errors.Is(err, pgx.ErrNoRows) {
-		return invitation, errInvitationCodeRejected
-	}
-	if err != nil {
-		return invitation, fmt.Errorf("get invitation: %w", err)
-	}
-	return invitation, nil
+	return invitation, wrapQueryError(err, "get invitation", errInvitationCodeRejected)
 }
 
 func (s *Service) hashInvitationCode(code string) []byte {

@@ -2,12 +2,10 @@ package service
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"mainstay/internal/api"
 	"mainstay/internal/db"
@@ -91,13 +89,7 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, clientAddress string
 
 func (s *Service) verifyResetCode(ctx context.Context, queries *db.Queries, email, code string) (uuid.UUID, error) {
 	userID, err := queries.GetPasswordResetUserID(ctx, db.GetPasswordResetUserIDParams{Email: email, CodeHash: s.hashResetCode(code), Now: s.Now()})
-	if errors.Is(err, pgx.ErrNoRows) {
-		return userID, errResetCodeRejected
-	}
-	if err != nil {
-		return userID, fmt.Errorf("get password reset: %w", err)
-	}
-	return userID, nil
+	return userID, wrapQueryError(err, "get password reset", errResetCodeRejected)
 }
 
 func (s *Service) hashResetCode(code string) []byte {

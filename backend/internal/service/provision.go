@@ -3,13 +3,11 @@ package service
 import (
 	"context"
 	"crypto/rand"
-	"errors"
 	"fmt"
 	"regexp"
 	"strings"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"mainstay/internal/db"
@@ -50,13 +48,7 @@ func ProvisionHub(ctx context.Context, pool *pgxpool.Pool, serial string) (Provi
 // AuthenticateHub returns the id of the hub that token belongs to.
 func (s *Service) AuthenticateHub(ctx context.Context, token string) (uuid.UUID, error) {
 	hubID, err := s.queries.GetHubIDByTokenHash(ctx, hashSecret(token))
-	if errors.Is(err, pgx.ErrNoRows) {
-		return hubID, errUnauthenticated
-	}
-	if err != nil {
-		return hubID, fmt.Errorf("get hub by token: %w", err)
-	}
-	return hubID, nil
+	return hubID, wrapQueryError(err, "get hub by token", errUnauthenticated)
 }
 
 func hashClaimCode(hubID uuid.UUID, claimCode string) []byte {

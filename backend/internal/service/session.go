@@ -2,13 +2,11 @@ package service
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"mainstay/internal/api"
 	"mainstay/internal/db"
@@ -70,13 +68,7 @@ func (s *Service) Logout(ctx context.Context, caller Caller) error {
 
 func requireSession(ctx context.Context, queries *db.Queries, sessionID uuid.UUID) (userID uuid.UUID, err error) {
 	userID, err = queries.GetSessionUserID(ctx, sessionID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return userID, errUnauthenticated
-	}
-	if err != nil {
-		return userID, fmt.Errorf("get session: %w", err)
-	}
-	return userID, nil
+	return userID, wrapQueryError(err, "get session", errUnauthenticated)
 }
 
 func (s *Service) createSession(ctx context.Context, queries *db.Queries, user db.User) (api.Session, error) {

@@ -38,13 +38,7 @@ func buildUser(user db.User) api.User {
 
 // requireUser takes the result of a query for the caller, whose account may have been deleted since authentication.
 func requireUser(user db.User, err error) (db.User, error) {
-	if errors.Is(err, pgx.ErrNoRows) {
-		return user, errUnauthenticated
-	}
-	if err != nil {
-		return user, fmt.Errorf("query user: %w", err)
-	}
-	return user, nil
+	return user, wrapQueryError(err, "query user", errUnauthenticated)
 }
 
 // lockUser serializes changes to an account. A transaction locks the user before any hub.
@@ -52,13 +46,13 @@ func lockUser(ctx context.Context, queries *db.Queries, userID uuid.UUID) (db.Us
 	return requireUser(queries.LockUser(ctx, userID))
 }
 
-// lockVerifiedUser fails if the password was replaced after it was compared with verifiedUser's hash.
+// lockVerifiedUser fails if the password was replaced, or the account deleted, after verifiedUser was read.
 func lockVerifiedUser(ctx context.Context, queries *db.Queries, verifiedUser db.User) error {
-	user, err := lockUser(ctx, queries, verifiedUser.ID)
+	user, err := queries.LockUser(ctx, verifiedUser.ID)
 	if err == nil && !bytes.Equal(user.PasswordHash, verifiedUser.PasswordHash) {
 		return errInvalidCredentials
 	}
-	return err
+	return wrapQueryError(err, "lock user", errInvalidCredentials)
 }
 
 func findUserByEmail(ctx context.Context, queries *db.Queries, email string) (user db.User, exists bool, err error) {
