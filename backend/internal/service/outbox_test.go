@@ -145,7 +145,7 @@ func TestOutbox_DeliversAPushWhileAnotherPushAndAMailHang(t *testing.T) {
 	hang := func() error {
 		hanging <- struct{}{}
 		<-t.Context().Done()
-		return nil
+		return t.Context().Err()
 	}
 	f.runReplica(func(_ context.Context, message push.Message) error {
 		if message.Body == "Kitchen detected water. The water is off." {

@@ -20,12 +20,12 @@ func buildMinutes(start time.Time, minuteCount int, gallons float64) (minutes []
 	return minutes
 }
 
-// reportEvery reports one minute of gallons at each interval from start until now.
-func (f *fixture) reportEvery(interval time.Duration, start time.Time, gallons float64) {
+// reportGallonEvery reports a minute of one gallon at each interval from start until now.
+func (f *fixture) reportGallonEvery(interval time.Duration, start time.Time) {
 	f.t.Helper()
 	var minutes []object
 	for ; start.Before(f.Now()); start = start.Add(interval) {
-		minutes = append(minutes, buildMinute(start, gallons))
+		minutes = append(minutes, buildMinute(start, 1))
 	}
 	f.report(object{"usage": minutes})
 }
@@ -66,7 +66,7 @@ func TestUsage_HasOneBarPerHourOfAClockChangeDay(t *testing.T) {
 			f.updateHub(object{"timezone": "America/New_York"})
 			midnight := parseTime(t, date+"T00:00:00Z")
 			f.Jump(midnight.Add(2 * day).Sub(f.Now()))
-			f.reportEvery(time.Hour, midnight, 1)
+			f.reportGallonEvery(time.Hour, midnight)
 			query := "from=" + date + "&to=" + date
 
 			hours, days := f.getUsage(query+"&granularity=hour").Buckets, f.getUsage(query).Buckets
@@ -140,7 +140,7 @@ func TestUsage_IgnoresTheFlowOfAHubThatHasSentMinutes(t *testing.T) {
 
 func TestUsage_IsLimitedToTheLast90Days(t *testing.T) {
 	f := startHome(t)
-	f.reportEvery(day, f.Now().Add(-100*day-time.Hour), 1)
+	f.reportGallonEvery(day, f.Now().Add(-100*day-time.Hour))
 
 	for _, query := range []string{"", "from=2020-01-01&to=2030-01-01"} {
 		servertest.ExpectEqual(t, slices.Repeat([]*float64{new(1.0)}, 90), mapSlice(f.getUsage(query).Buckets, getGallons))
@@ -150,14 +150,14 @@ func TestUsage_IsLimitedToTheLast90Days(t *testing.T) {
 
 func TestUsage_TotalsTheDayWeekAndMonthWhateverTheRange(t *testing.T) {
 	f := startHome(t)
-	f.reportEvery(day, f.Now().Add(-40*day-time.Hour), 1)
+	f.reportGallonEvery(day, f.Now().Add(-40*day-time.Hour))
 
 	servertest.ExpectEqual(t, api.UsageTotals{Day: 1, Week: 3, Month: 14}, f.getUsage("from=2025-12-20&to=2025-12-20").Totals)
 }
 
 func TestUsage_ComparesTodayWithTheUsualByNow(t *testing.T) {
 	f := startHome(t)
-	f.reportEvery(time.Hour, f.Now().Add(-3*day-12*time.Hour), 1)
+	f.reportGallonEvery(time.Hour, f.Now().Add(-3*day-12*time.Hour))
 
 	f.Jump(30 * time.Minute)
 

@@ -30,14 +30,20 @@ func (d *decoder) decodeEvents(raw *envelope, messageTS time.Time) []Event {
 	if ts := d.filterTime("ts", raw.TS); ts != nil {
 		identityTS = *ts
 	}
-	events := decodeElements(d, "events", raw.Events, len(raw.Events), func(element json.RawMessage) *Event {
+	elements := raw.Events
+	if len(elements) > protocol.MaxEventsPerMessage {
+		elements = slices.DeleteFunc(slices.Clone(elements), func(element json.RawMessage) bool { return !isCriticalEvent(element) })
+	}
+	return decodeElements(d, "events", elements, protocol.MaxEventsPerMessage, func(element json.RawMessage) *Event {
 		return d.decodeEvent(element, messageTS, identityTS)
 	})
-	if len(raw.Events) <= protocol.MaxEventsPerMessage {
-		return events
+}
+
+func isCriticalEvent(raw json.RawMessage) bool {
+	var report struct {
+		Type api.EventType `json:"type"`
 	}
-	events = slices.DeleteFunc(events, func(event Event) bool { return protocol.GetSeverity(event.Type) != api.SeverityCritical })
-	return events[:min(len(events), protocol.MaxEventsPerMessage)]
+	return json.Unmarshal(raw, &report) == nil && protocol.GetSeverity(report.Type) == api.SeverityCritical
 }
 
 func (d *decoder) decodeEvent(raw json.RawMessage, messageTS, identityTS time.Time) *Event {
