@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { Banner, ListRow, RowGroup, Screen } from '../components/common';
+import {
+  Banner,
+  DetailHeader,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../components/common';
 import { SignOutRow } from '../components/settings/account/SignOutRow';
 import { useIsServerReachable } from '../hooks/useConnection';
 import { useUser } from '../hooks/useUser';
@@ -19,8 +25,13 @@ export function AccountScreen() {
           message="Connect to the internet to change your account."
         />
       )}
+      <DetailHeader
+        icon="account"
+        tone="primary"
+        title="Signed in"
+        subtitle={email}
+      />
       <RowGroup>
-        <ListRow icon="email" title="E-mail" subtitle={email} />
         <ListRow
           icon="lock"
           title="Change password"

@@ -69,8 +69,8 @@ export function ChangePasswordScreen() {
         />
       </Card>
       <Footnote>
-        Your other phones and tablets are signed out, and get no alerts until
-        you sign in on them again.
+        Your other phones and tablets will be signed out, and get no alerts
+        until you sign in on them again.
       </Footnote>
     </Screen>
   );

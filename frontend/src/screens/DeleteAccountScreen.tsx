@@ -4,6 +4,7 @@ import * as z from 'zod/mini';
 
 import {
   Button,
+  Card,
   FormPasswordField,
   InlineError,
   Screen,
@@ -30,26 +31,22 @@ export function DeleteAccountScreen() {
   );
 
   return (
-    <Screen
-      width="form"
-      footer={
-        <>
-          <FormPasswordField
-            control={control}
-            name="currentPassword"
-            label="Your password"
-          />
-          {!!requestError && <InlineError message={requestError} />}
-          <Button
-            label="Delete my account"
-            variant="danger"
-            loading={isPending}
-            onPress={submitForm}
-          />
-        </>
-      }
-    >
+    <Screen width="form">
       <DeletionEffects />
+      <Card>
+        <FormPasswordField
+          control={control}
+          name="currentPassword"
+          label="Your password"
+        />
+        {!!requestError && <InlineError message={requestError} />}
+        <Button
+          label="Delete my account"
+          variant="danger"
+          loading={isPending}
+          onPress={submitForm}
+        />
+      </Card>
     </Screen>
   );
 }

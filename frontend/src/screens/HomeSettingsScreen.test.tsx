@@ -16,11 +16,11 @@ it("shows the hub's serial and firmware", async () => {
 
 it('saves a trimmed name with accents and emoji', async () => {
   const { backend } = await renderApp({ route });
-  await pressButton(/Name/);
+  await pressButton('Rename');
   await enterText('Home name', ' Château 🏡 ');
   await pressButton('Save');
   expect(backend.hubs[0]?.name).toBe('Château 🏡');
-  expect(screen.getByRole('button', { name: /Château 🏡/ })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Château 🏡' })).toBeOnTheScreen();
 });
 
 it('tells the owner what removal erases', async () => {
@@ -33,7 +33,7 @@ it('opens the remaining home after a removal', async () => {
   const backend = createFakeBackend({ hubs: [buildHub(), OTHER_HUB] });
   await renderApp({ backend, route });
   await pressButton(/Remove this home/);
-  await pressButton('Remove home');
+  await pressButton('Remove this home');
   expect(backend.hubs).toEqual([OTHER_HUB]);
   expect(screen.getByText('Lake cabin')).toBeOnTheScreen();
 });
@@ -42,7 +42,7 @@ it('keeps the home when its removal fails', async () => {
   const { backend } = await renderApp({ route });
   backend.on('DELETE /hubs/:hubId', () => errorReply(500, 'internal'));
   await pressButton(/Remove this home/);
-  await pressButton('Remove home');
+  await pressButton('Remove this home');
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
   expect(screen.getByText('Remove Maple Street?')).toBeOnTheScreen();
 });
@@ -55,7 +55,7 @@ it('lets a member leave', async () => {
   });
   await renderApp({ backend, route });
   await pressButton(/Leave this home/);
-  await pressButton('Leave home');
+  await pressButton('Leave this home');
   expect(screen.getByText('You left Maple Street')).toBeOnTheScreen();
   expect(screen.getByText('Set up your hub')).toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import {
+  DetailHeader,
   ListRow,
   ReadingList,
   RowGroup,
@@ -17,11 +18,17 @@ import { useCurrentHub } from '../hooks/useHubs';
 export function HomeSettingsScreen() {
   const navigation = useNavigation();
   const refreshHub = useHubPolling();
-  const { serial, firmware } = useCurrentHub();
+  const { name, role, serial, firmware } = useCurrentHub();
   const isServerReachable = useIsServerReachable();
   return (
     <Screen onRefresh={refreshHub}>
       <ServerOfflineBanner />
+      <DetailHeader
+        icon="home"
+        tone="primary"
+        title={name}
+        subtitle={role === 'owner' ? "You're the owner" : "You're a member"}
+      />
       <RowGroup>
         <HomeNameRow />
       </RowGroup>

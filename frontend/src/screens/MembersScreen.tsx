@@ -35,7 +35,7 @@ export function MembersScreen() {
             <EmptyState
               icon="account-multiple-plus"
               title="It's just you so far"
-              message="Invite the people you live with, so that they hear about a leak and can shut off the water too."
+              message="Invite the people you live with, so they can hear about a leak and stop it too."
               action={inviteAction}
             />
           )

@@ -15,7 +15,7 @@ it('shows the current value of each row', async () => {
   ];
   await renderApp({ backend: createFakeBackend({ members }), route });
   for (const expected of [
-    'On · Up to 8 gpm, 60 min',
+    'Protect Mode: On Up to 8 gpm, 60 min',
     'Gallons · Central Time',
     '4 paired',
     '2 people · 1 invited',

@@ -1,4 +1,9 @@
-import { addWindow, formatWeekdays, formatWindowTimes } from './irrigation';
+import {
+  addWindow,
+  formatWeekdays,
+  formatWindowTimes,
+  getDaySegments,
+} from './irrigation';
 
 const MORNING = { weekdays: [1, 3], startTime: '06:00', durationMinutes: 45 };
 const NIGHT = { weekdays: [6], startTime: '23:30', durationMinutes: 60 };
@@ -20,8 +25,19 @@ describe('formatWindowTimes', () => {
     expect(formatWindowTimes(MORNING)).toBe('6:00 AM to 6:45 AM');
   });
 
-  it('marks an end after midnight', () => {
-    expect(formatWindowTimes(NIGHT)).toBe('11:30 PM to 12:30 AM the next day');
+  it('shows an end after midnight', () => {
+    expect(formatWindowTimes(NIGHT)).toBe('11:30 PM to 12:30 AM');
+  });
+});
+
+describe('getDaySegments', () => {
+  it.each([
+    ['a window within its day', 1, [{ start: 360, end: 405 }]],
+    ['a day without a window', 2, []],
+    ['the part of a window before midnight', 6, [{ start: 1410, end: 1440 }]],
+    ["the part of Saturday's window on Sunday", 0, [{ start: 0, end: 30 }]],
+  ])('returns %s', (_description, weekday, expected) => {
+    expect(getDaySegments([MORNING, NIGHT], weekday)).toEqual(expected);
   });
 });
 

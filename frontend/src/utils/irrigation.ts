@@ -1,6 +1,6 @@
 import type { IrrigationWindow } from '../api/types';
 import { formatTimeOfDay } from './time';
-import { addToTimeOfDay } from './timeOfDay';
+import { addToTimeOfDay, getMinuteOfDay, MINUTES_PER_DAY } from './timeOfDay';
 
 /** In display order. `index` is the API's weekday: 0 is Sunday. */
 export const WEEKDAYS = [
@@ -35,8 +35,24 @@ export function formatWindowTimes({
   durationMinutes,
 }: Omit<IrrigationWindow, 'weekdays'>) {
   const endTime = addToTimeOfDay(startTime, durationMinutes);
-  const range = `${formatTimeOfDay(startTime)} to ${formatTimeOfDay(endTime)}`;
-  return endTime < startTime ? `${range} the next day` : range;
+  return `${formatTimeOfDay(startTime)} to ${formatTimeOfDay(endTime)}`;
+}
+
+/** Returns the minute ranges of `weekday` that windows cover, including those from the day before. */
+export function getDaySegments(schedule: IrrigationWindow[], weekday: number) {
+  const previousWeekday = (weekday + 6) % 7;
+  return schedule.flatMap(({ weekdays, startTime, durationMinutes }) => {
+    const start = getMinuteOfDay(startTime);
+    const end = start + durationMinutes;
+    const segments = [];
+    if (weekdays.includes(previousWeekday) && end > MINUTES_PER_DAY) {
+      segments.push({ start: 0, end: end - MINUTES_PER_DAY });
+    }
+    if (weekdays.includes(weekday)) {
+      segments.push({ start, end: Math.min(end, MINUTES_PER_DAY) });
+    }
+    return segments;
+  });
 }
 
 export function describeSchedule(schedule: IrrigationWindow[]) {
@@ -47,7 +63,7 @@ export function describeSchedule(schedule: IrrigationWindow[]) {
 }
 
 /** Equal windows have equal keys, and keys sort by start time. */
-export function getWindowKey(window: IrrigationWindow) {
+function getWindowKey(window: IrrigationWindow) {
   return `${window.startTime} ${window.durationMinutes} ${formatWeekdays(window.weekdays)}`;
 }
 

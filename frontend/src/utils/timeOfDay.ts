@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 
 const TIME_PATTERN = /^(\d{1,2})(?:[:.,h]?(\d{2}))?(?:([ap])\.?(?:m\.?)?)?$/;
 
-const MINUTES_PER_DAY = 24 * 60;
+export const MINUTES_PER_DAY = 24 * 60;
 
 function toTimeOfDay(minuteOfDay: number) {
   return [Math.floor(minuteOfDay / 60), minuteOfDay % 60]
@@ -24,10 +24,15 @@ export function parseTimeOfDay(text: string): string | null {
   return toTimeOfDay(hourOfDay * 60 + minute);
 }
 
+/** Returns the minutes since midnight of an `HH:mm` time. */
+export function getMinuteOfDay(timeOfDay: string) {
+  const [hour = 0, minute = 0] = timeOfDay.split(':').map(Number);
+  return hour * 60 + minute;
+}
+
 /** Adds `minutes` to an `HH:mm` time, wrapping at midnight. */
 export function addToTimeOfDay(timeOfDay: string, minutes: number) {
-  const [hour = 0, minute = 0] = timeOfDay.split(':').map(Number);
-  return toTimeOfDay((hour * 60 + minute + minutes) % MINUTES_PER_DAY);
+  return toTimeOfDay((getMinuteOfDay(timeOfDay) + minutes) % MINUTES_PER_DAY);
 }
 
 /** Converts typed text to `HH:mm`. */

@@ -1,4 +1,9 @@
-import { formatTimeZone, searchTimeZones } from './timeZones';
+import {
+  findTimeZone,
+  formatTimeZone,
+  listTimeZones,
+  searchTimeZones,
+} from './timeZones';
 
 const searchNames = (query) => searchTimeZones(query).map(({ name }) => name);
 
@@ -33,6 +38,14 @@ describe('searchTimeZones', () => {
   it.each(['Atlantis', '東京', '.*['])('finds nothing for %j', (query) => {
     expect(searchNames(query)).toEqual([]);
   });
+});
+
+it('lists the current zone first, then its country', () => {
+  const [first, second] = listTimeZones(findTimeZone('America/Los_Angeles'));
+  expect([first?.name, second?.country]).toEqual([
+    'America/Los_Angeles',
+    'United States',
+  ]);
 });
 
 describe('formatTimeZone', () => {

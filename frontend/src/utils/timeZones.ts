@@ -27,6 +27,11 @@ function normalizeWords(text: string) {
   return ` ${plainText.replace(/['’‘]/g, '')}`.replace(/[\s/_.,()-]+/g, ' ');
 }
 
+/** `searchText` starts with the country. */
+function compareByCountry(a: TimeZoneOption, b: TimeZoneOption) {
+  return a.searchText < b.searchText ? -1 : 1;
+}
+
 const TIME_ZONES: TimeZoneOption[] = rawTimeZones
   .map((zone) => ({
     name: zone.name,
@@ -46,7 +51,7 @@ const TIME_ZONES: TimeZoneOption[] = rawTimeZones
       ].join(' '),
     ),
   }))
-  .sort((a, b) => (a.searchText < b.searchText ? -1 : 1));
+  .sort(compareByCountry);
 
 export function findTimeZone(name: string) {
   return TIME_ZONES.find((zone) => zone.aliases.includes(name));
@@ -55,6 +60,16 @@ export function findTimeZone(name: string) {
 /** Returns "Central Time" for `America/Chicago`, or `name` for a zone that is not listed. */
 export function formatTimeZone(name: string) {
   return findTimeZone(name)?.label ?? name.replaceAll('_', ' ');
+}
+
+/** Returns every zone: `currentZone`, the others of its country, then the rest by country. */
+export function listTimeZones(currentZone?: TimeZoneOption) {
+  const getScore = (zone: TimeZoneOption) =>
+    Number(zone === currentZone) +
+    Number(zone.country === currentZone?.country);
+  return [...TIME_ZONES].sort(
+    (a, b) => getScore(b) - getScore(a) || compareByCountry(a, b),
+  );
 }
 
 /**

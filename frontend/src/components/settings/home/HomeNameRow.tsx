@@ -21,9 +21,8 @@ export function HomeNameRow() {
   return (
     <>
       <ListRow
-        icon="home-edit"
-        title="Name"
-        subtitle={hub.name}
+        icon="pencil-outline"
+        title="Rename"
         disabled={!isServerReachable}
         onPress={() => setIsEditing(true)}
       />

@@ -51,7 +51,7 @@ export function RemoveHomeRow() {
         icon={icon}
         title={`${verb} ${name}?`}
         message={message}
-        confirmLabel={`${verb} home`}
+        confirmLabel={`${verb} this home`}
         destructive
         loading={removal.isPending}
         error={removal.error ? getErrorText(removal.error) : undefined}

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../../theme';
 import { WEEKDAYS } from '../../../utils/irrigation';
 import { FilterChip, InlineError } from '../../common';
+
+/** The most that leaves room for four chips on a 320-point screen. */
+const CELL_PADDING = 2;
 
 type Props = {
   weekdays: number[];
@@ -40,6 +42,6 @@ export function WeekdayPicker({ weekdays, onChange, error }: Props) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { minWidth: '25%', padding: spacing.xs },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
+  cell: { minWidth: '25%', padding: CELL_PADDING },
 });

@@ -1,12 +1,12 @@
 import type { IrrigationWindow } from '../../../api/types';
-import { useHomeTime } from '../../../hooks/useHomeTime';
 import { useCurrentHub } from '../../../hooks/useHubs';
-import { useReportedState } from '../../../hooks/useReportedState';
+import { useIrrigationEndText } from '../../../hooks/useIrrigationEndText';
 import { formatWeekdays, formatWindowTimes } from '../../../utils/irrigation';
 import { formatDuration } from '../../../utils/time';
 import { formatTimeZone } from '../../../utils/timeZones';
 import { Banner, ListRow, RowGroup } from '../../common';
 import { Footnote } from '../Footnote';
+import { WeekTimeline } from './WeekTimeline';
 
 type Props = {
   schedule: IrrigationWindow[];
@@ -16,20 +16,18 @@ type Props = {
 
 export function WindowList({ schedule, onEdit }: Props) {
   const { timezone } = useCurrentHub();
-  const { formatTime } = useHomeTime();
-  const irrigationUntil = useReportedState(
-    (state) => state.flowLimits?.irrigationUntil,
-  );
+  const endText = useIrrigationEndText();
   return (
     <>
-      {!!irrigationUntil && onEdit && (
+      {!!endText && (
         <Banner
           tone="primary"
           icon="sprinkler-variant"
           title="Watering now"
-          message={`The flow limits come back at ${formatTime(irrigationUntil)}.`}
+          message={`The flow limits come back at ${endText}.`}
         />
       )}
+      <WeekTimeline schedule={schedule} />
       <RowGroup>
         {schedule.map((window, index) => (
           <ListRow

@@ -27,7 +27,7 @@ export function InviteSheet({ visible, onClose }: Props) {
     <TextEditSheet
       visible={visible}
       title="Invite someone"
-      message="We'll e-mail them a code that works once, for 7 days."
+      message="We'll e-mail them a code to join this home. It works once and lasts 7 days."
       label="E-mail"
       initialValue=""
       schema={emailRule}

@@ -3,9 +3,9 @@ import { useIsServerReachable } from '../../../hooks/useConnection';
 import { useUpdateNotificationPreference } from '../../../hooks/useNotificationPreferences';
 import { EVENT_TYPES } from '../../../utils/eventTypes';
 import { showResultToast } from '../../../utils/showResultToast';
-import { ListRow, StatusPill, SwitchRow } from '../../common';
+import { Icon, ListRow, SwitchRow } from '../../common';
 
-type Props = { preference: NotificationPreference; description?: string };
+type Props = { preference: NotificationPreference; description: string };
 
 export function PreferenceRow({ preference, description }: Props) {
   const { eventType, locked } = preference;
@@ -14,7 +14,12 @@ export function PreferenceRow({ preference, description }: Props) {
   const { mutateAsync, isPending } = useUpdateNotificationPreference();
   const content = { icon, tone, title: label, subtitle: description };
   if (locked) {
-    return <ListRow {...content} trailing={<StatusPill label="Always on" />} />;
+    return (
+      <ListRow
+        {...content}
+        trailing={<Icon name="lock" size={20} color="muted" />}
+      />
+    );
   }
   return (
     <SwitchRow

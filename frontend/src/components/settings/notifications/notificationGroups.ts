@@ -10,8 +10,8 @@ export const NOTIFICATION_GROUPS: NotificationGroup[] = [
   {
     title: 'Leaks',
     descriptions: {
-      leak_detected: 'A detector gets wet',
-      shutoff_failed: 'A shutoff fails',
+      leak_detected: 'Always on',
+      shutoff_failed: 'Always on',
     },
   },
   {

@@ -11,6 +11,7 @@ import {
   type RowContentProps,
 } from '../../common';
 import { Footnote } from '../Footnote';
+import { ConnectionDiagram } from './ConnectionDiagram';
 
 const STATUS_ROWS: Record<HubInternetStatus, RowContentProps> = {
   connected: {
@@ -69,6 +70,7 @@ export function InternetStatus() {
     <>
       <SectionTitle>Hub's internet</SectionTitle>
       <RowGroup>
+        <ConnectionDiagram status={status} />
         <ListRow subtitle={lastSeenText} {...STATUS_ROWS[status]} />
       </RowGroup>
       {fixes && (

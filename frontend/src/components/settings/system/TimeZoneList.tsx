@@ -1,12 +1,16 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet } from 'react-native';
 
-import { searchTimeZones, type TimeZoneOption } from '../../../utils/timeZones';
+import {
+  listTimeZones,
+  searchTimeZones,
+  type TimeZoneOption,
+} from '../../../utils/timeZones';
 import { Card, Divider, EmptyState, RadioRow } from '../../common';
 
 type Props = {
   query: string;
-  /** Listed first while `query` is blank. */
+  /** Listed first while `query` is blank, followed by the other zones of its country. */
   currentZone?: TimeZoneOption;
   disabled: boolean;
   onSelect: (zone: TimeZoneOption) => unknown;
@@ -18,11 +22,9 @@ export function TimeZoneList({
   disabled,
   onSelect,
 }: Props) {
-  const matches = searchTimeZones(query);
-  const zones =
-    currentZone && !query.trim()
-      ? [currentZone, ...matches.filter((zone) => zone !== currentZone)]
-      : matches;
+  const zones = query.trim()
+    ? searchTimeZones(query)
+    : listTimeZones(currentZone);
   if (zones.length === 0) {
     return (
       <EmptyState
@@ -44,7 +46,11 @@ export function TimeZoneList({
         ItemSeparatorComponent={Divider}
         renderItem={({ item: zone }) => (
           <RadioRow
-            title={`${zone.country} · ${zone.label}`}
+            title={
+              zone.label.startsWith(zone.country)
+                ? zone.label
+                : `${zone.country} · ${zone.label}`
+            }
             subtitle={zone.cities.join(', ')}
             checked={zone === currentZone}
             disabled={disabled}

@@ -31,7 +31,7 @@ export function AwayModeRow({ settings }: { settings: Settings }) {
         subtitle={
           protectMode
             ? `Shuts off after ${limitMinutes} minutes of flow`
-            : 'Works only while Protect Mode is on'
+            : 'Needs Protect Mode on'
         }
         value={awayMode}
         loading={isSaving}

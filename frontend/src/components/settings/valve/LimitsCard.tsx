@@ -4,17 +4,14 @@ import * as z from 'zod/mini';
 
 import type { Settings, Units } from '../../../api/types';
 import { useSaveSettings } from '../../../hooks/useHubSettings';
-import {
-  createMaxFlowRule,
-  LIMITS,
-  maxDurationRule,
-} from '../../../utils/fieldRules';
+import { createMaxFlowRule, maxDurationRule } from '../../../utils/fieldRules';
+import { LIMITS } from '../../../utils/limits';
 import { formatFlow, formatFlowInput, getFlowUnit } from '../../../utils/units';
 import { Button, Card, DiscardGuard, FormTextField } from '../../common';
 
 type Limits = Pick<Settings, 'maxFlowGpm' | 'maxDurationMin'>;
 
-type Props = { limits: Limits; units: Units };
+type Props = { settings: Settings; units: Units };
 
 const LIMIT_NAMES = ['maxFlowGpm', 'maxDurationMin'] as const;
 
@@ -25,9 +22,9 @@ function formatLimits({ maxFlowGpm, maxDurationMin }: Limits, units: Units) {
   };
 }
 
-export function LimitsCard({ limits, units }: Props) {
+export function LimitsCard({ settings, units }: Props) {
   const { saveSettings, isSaving, canSave } = useSaveSettings();
-  const reportedTexts = formatLimits(limits, units);
+  const reportedTexts = formatLimits(settings, units);
   const { control, handleSubmit, reset, formState } = useForm({
     mode: 'onTouched',
     values: reportedTexts,
@@ -35,7 +32,7 @@ export function LimitsCard({ limits, units }: Props) {
     resetOptions: { keepDirtyValues: true, keepErrors: true },
     resolver: zodResolver(
       z.object({
-        maxFlowGpm: createMaxFlowRule(units, limits.maxFlowGpm),
+        maxFlowGpm: createMaxFlowRule(units, settings.maxFlowGpm),
         maxDurationMin: maxDurationRule,
       }),
     ),
@@ -58,6 +55,9 @@ export function LimitsCard({ limits, units }: Props) {
   });
 
   const { maxFlowGpm: flowRange, maxDurationMin: durationRange } = LIMITS;
+  const awayNote = settings.awayMode
+    ? ` Away Mode allows ${LIMITS.awayMaxDurationMin} at most.`
+    : '';
   return (
     <Card>
       <FormTextField
@@ -75,7 +75,7 @@ export function LimitsCard({ limits, units }: Props) {
         label="Maximum continuous flow time"
         inputMode="numeric"
         suffix="min"
-        hint={`From ${durationRange.min} to ${durationRange.max} minutes.`}
+        hint={`From ${durationRange.min} to ${durationRange.max} minutes.${awayNote}`}
         disabled={!canSave || isSaving}
       />
       <Button

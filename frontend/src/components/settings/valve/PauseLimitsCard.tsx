@@ -1,8 +1,6 @@
 import { useCommand } from '../../../hooks/useCommand';
 import { useIsHubReachable } from '../../../hooks/useConnection';
-import { usePauseCountdown } from '../../../hooks/usePauseCountdown';
 import { Card, RowContent, SegmentedSwitch, Spinner } from '../../common';
-import { PausedLimitsCard } from './PausedLimitsCard';
 
 const DURATION_OPTIONS = [
   { value: 60, label: '1 hour' },
@@ -10,20 +8,16 @@ const DURATION_OPTIONS = [
   { value: 480, label: '8 hours' },
 ];
 
-/** Offers a pause of the flow limits, or shows the one in progress. */
 export function PauseLimitsCard({ protectMode }: { protectMode: boolean }) {
   const { sendCommand, isPending } = useCommand();
   const isHubReachable = useIsHubReachable();
-  const countdown = usePauseCountdown();
-  if (countdown) return <PausedLimitsCard />;
-
   return (
     <Card>
       <RowContent
         title="Pause the flow limits"
         subtitle={
           protectMode
-            ? 'They come back by themselves. Leak detectors stay on.'
+            ? 'They resume on their own. Detectors stay on.'
             : 'They are already off, along with Protect Mode.'
         }
         trailing={isPending && <Spinner />}

@@ -1,19 +1,34 @@
+import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { useCommand } from '../../../hooks/useCommand';
 import { useIsHubReachable } from '../../../hooks/useConnection';
 import { useHomeTime } from '../../../hooks/useHomeTime';
-import { usePauseCountdown } from '../../../hooks/usePauseCountdown';
+import { useNow } from '../../../hooks/useNow';
+import { useReportedState } from '../../../hooks/useReportedState';
 import { formatCountdown } from '../../../utils/time';
 import { Button, Card, RowContent, Text } from '../../common';
 
-/** The countdown of a pause of the flow limits. Renders nothing without one. */
-export function PausedLimitsCard() {
-  const countdown = usePauseCountdown();
+type Props = { fallback?: ReactNode };
+
+/** The countdown of a pause of the flow limits, or `fallback` without one. */
+export function PausedLimitsCard({ fallback }: Props) {
+  const pausedUntil = useReportedState(
+    (state) => state.flowLimits?.pausedUntil,
+  );
+  if (!pausedUntil) return fallback;
+  return <CountdownCard pausedUntil={pausedUntil} fallback={fallback} />;
+}
+
+function CountdownCard({
+  pausedUntil,
+  fallback,
+}: Props & { pausedUntil: string }) {
+  const remainingMs = Date.parse(pausedUntil) - useNow();
   const { formatTime } = useHomeTime();
   const { sendCommand, isPending } = useCommand();
   const isHubReachable = useIsHubReachable();
-  if (!countdown) return null;
+  if (remainingMs <= 0) return fallback;
 
   return (
     <Card>
@@ -21,10 +36,10 @@ export function PausedLimitsCard() {
         icon="pause"
         tone="warning"
         title="Flow limits paused"
-        subtitle={`Until ${formatTime(countdown.pausedUntil)}. Leak detectors stay on.`}
+        subtitle={`Until ${formatTime(pausedUntil)}. Leak detectors stay on.`}
         trailing={
           <Text role="timer" variant="title" style={styles.countdown}>
-            {formatCountdown(countdown.remainingMs)}
+            {formatCountdown(remainingMs)}
           </Text>
         }
       />

@@ -12,7 +12,7 @@ export function ValveSummaryRow(props: ComponentProps<typeof ListRow>) {
       tone={status?.tone}
       subtitle={
         status
-          ? `${status.label} · ${status.detail}`
+          ? `Protect Mode: ${status.label}\n${status.detail}`
           : 'Protect Mode and limits'
       }
     />
