@@ -24,15 +24,15 @@ test.beforeEach(async ({ simulator, phone }) => {
 test('shows the settings of the selected home', async ({ phone }) => {
   await openSettings(phone);
   await switchHome(phone, 'Lake cabin');
-  await expect(getRow(phone, 'Valve')).toContainText('Away · Up to 3 gpm');
+  await expect(getRow(phone, 'Valve')).toContainText('Away Up to 3 gpm');
 
   await switchHome(phone, 'Maple Street');
-  await expect(getRow(phone, 'Valve')).toContainText('On · Up to 10 gpm');
+  await expect(getRow(phone, 'Valve')).toContainText('On Up to 10 gpm');
 });
 
 test('renames only the selected home', async ({ phone }) => {
   await switchHome(phone, 'Lake cabin');
-  await openSettings(phone, 'Home', 'Name');
+  await openSettings(phone, 'Home', 'Rename');
   await submitField(phone, 'Home name', ' Château 🏡 ');
   await expect(phone.getText('Home renamed')).toBeVisible();
 
@@ -45,7 +45,7 @@ test('renames only the selected home', async ({ phone }) => {
 test('opens the remaining home after a removal', async ({ phone }) => {
   await switchHome(phone, 'Lake cabin');
   await openSettings(phone, 'Home', 'Remove this home');
-  await phone.tapButton('Remove home');
+  await phone.tapButton('Remove this home');
 
   await expect(getRow(phone, 'Home')).toContainText('Maple Street');
   await phone.tapButton('More options');

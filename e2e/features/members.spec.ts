@@ -98,7 +98,7 @@ test('lets a member leave', async ({ simulator, phone }) => {
   const hub = await simulator.createHome({ members: [MEMBER_EMAIL] });
   await phone.signIn(MEMBER_EMAIL);
   await openSettings(phone, 'Home', 'Leave this home');
-  await phone.tapButton('Leave home');
+  await phone.tapButton('Leave this home');
 
   await expect(phone.getButton('Find my hub')).toBeVisible();
   expect(await hub.callAsOwner('GET', '/members')).toMatchObject({

@@ -30,7 +30,7 @@ test('shows times in a newly selected zone', async ({ simulator, phone }) => {
   await phone.signIn();
   await openSettings(phone, 'System', 'Time zone');
   await getField(phone, 'Search').fill('MUMBAI');
-  await tapRow(phone, 'India · India Time', 'radio');
+  await tapRow(phone, 'India Time', 'radio');
   await expect(getRow(phone, 'Time zone')).toContainText('India Time');
 
   await phone.tapButton('Back');

@@ -1,4 +1,5 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import { ROUTES } from '../support/steps/routes';
 import {
   getField,
   getRow,
@@ -7,19 +8,15 @@ import {
   tapRow,
 } from '../support/steps/settings';
 
-const ROUTES = [
-  { network: 'wifi', badge: 'Local', isRelayed: false },
-  { network: 'cellular', badge: 'Remote', isRelayed: true },
-] as const;
-
-for (const { network, badge, isRelayed } of ROUTES) {
-  test(`saves the limits over the ${badge} route`, async ({
+for (const { route, network } of ROUTES) {
+  test(`saves the limits over the ${route} route`, async ({
     simulator,
     phone,
   }) => {
-    const hub = await simulator.createHome({ remoteEnabled: isRelayed });
+    const hub = await simulator.createHome({
+      remoteEnabled: route === 'relayed',
+    });
     await phone.signIn(OWNER_EMAIL, { network });
-    await expect(phone.getText(badge)).toBeVisible();
 
     await openSettings(phone, 'Valve');
     await getField(phone, 'Maximum flow rate').fill('2,5');

@@ -1,0 +1,95 @@
+import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import {
+  getField,
+  getRow,
+  openSettings,
+  submitField,
+  tapRow,
+} from '../support/steps/settings';
+
+const irrigationSchedule = [
+  { weekdays: [1, 3, 5], startTime: '05:30', durationMinutes: 45 },
+  { weekdays: [1, 2, 3, 4, 5], startTime: '09:30', durationMinutes: 90 },
+  { weekdays: [0, 6], startTime: '23:30', durationMinutes: 60 },
+];
+
+test('valve settings', async ({ simulator, phone, captureScreen }) => {
+  await simulator.createHome({ settings: { irrigationSchedule } });
+  await phone.signIn();
+  await openSettings(phone, 'Valve');
+  await expect(getRow(phone, 'Protect Mode', 'switch')).toBeEnabled();
+  await captureScreen('valve-settings');
+
+  await tapRow(phone, 'Away Mode', 'switch');
+  await expect(phone.getButton('Keep the schedule')).toBeVisible();
+  await captureScreen('valve-settings-away-sheet');
+  await phone.tapButton('Cancel');
+
+  await tapRow(phone, 'Protect Mode', 'switch');
+  await expect(phone.getButton('Turn off')).toBeVisible();
+  await captureScreen('valve-settings-protect-sheet');
+  await phone.tapButton('Keep it on');
+
+  await tapRow(phone, '8 hours', 'radio');
+  await submitField(phone, 'Maximum flow rate', '25');
+  await expect(phone.getButton('Resume now')).toBeVisible();
+  await captureScreen('valve-settings-paused-invalid');
+
+  await getField(phone, 'Maximum flow rate').fill('10');
+  await phone.setNetwork('none');
+  await expect(phone.getButton('Resume now')).toBeDisabled();
+  await captureScreen('valve-settings-offline');
+});
+
+test('valve settings in liters, without a valve', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
+  const { token } = await simulator.createAccount(OWNER_EMAIL);
+  await simulator.send('PATCH', '/me', { units: 'L' }, token);
+  await simulator.createHome({ devices: [], settings: { protectMode: false } });
+  await phone.signIn();
+  await openSettings(phone, 'Valve');
+  await expect(getField(phone, 'Maximum flow rate')).toHaveValue('37.9');
+  await captureScreen('valve-settings-no-valve-liters');
+
+  await tapRow(phone, 'Irrigation schedule');
+  await expect(phone.getButton('Add a watering time')).toBeVisible();
+  await captureScreen('irrigation-empty');
+});
+
+test('valve settings before any state', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
+  await simulator.createHome();
+  await phone.page.route('**/state', () => {});
+  await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
+  await openSettings(phone, 'Valve');
+  await expect(phone.page.getByRole('progressbar')).toBeVisible();
+  await captureScreen('valve-settings-loading');
+
+  await phone.setNetwork('none');
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen('valve-settings-error');
+});
+
+test('irrigation schedule', async ({ simulator, phone, captureScreen }) => {
+  await simulator.createHome({ settings: { irrigationSchedule } });
+  await phone.signIn();
+  await openSettings(phone, 'Valve', 'Irrigation schedule');
+  await expect(phone.getText('Watering now')).toBeVisible();
+  await captureScreen('irrigation');
+
+  await tapRow(phone, '5:30 AM to 6:15 AM');
+  await expect(phone.getButton('Remove')).toBeVisible();
+  await captureScreen('irrigation-edit');
+  await phone.tapButton('Cancel');
+
+  await phone.tapButton('Add a watering time');
+  await submitField(phone, 'Start time', 'dawn');
+  await expect(phone.getText('Pick at least one day.')).toBeVisible();
+  await captureScreen('irrigation-invalid');
+});
