@@ -37,21 +37,15 @@ func getMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID
 	if err != nil {
 		return db.Hub{}, membership, err
 	}
-	hub, err := queries.GetHub(ctx, hubID)
-	if err != nil {
-		return hub, membership, fmt.Errorf("get hub: hub_id=%s: %w", hubID, err)
-	}
-	return hub, membership, nil
+	hub, err := getHub(ctx, queries, hubID)
+	return hub, membership, err
 }
 
 // lockMemberHub locks the hub's row and then checks membership, so a concurrent removal is seen.
 func lockMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Hub, db.Membership, error) {
-	hub, err := queries.LockHub(ctx, hubID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return hub, db.Membership{}, newHubNotFoundError(hubID)
-	}
+	hub, err := lockHub(ctx, queries, hubID)
 	if err != nil {
-		return hub, db.Membership{}, fmt.Errorf("lock hub: hub_id=%s: %w", hubID, err)
+		return hub, db.Membership{}, err
 	}
 	membership, err := requireMember(ctx, queries, caller, hubID)
 	return hub, membership, err

@@ -3,12 +3,10 @@ package service
 import (
 	"cmp"
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"mainstay/internal/api"
 	"mainstay/internal/db"
@@ -84,13 +82,7 @@ func (c *hubChange) acknowledgeAlert(ctx context.Context, alertID, userID uuid.U
 
 func getAlert(ctx context.Context, queries *db.Queries, alertID uuid.UUID) (db.Alert, error) {
 	alert, err := queries.GetAlert(ctx, alertID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return alert, newAlertNotFoundError(alertID)
-	}
-	if err != nil {
-		return alert, fmt.Errorf("get alert: alert_id=%s: %w", alertID, err)
-	}
-	return alert, nil
+	return alert, wrapQueryError(err, "get alert: alert_id="+alertID.String(), newAlertNotFoundError(alertID))
 }
 
 func getAlertEvent(ctx context.Context, queries *db.Queries, alert db.Alert) (db.Event, error) {

@@ -109,13 +109,7 @@ func (s *Service) expireIfDue(ctx context.Context, command db.Command) (api.Comm
 
 func getCommand(ctx context.Context, queries *db.Queries, commandID uuid.UUID) (db.Command, error) {
 	command, err := queries.GetCommand(ctx, commandID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return command, newCommandNotFoundError(commandID)
-	}
-	if err != nil {
-		return command, fmt.Errorf("get command: command_id=%s: %w", commandID, err)
-	}
-	return command, nil
+	return command, wrapQueryError(err, "get command: command_id="+commandID.String(), newCommandNotFoundError(commandID))
 }
 
 func buildCommand(command db.Command) api.Command {

@@ -7,6 +7,8 @@ import (
 	"sync"
 	"time"
 
+	"github.com/google/uuid"
+
 	"mainstay/internal/api"
 	"mainstay/internal/db"
 	"mainstay/internal/protocol"
@@ -26,6 +28,23 @@ func getHubLocation(hub db.Hub) *time.Location {
 	}
 	locationsByName.Store(hub.Timezone, location)
 	return location
+}
+
+func getHub(ctx context.Context, queries *db.Queries, hubID uuid.UUID) (db.Hub, error) {
+	hub, err := queries.GetHub(ctx, hubID)
+	return hub, wrapHubError(err, "get", hubID)
+}
+
+func lockHub(ctx context.Context, queries *db.Queries, hubID uuid.UUID) (db.Hub, error) {
+	hub, err := queries.LockHub(ctx, hubID)
+	return hub, wrapHubError(err, "lock", hubID)
+}
+
+func wrapHubError(err error, verb string, hubID uuid.UUID) error {
+	if err == nil {
+		return nil
+	}
+	return wrapQueryError(err, fmt.Sprintf("%s hub: hub_id=%s", verb, hubID), newHubNotFoundError(hubID))
 }
 
 func isHubOnline(hub db.Hub, now time.Time) bool {

@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"time"
 
@@ -25,9 +24,9 @@ type hubChange struct {
 // changeHub locks the hub, calls apply and commits.
 func (s *Service) changeHub(ctx context.Context, hubID uuid.UUID, now time.Time, apply func(change *hubChange) error) error {
 	return db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
-		hub, err := queries.LockHub(ctx, hubID)
+		hub, err := lockHub(ctx, queries, hubID)
 		if err != nil {
-			return fmt.Errorf("lock hub: hub_id=%s: %w", hubID, err)
+			return err
 		}
 		change := &hubChange{queries: queries, now: now, hub: hub}
 		if err := change.loadAlerts(ctx); err != nil {

@@ -110,9 +110,9 @@ func (s *Service) joinHub(ctx context.Context, queries *db.Queries, caller Calle
 	if err != nil {
 		return api.Hub{}, err
 	}
-	hub, err := queries.LockHub(ctx, hubID)
+	hub, err := lockHub(ctx, queries, hubID)
 	if err != nil {
-		return api.Hub{}, fmt.Errorf("lock hub: hub_id=%s: %w", hubID, err)
+		return api.Hub{}, err
 	}
 	// The invitation may have been used or revoked before the lock.
 	invitation, err := s.getInvitation(ctx, queries, code)

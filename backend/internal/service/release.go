@@ -28,9 +28,9 @@ func (s *Service) DeleteHub(ctx context.Context, caller Caller, hubID uuid.UUID)
 // ReleaseHub releases a hub whose reset button was pressed. With claimID, it releases only that claim.
 func (s *Service) ReleaseHub(ctx context.Context, hubID uuid.UUID, claimID *uuid.UUID) error {
 	return db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
-		hub, err := queries.LockHub(ctx, hubID)
+		hub, err := lockHub(ctx, queries, hubID)
 		if err != nil {
-			return fmt.Errorf("lock hub: hub_id=%s: %w", hubID, err)
+			return err
 		}
 		if hub.ClaimID == nil || (claimID != nil && *claimID != *hub.ClaimID) {
 			return nil

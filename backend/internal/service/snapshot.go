@@ -59,9 +59,9 @@ func (s *Service) PutSnapshot(ctx context.Context, hubID, snapshotID uuid.UUID, 
 	if err := validateSnapshot(upload); err != nil {
 		return err
 	}
-	hub, err := s.queries.GetHub(ctx, hubID)
+	hub, err := getHub(ctx, s.queries, hubID)
 	if err != nil {
-		return fmt.Errorf("get hub: hub_id=%s: %w", hubID, err)
+		return err
 	}
 	if !isOfCurrentClaim(hub, upload.ClaimID) {
 		return nil
@@ -99,9 +99,9 @@ func (s *Service) insertSnapshot(ctx context.Context, hub db.Hub, snapshotID uui
 		params.TriggeredAt = now
 	}
 	return db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
-		lockedHub, err := queries.LockHub(ctx, hub.ID)
+		lockedHub, err := lockHub(ctx, queries, hub.ID)
 		if err != nil {
-			return fmt.Errorf("lock hub: hub_id=%s: %w", hub.ID, err)
+			return err
 		}
 		if !isOfCurrentClaim(lockedHub, hub.ClaimID) {
 			params.ExpiresAt = now
