@@ -24,7 +24,7 @@ export function Touchable({ style, children, ...pressableProps }: Props) {
       {({ pressed }) => (
         <>
           {children}
-          {pressed && (
+          {pressed && !pressableProps.disabled && (
             <View
               style={[
                 styles.stateLayer,

@@ -24,7 +24,7 @@ export function WindowList({ schedule, onEdit }: Props) {
           tone="primary"
           icon="sprinkler-variant"
           title="Watering now"
-          message={`The flow limits come back at ${endText}.`}
+          message={`Until ${endText}`}
         />
       )}
       <WeekTimeline schedule={schedule} />

@@ -6,6 +6,7 @@ import { useIsHubReachable } from '../../../hooks/useConnection';
 import { useHomeTime } from '../../../hooks/useHomeTime';
 import { useNow } from '../../../hooks/useNow';
 import { useReportedState } from '../../../hooks/useReportedState';
+import { useLayout } from '../../../theme';
 import { formatCountdown } from '../../../utils/time';
 import { Button, Card, RowContent, Text } from '../../common';
 
@@ -28,21 +29,27 @@ function CountdownCard({
   const { formatTime } = useHomeTime();
   const { sendCommand, isPending } = useCommand();
   const isHubReachable = useIsHubReachable();
+  const { isLargeText } = useLayout();
   if (remainingMs <= 0) return fallback;
 
+  const countdown = (
+    <Text role="timer" variant="title" style={styles.countdown}>
+      {formatCountdown(remainingMs)}
+    </Text>
+  );
   return (
     <Card>
       <RowContent
         icon="pause"
         tone="warning"
         title="Flow limits paused"
-        subtitle={`Until ${formatTime(pausedUntil)}. Leak detectors stay on.`}
-        trailing={
-          <Text role="timer" variant="title" style={styles.countdown}>
-            {formatCountdown(remainingMs)}
-          </Text>
-        }
+        subtitle={`Until ${formatTime(pausedUntil)}`}
+        trailing={!isLargeText && countdown}
       />
+      {isLargeText && countdown}
+      <Text variant="caption" color="muted">
+        Leak detectors still shut off the water.
+      </Text>
       <Button
         label="Resume now"
         variant="tonal"
