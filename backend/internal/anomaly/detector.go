@@ -63,7 +63,7 @@ func (d *Detector) ObserveMinute(minute Minute) Change {
 	if hasFlow {
 		d.IdleMinutes = 0
 	}
-	if d.OpenEpisode.EndIdleMinutes > 0 {
+	if d.HasOpenEpisode() {
 		return d.updateOpenEpisode(minute)
 	}
 	for index, rule := range rules {
@@ -73,6 +73,11 @@ func (d *Detector) ObserveMinute(minute Minute) Change {
 		return Change{}
 	}
 	return Change{Started: d.detectEpisode(minute)}
+}
+
+// HasOpenEpisode reports whether an episode has started and not ended. d may be nil.
+func (d *Detector) HasOpenEpisode() bool {
+	return d != nil && d.OpenEpisode.EndIdleMinutes > 0
 }
 
 func (d *Detector) detectEpisode(minute Minute) *Episode {

@@ -61,7 +61,7 @@ func (c *hubChange) applyEvidence(ctx context.Context, message *telemetry.Messag
 			IsAcknowledged: alert.State == api.AlertStateAcknowledged,
 			Message:        message,
 			State:          c.hub.ReportedState,
-			HasOpenEpisode: c.hub.AnomalyDetector != nil && c.hub.AnomalyDetector.OpenEpisode.EndIdleMinutes > 0,
+			HasOpenEpisode: c.hub.AnomalyDetector.HasOpenEpisode(),
 		})
 		if progress == alert.Progress {
 			continue
