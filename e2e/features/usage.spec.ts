@@ -88,7 +88,7 @@ test('shows the flow before a high-flow shutoff', async ({
   await simulator.advanceClock({ seconds: 70 });
   await phone.signIn();
   await phone.openTab('Usage');
-  await expect(phone.getText('May 24 · high flow')).toBeVisible();
+  await expect(phone.getText('May 24 · high flow · in gpm')).toBeVisible();
   await expect(
     phone.page.getByRole('img', { name: /peaked at 6 gpm/ }),
   ).toBeVisible();

@@ -94,8 +94,18 @@ it('names the device that was found and goes back', async () => {
   await enterText('Name', ' Under the sink ');
   await pressButton('Save');
   expect(backend.state.devices.at(-1).name).toBe('Under the sink');
+  expect(
+    screen.getByRole('heading', { name: 'Maple Street' }),
+  ).toBeOnTheScreen();
   expect(screen.getByText('Under the sink added')).toBeOnTheScreen();
   expect(getCommandKinds(backend)).toEqual(['start_pairing', 'rename_device']);
+});
+
+it('asks before a typed name is discarded', async () => {
+  await reportFoundDevice(await startPairing());
+  await enterText('Name', 'Under the sink');
+  await pressButton('Back');
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 it('fills in a suggested name', async () => {

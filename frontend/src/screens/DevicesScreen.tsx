@@ -1,16 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import {
-  FloatingAddButton,
-  ListDetail,
-  Screen,
-  Skeleton,
-} from '../components/common';
+import { ListDetail, Screen, Skeleton } from '../components/common';
 import { HubStateView } from '../components/connection/HubStateView';
+import { AddDeviceButton } from '../components/dashboard/AddDeviceButton';
 import { DeviceDetail } from '../components/devices/DeviceDetail';
 import { DeviceList } from '../components/devices/DeviceList';
-import { useIsHubReachable } from '../hooks/useConnection';
 import { useHubPolling } from '../hooks/useHubPolling';
 import { useIsOwner } from '../hooks/useHubs';
 import { useReportedState } from '../hooks/useReportedState';
@@ -21,7 +16,6 @@ export function DevicesScreen() {
   const navigation = useNavigation();
   const refreshHub = useHubPolling();
   const isOwner = useIsOwner();
-  const isHubReachable = useIsHubReachable();
   const { isTablet } = useLayout();
   const devices =
     useReportedState((state) => sortByUrgency(state.devices)) ?? [];
@@ -39,15 +33,7 @@ export function DevicesScreen() {
   const list = (
     <Screen
       onRefresh={refreshHub}
-      floatingButton={
-        isOwner && (
-          <FloatingAddButton
-            label="Add device"
-            disabled={!isHubReachable}
-            onPress={() => navigation.navigate('AddDevice')}
-          />
-        )
-      }
+      floatingButton={isOwner && <AddDeviceButton />}
     >
       <HubStateView skeleton={<Skeleton heights={[64, 64, 64, 64]} />}>
         <DeviceList

@@ -148,7 +148,7 @@ describe('last shutoff', () => {
   it('marks the shutoff on the flow curve', async () => {
     const snapshot = buildSnapshot({ reason: 'high_flow' });
     await renderUsage(createUsageBackend({}, { snapshot }));
-    expect(screen.getByText('May 24 · high flow')).toBeOnTheScreen();
+    expect(screen.getByText('May 24 · high flow · in gpm')).toBeOnTheScreen();
     expect(screen.getByText('Shut off 7:12 AM')).toBeOnTheScreen();
     expect(screen.getByLabelText(/It peaked at 6 gpm/)).toBeOnTheScreen();
   });

@@ -18,6 +18,14 @@ function isOnDay(event: HubEvent | undefined, date: Date): boolean {
   return !!event && isSameDay(toHomeDate(event.createdAt), date);
 }
 
+/**
+ * The list keeps its first visible item in place when events arrive. A constant key for the first
+ * heading keeps a list that is at the top there, so that a new day is not inserted out of view.
+ */
+function getHeadingKey(date: Date, eventIndex: number): string {
+  return eventIndex === 0 ? 'newest-day' : format(date, 'yyyy-MM-dd');
+}
+
 /** Puts a heading before each day of the hub's zone in newest-first `events`. */
 export function buildEventListItems(events: HubEvent[]): EventListItem[] {
   return events.flatMap((event, index): EventListItem[] => {
@@ -27,7 +35,7 @@ export function buildEventListItems(events: HubEvent[]): EventListItem[] {
     const row = { key: event.id, event, isFirstOfDay, isLastOfDay };
     return isFirstOfDay
       ? [
-          { type: 'day', key: format(date, 'yyyy-MM-dd'), date },
+          { type: 'day', key: getHeadingKey(date, index), date },
           { type: 'event', ...row },
         ]
       : [{ type: 'event', ...row }];

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { HubEvent } from '../../api/types';
 import type { EventsQuery } from '../../hooks/useEvents';
 import { useHomeTime } from '../../hooks/useHomeTime';
-import { size, spacing } from '../../theme';
+import { spacing } from '../../theme';
 import {
   buildEventListItems,
   type EventListItem,
@@ -22,9 +22,6 @@ type Props = {
   selectedEventId: string | undefined;
   onSelect: (event: HubEvent) => void;
 };
-
-/** New events leave the visible rows in place, except at the top, where they are revealed. */
-const SCROLL_ANCHORING = { autoscrollToTopThreshold: size.touchTarget };
 
 export function EventList({ query, events, selectedEventId, onSelect }: Props) {
   const { today } = useHomeTime();
@@ -64,7 +61,6 @@ export function EventList({ query, events, selectedEventId, onSelect }: Props) {
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}

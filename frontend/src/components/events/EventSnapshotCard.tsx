@@ -1,4 +1,6 @@
 import { useSnapshot } from '../../hooks/useSnapshots';
+import { useUnits } from '../../hooks/useUser';
+import { getFlowUnit } from '../../utils/units';
 import { ChartFallback } from '../charts/ChartFallback';
 import { SnapshotChart } from '../charts/SnapshotChart';
 import { Card, RowContent } from '../common';
@@ -7,6 +9,7 @@ const CHART_HEIGHT = 112;
 
 export function EventSnapshotCard({ snapshotId }: { snapshotId: string }) {
   const query = useSnapshot(snapshotId);
+  const units = useUnits();
   const snapshot = query.data;
   return (
     <Card>
@@ -15,7 +18,7 @@ export function EventSnapshotCard({ snapshotId }: { snapshotId: string }) {
         subtitle={
           snapshot === null
             ? "This recording hasn't arrived, or is no longer kept."
-            : 'The last 30 minutes'
+            : `Over 30 minutes, in ${getFlowUnit(units)}`
         }
       />
       {snapshot && <SnapshotChart snapshot={snapshot} height={CHART_HEIGHT} />}

@@ -4,7 +4,7 @@ import type { DeviceType } from '../../api/types';
 import { useIsHubReachable } from '../../hooks/useConnection';
 import { useNow } from '../../hooks/useNow';
 import { PAIRING_DURATION_MS } from '../../hooks/usePairing';
-import { spacing } from '../../theme';
+import { spacing, useIsHeightCompact } from '../../theme';
 import { DEVICE_TYPES } from '../../utils/deviceText';
 import { PAIRING_TEXT } from '../../utils/pairingText';
 import { formatCountdown } from '../../utils/time';
@@ -86,10 +86,11 @@ function Countdown({
   remainingMs,
 }: Pick<Props, 'deviceType'> & { remainingMs: number }) {
   const [firstStep, secondStep] = PAIRING_TEXT[deviceType].instructions;
+  const isCompact = useIsHeightCompact();
   const countdown = formatCountdown(remainingMs);
   return (
     <>
-      <View style={styles.countdown}>
+      <View style={!isCompact && styles.spacious}>
         <ArcGauge
           fraction={remainingMs / PAIRING_DURATION_MS}
           value={countdown}
@@ -114,7 +115,7 @@ function Countdown({
 }
 
 const styles = StyleSheet.create({
-  countdown: {
+  spacious: {
     gap: spacing.xl,
     paddingTop: spacing.xxl,
     paddingBottom: spacing.md,

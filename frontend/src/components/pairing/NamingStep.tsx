@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import * as z from 'zod/mini';
@@ -7,16 +8,19 @@ import * as z from 'zod/mini';
 import type { Device } from '../../api/types';
 import { useIsHubReachable } from '../../hooks/useConnection';
 import { useDeviceRename } from '../../hooks/useDeviceRename';
-import { spacing } from '../../theme';
+import { spacing, useIsHeightCompact } from '../../theme';
 import { DEVICE_TYPES } from '../../utils/deviceText';
 import { nameRule } from '../../utils/fieldRules';
 import { PAIRING_TEXT } from '../../utils/pairingText';
 import { showToast } from '../../utils/toast';
 import {
   Button,
+  Card,
   DetailHeader,
+  DiscardGuard,
   FilterChip,
   FormTextField,
+  RowContent,
   Screen,
   useAnnouncement,
 } from '../common';
@@ -34,13 +38,25 @@ export function NamingStep({ device }: { device: Device }) {
     resolver: zodResolver(formSchema),
   });
   const typedName = useWatch({ control, name: 'name' });
-  const title = `${DEVICE_TYPES[device.type].label} found`;
-  useAnnouncement(title);
+  const [isSaved, setIsSaved] = useState(false);
+  const isCompact = useIsHeightCompact();
+  const header = {
+    icon: 'check-bold',
+    tone: 'success',
+    title: `${DEVICE_TYPES[device.type].label} found`,
+    subtitle: "Give it a name you'll know in an alert.",
+  } as const;
+  useAnnouncement(header.title);
+
+  // The screen closes after the render that lifts the discard guard.
+  useEffect(() => {
+    if (isSaved && navigation.isFocused()) navigation.goBack();
+  }, [isSaved, navigation]);
 
   const submitForm = handleSubmit(async ({ name }) => {
     if (isPending || !(await renameDevice(name))) return;
     showToast('success', `${name} added`);
-    if (navigation.isFocused()) navigation.goBack();
+    setIsSaved(true);
   });
 
   return (
@@ -55,13 +71,17 @@ export function NamingStep({ device }: { device: Device }) {
         />
       }
     >
-      <HubOfflineBanner />
-      <DetailHeader
-        icon="check-bold"
-        tone="success"
-        title={title}
-        subtitle="Give it a name that you'll recognize in an alert."
+      <DiscardGuard
+        isDirty={!isSaved && !isPending && typedName !== device.name}
       />
+      <HubOfflineBanner />
+      {isCompact ? (
+        <Card>
+          <RowContent {...header} />
+        </Card>
+      ) : (
+        <DetailHeader {...header} />
+      )}
       <FormTextField
         control={control}
         name="name"

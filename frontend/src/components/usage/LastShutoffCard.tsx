@@ -1,8 +1,12 @@
 import { format } from 'date-fns/format';
 
-import type { CloseReason, Snapshot } from '../../api/types';
+import type { CloseReason, Snapshot, Units } from '../../api/types';
 import { useLatestSnapshot } from '../../hooks/useSnapshots';
+import { useUnits } from '../../hooks/useUser';
+import { joinParts } from '../../utils/eventText';
 import { toHomeDate } from '../../utils/time';
+import { getFlowUnit } from '../../utils/units';
+import { DAY_PATTERN } from '../../utils/usageText';
 import { ChartFallback } from '../charts/ChartFallback';
 import { SnapshotChart } from '../charts/SnapshotChart';
 import { Card, RowContent } from '../common';
@@ -16,13 +20,20 @@ const REASON_TEXT: Record<CloseReason, string> = {
   long_flow: 'water ran too long',
 };
 
-function describeSnapshot({ triggeredAt, reason }: Snapshot): string {
-  const dateText = format(toHomeDate(triggeredAt), 'MMM d');
-  return reason ? `${dateText} · ${REASON_TEXT[reason]}` : dateText;
+function describeSnapshot(
+  { triggeredAt, reason }: Snapshot,
+  units: Units,
+): string {
+  return joinParts(
+    format(toHomeDate(triggeredAt), DAY_PATTERN),
+    reason && REASON_TEXT[reason],
+    `in ${getFlowUnit(units)}`,
+  );
 }
 
 export function LastShutoffCard() {
   const query = useLatestSnapshot();
+  const units = useUnits();
   const snapshot = query.data;
   if (snapshot === null) {
     return (
@@ -40,7 +51,7 @@ export function LastShutoffCard() {
     <Card>
       <RowContent
         title="Before the last shutoff"
-        subtitle={snapshot && describeSnapshot(snapshot)}
+        subtitle={snapshot && describeSnapshot(snapshot, units)}
       />
       {snapshot ? (
         <SnapshotChart snapshot={snapshot} height={CHART_HEIGHT} />

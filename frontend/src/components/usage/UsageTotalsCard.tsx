@@ -15,9 +15,9 @@ const PERIODS = [
 
 /** Renders nothing without recorded usage; `UsageChartCards` explains why. */
 export function UsageTotalsCard() {
-  const { data: usage, isPending } = useDailyUsage();
+  const { data: usage, isFetched } = useDailyUsage();
   const units = useUnits();
-  if (isPending) return <Skeleton heights={[80]} />;
+  if (!usage && !isFetched) return <Skeleton heights={[80]} />;
   if (!usage?.buckets.some(isRecorded)) return null;
   return (
     <Card style={styles.card}>
