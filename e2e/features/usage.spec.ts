@@ -38,7 +38,7 @@ test.describe('with 100 days of usage', () => {
     await expect(getHourlyChart(phone)).toHaveAccessibleName(/Tuesday, May 18/);
   });
 
-  test('leaves a vertical drag to the scroll view', async ({ phone, page }) => {
+  test('selects no day on a vertical drag', async ({ phone, page }) => {
     const { x, y } = await getBarCenter(getDailyChart(phone), 40);
     await page.mouse.move(x, y);
     await page.mouse.down();

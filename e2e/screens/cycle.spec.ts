@@ -1,4 +1,4 @@
-import { expect, test } from '../support/fixtures';
+import { expect, OWNER_EMAIL, test } from '../support/fixtures';
 import { startCycle } from '../support/steps/devices';
 
 test('a running cycle', async ({ simulator, phone, page, captureScreen }) => {
@@ -60,4 +60,23 @@ test('no treatment device', async ({ simulator, phone, captureScreen }) => {
   await phone.openTab('Cycle');
   await expect(phone.getText('No softener or filter yet')).toBeVisible();
   await captureScreen('cycle-empty');
+});
+
+test('cycles without a state', async ({
+  simulator,
+  phone,
+  page,
+  captureScreen,
+}) => {
+  await simulator.createHome();
+  await page.route('**/state', () => {});
+  await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
+  await phone.openTab('Cycle');
+  await expect(
+    page.getByRole('progressbar', { name: 'Loading' }),
+  ).toBeVisible();
+  await captureScreen('cycle-loading');
+
+  await expect(phone.getButton('Retry')).toBeVisible();
+  await captureScreen('cycle-error');
 });

@@ -33,7 +33,7 @@ export function DevicesScreen() {
   const list = (
     <Screen
       onRefresh={refreshHub}
-      floatingButton={isOwner && <AddDeviceButton />}
+      floatingButton={isOwner && <AddDeviceButton placement="floating" />}
     >
       <HubStateView skeleton={<Skeleton heights={[64, 64, 64, 64]} />}>
         <DeviceList
