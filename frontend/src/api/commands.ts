@@ -1,7 +1,7 @@
 import { client, requestServer } from './client';
 import type { CommandRequest } from './types';
 
-export const COMMAND_NOT_SENT_NOTICE =
+const COMMAND_NOT_SENT_NOTICE =
   'You were signed out, so the command was not sent. Sign in and try again.';
 
 export function createCommand(

@@ -5,7 +5,7 @@ import { ApiError, createResponseError } from './errors';
 import { runWithTimeout } from './timeout';
 import type { Command, CommandRequest, HubInfo, ReportedState } from './types';
 
-export const LOCAL_TIMEOUT_MS = 3_000;
+const LOCAL_TIMEOUT_MS = 3_000;
 
 const SIGNATURE_HEADER = 'X-Mainstay-Signature';
 

@@ -6,6 +6,7 @@ import { hubsQuery } from '../connection/homes';
 import { useConnectionStore } from '../stores/connection';
 import { useHomeStore } from '../stores/home';
 import { useIsSignedIn } from '../stores/session';
+import { useLastError } from './useLastError';
 
 const SERVER_PROBE_INTERVAL_MS = 5_000;
 
@@ -13,6 +14,7 @@ type HubList = {
   /** Undefined until the list has been loaded once. */
   hubs: Hub[] | undefined;
   error: Error | null;
+  isRetrying: boolean;
   refetch: () => Promise<unknown>;
 };
 
@@ -36,10 +38,11 @@ export function HubsProvider({ children }: { children: ReactNode }) {
     refetchInterval: shouldProbeServer && SERVER_PROBE_INTERVAL_MS,
   });
   const { data: hubs, refetch } = query;
-  const error = hubs ? null : query.error;
+  const error = useLastError(query);
+  const isRetrying = error !== null && query.isFetching;
   const list = useMemo(
-    () => ({ hubs, error, refetch }),
-    [hubs, error, refetch],
+    () => ({ hubs, error, isRetrying, refetch }),
+    [hubs, error, isRetrying, refetch],
   );
   const currentHub = hubs?.find(({ id }) => id === selectedHubId) ?? hubs?.[0];
   return (

@@ -1,5 +1,3 @@
-import { useState } from 'react';
-
 import { Button, ErrorState, Screen, Skeleton } from '../components/common';
 import { signOut } from '../connection/session';
 import { useHubs } from '../hooks/useHubs';
@@ -7,12 +5,9 @@ import { getErrorText } from '../utils/errorText';
 
 /** Shown after signing in, until the list of homes has loaded once. */
 export function HomesLoadingScreen() {
-  const { error, refetch } = useHubs();
-  // Each automatic retry clears `error`, which would flash the skeleton.
-  const [lastError, setLastError] = useState(error);
-  if (error && error !== lastError) setLastError(error);
+  const { error, isRetrying, refetch } = useHubs();
 
-  if (!lastError) {
+  if (!error) {
     return (
       <Screen>
         <Skeleton heights={[282, 100, 64]} />
@@ -26,9 +21,9 @@ export function HomesLoadingScreen() {
     >
       <ErrorState
         title="Couldn't load your homes"
-        message={getErrorText(lastError)}
+        message={getErrorText(error)}
         onRetry={refetch}
-        isRetrying={!error}
+        isRetrying={isRetrying}
       />
     </Screen>
   );

@@ -37,17 +37,13 @@ export function saveSession(session: Session): void {
 }
 
 export function startSession(session: Session): void {
-  setSignInNotice(null);
+  useSessionStore.setState({ notice: null });
   saveSession(session);
 }
 
 export function setUser(user: User): void {
   const { session } = useSessionStore.getState();
   if (session) saveSession({ ...session, user });
-}
-
-export function setSignInNotice(notice: string | null): void {
-  useSessionStore.setState({ notice });
 }
 
 /** Erases the token, the cache and the local keys from the phone. */

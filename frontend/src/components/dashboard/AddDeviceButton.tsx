@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useWindowDimensions } from 'react-native';
 
 import { useIsHubReachable } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useHubs';
 import { useReportedState } from '../../hooks/useReportedState';
+import { useIsHeightCompact } from '../../theme';
 import { FloatingAddButton, IconButton } from '../common';
-
-/** In a shorter window, a floating button could cover the valve's. */
-const MIN_FLOATING_WINDOW_HEIGHT = 640;
 
 type Placement = 'floating' | 'inline';
 
@@ -15,9 +12,10 @@ type Placement = 'floating' | 'inline';
 export function useAddDevicePlacement(): Placement | null {
   const isOwner = useIsOwner();
   const hasState = useReportedState(() => true);
-  const { height } = useWindowDimensions();
+  const isHeightCompact = useIsHeightCompact();
   if (!isOwner || !hasState) return null;
-  return height < MIN_FLOATING_WINDOW_HEIGHT ? 'inline' : 'floating';
+  // In a short window, a floating button could cover the valve's.
+  return isHeightCompact ? 'inline' : 'floating';
 }
 
 export function AddDeviceButton({ placement }: { placement: Placement }) {
