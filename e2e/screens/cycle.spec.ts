@@ -1,5 +1,6 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
 import { startCycle } from '../support/steps/devices';
+import { captureLoadingAndError } from '../support/steps/queryStates';
 
 test('a running cycle', async ({ simulator, phone, page, captureScreen }) => {
   await simulator.createHome({ events: true });
@@ -72,11 +73,5 @@ test('cycles without a state', async ({
   await page.route('**/state', () => {});
   await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
   await phone.openTab('Cycle');
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading' }),
-  ).toBeVisible();
-  await captureScreen('cycle-loading');
-
-  await expect(phone.getButton('Retry')).toBeVisible();
-  await captureScreen('cycle-error');
+  await captureLoadingAndError(phone, captureScreen, 'cycle');
 });

@@ -1,4 +1,5 @@
 import { expect, MEMBER_EMAIL, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/steps/queryStates';
 
 test('events', async ({ simulator, phone, page, captureScreen }) => {
   await simulator.createHome({ events: true, members: [MEMBER_EMAIL] });
@@ -46,13 +47,7 @@ test('events without data', async ({
   await page.route('**/events', () => {});
   await phone.signIn();
   await phone.openTab('Events');
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading' }),
-  ).toBeVisible();
-  await captureScreen('events-loading');
-
-  await expect(phone.getButton('Retry')).toBeVisible();
-  await captureScreen('events-error');
+  await captureLoadingAndError(phone, captureScreen, 'events');
 
   await page.getByRole('radio', { name: 'Leaks' }).click();
   await expect(phone.getText('No leaks so far')).toBeVisible();

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { getHourlyChart, tapBar } from '../support/steps/charts';
+import { captureLoadingAndError } from '../support/steps/queryStates';
 
 test('usage', async ({ simulator, phone, captureScreen }) => {
   await simulator.createHome({ usageDays: 100, events: true });
@@ -40,13 +41,7 @@ test('usage without data', async ({
   await page.route('**/usage?*', () => {});
   await phone.signIn();
   await phone.openTab('Usage');
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading' }),
-  ).toBeVisible();
-  await captureScreen('usage-loading');
-
-  await expect(phone.getButton('Retry')).toBeVisible();
-  await captureScreen('usage-error');
+  await captureLoadingAndError(phone, captureScreen, 'usage');
 
   await page.unrouteAll();
   await phone.launch();

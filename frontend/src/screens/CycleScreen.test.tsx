@@ -90,6 +90,15 @@ describe('progress', () => {
     expect(screen.getByText('42 min')).toBeOnTheScreen();
   });
 
+  it('shows no more than the whole duration just after the start', async () => {
+    const cycle = buildCycle({
+      startedAt: getTimeFromNow(0.1),
+      estEndAt: getTimeFromNow(27.1),
+    });
+    await renderCycle({ cycles: [cycle] });
+    expect(screen.getByText('27 min')).toBeOnTheScreen();
+  });
+
   it('shows no negative time for a cycle that runs late', async () => {
     await renderCycle({
       cycles: [buildCycle({ estEndAt: getTimeFromNow(-5) })],

@@ -26,6 +26,12 @@ describe('daily usage', () => {
     expect(screen.getByLabelText('This month: 3,406 gal')).toBeOnTheScreen();
   });
 
+  it("does not present yesterday's total as today's", async () => {
+    const days = buildDays(undefined, { lastDate: '2027-05-23' });
+    await renderUsage(createUsageBackend({ days }));
+    expect(screen.getByLabelText('Yesterday: 86 gal')).toBeOnTheScreen();
+  });
+
   it('shows 90 bars', async () => {
     await renderUsage();
     expect(countBars(getDailyChart())).toBe(90);

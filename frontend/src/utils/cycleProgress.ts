@@ -30,10 +30,11 @@ export function getCycleProgress({ startedAt, estEndAt }: Cycle, now: number) {
   if (!startedAt || !estEndAt) return undefined;
   const startTime = Date.parse(startedAt);
   const endTime = Date.parse(estEndAt);
+  const time = Math.min(Math.max(now, startTime), endTime);
   return {
     estEndAt,
-    fraction: (now - startTime) / Math.max(endTime - startTime, 1),
-    remainingMinutes: Math.max(Math.ceil((endTime - now) / MINUTE_MS), 0),
+    fraction: (time - startTime) / Math.max(endTime - startTime, 1),
+    remainingMinutes: Math.ceil((endTime - time) / MINUTE_MS),
   };
 }
 

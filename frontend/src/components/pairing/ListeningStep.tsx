@@ -90,7 +90,7 @@ function Countdown({
   const countdown = formatCountdown(remainingMs);
   return (
     <>
-      <View style={!isCompact && styles.spacious}>
+      <View style={isCompact ? styles.compact : styles.spacious}>
         <ArcGauge
           fraction={remainingMs / PAIRING_DURATION_MS}
           value={countdown}
@@ -115,6 +115,7 @@ function Countdown({
 }
 
 const styles = StyleSheet.create({
+  compact: { gap: spacing.md },
   spacious: {
     gap: spacing.xl,
     paddingTop: spacing.xxl,

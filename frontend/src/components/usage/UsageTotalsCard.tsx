@@ -1,27 +1,35 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useHomeTime } from '../../hooks/useHomeTime';
 import { useDailyUsage } from '../../hooks/useUsage';
 import { useUnits } from '../../hooks/useUser';
 import { spacing } from '../../theme';
+import { formatDay, toHomeDate } from '../../utils/time';
 import { formatVolume, formatVolumeValue } from '../../utils/units';
 import { isRecorded } from '../../utils/usage';
 import { Card, Skeleton, Text } from '../common';
-
-const PERIODS = [
-  { period: 'day', label: 'Today' },
-  { period: 'week', label: 'This week' },
-  { period: 'month', label: 'This month' },
-] as const;
 
 /** Renders nothing without recorded usage; `UsageChartCards` explains why. */
 export function UsageTotalsCard() {
   const { data: usage, isFetched } = useDailyUsage();
   const units = useUnits();
+  const { today } = useHomeTime();
   if (!usage && !isFetched) return <Skeleton heights={[80]} />;
   if (!usage?.buckets.some(isRecorded)) return null;
+
+  // The totals belong to the last day of the response, which is past if they are from the cache.
+  const lastDate = toHomeDate(usage.buckets.at(-1)?.bucketStart ?? 0);
+  const periods = [
+    {
+      period: 'day',
+      label: lastDate < today ? formatDay(lastDate, today) : 'Today',
+    },
+    { period: 'week', label: 'This week' },
+    { period: 'month', label: 'This month' },
+  ] as const;
   return (
     <Card style={styles.card}>
-      {PERIODS.map(({ period, label }) => (
+      {periods.map(({ period, label }) => (
         <View
           key={period}
           accessible
