@@ -18,7 +18,19 @@ func (h *handler) PostTelemetry(w http.ResponseWriter, r *http.Request) {
 	h.writeResult(w, r, http.StatusOK, receipt, err)
 }
 
+// SyncHub keeps the response out of its own stack frame. The runtime shrinks the stack of a
+// waiting goroutine from 16 to 8 KB only while its frames take less than about 3 KB.
 func (h *handler) SyncHub(w http.ResponseWriter, r *http.Request, params api.SyncHubParams) {
-	hubSync, err := h.service.SyncHub(r.Context(), getAuthenticatedHubID(r), params.AfterVersion)
+	if params.AfterVersion != nil {
+		if err := h.service.WaitForSyncVersion(r.Context(), getAuthenticatedHubID(r), *params.AfterVersion); err != nil {
+			h.writeError(w, r, err)
+			return
+		}
+	}
+	h.writeHubSync(w, r)
+}
+
+func (h *handler) writeHubSync(w http.ResponseWriter, r *http.Request) {
+	hubSync, err := h.service.GetHubSync(r.Context(), getAuthenticatedHubID(r))
 	h.writeResult(w, r, http.StatusOK, hubSync, err)
 }

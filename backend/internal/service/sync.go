@@ -23,18 +23,9 @@ func bumpSyncVersion(ctx context.Context, queries *db.Queries, hubID uuid.UUID) 
 	return nil
 }
 
-// SyncHub returns the hub's configuration and pending commands. With afterVersion it first waits
-// up to protocol.SyncTimeout for another version, holding no database connection.
-func (s *Service) SyncHub(ctx context.Context, hubID uuid.UUID, afterVersion *int64) (api.HubSync, error) {
-	if afterVersion != nil {
-		if err := s.waitForSyncVersion(ctx, hubID, *afterVersion); err != nil {
-			return api.HubSync{}, err
-		}
-	}
-	return s.getHubSync(ctx, hubID)
-}
-
-func (s *Service) waitForSyncVersion(ctx context.Context, hubID uuid.UUID, afterVersion int64) error {
+// WaitForSyncVersion waits up to protocol.SyncTimeout for a version other than afterVersion,
+// holding no database connection.
+func (s *Service) WaitForSyncVersion(ctx context.Context, hubID uuid.UUID, afterVersion int64) error {
 	// Subscribing before the first read leaves no interval in which a change is missed.
 	wakes, unsubscribe := s.wakeups.Subscribe(hubID.String())
 	defer unsubscribe()
@@ -59,8 +50,9 @@ func (s *Service) waitForSyncVersion(ctx context.Context, hubID uuid.UUID, after
 	}
 }
 
-// getHubSync reads the version first, so a change between its statements causes another sync.
-func (s *Service) getHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync, error) {
+// GetHubSync returns the hub's configuration and pending commands. It reads the version first, so
+// a change between its statements causes another sync.
+func (s *Service) GetHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync, error) {
 	now := s.Now()
 	config, err := getHubConfig(ctx, s.queries, hubID)
 	if err != nil {
