@@ -3,6 +3,7 @@ import type { Simulator } from '../support/Simulator';
 import {
   getRow,
   openSettings,
+  startAtSettings,
   submitField,
   tapRow,
 } from '../support/steps/settings';
@@ -40,9 +41,7 @@ test(
 
 test.describe('an invitation', () => {
   test.beforeEach(async ({ simulator, phone }) => {
-    await simulator.createHome();
-    await phone.signIn();
-    await openSettings(phone, 'Members', 'Invite someone');
+    await startAtSettings(simulator, phone, ['Members', 'Invite someone']);
     await submitField(phone, 'E-mail', 'Member@Example.com', 'Send invitation');
     await expect(getRow(phone, MEMBER_EMAIL)).toContainText('Pending');
   });

@@ -3,6 +3,7 @@ import {
   getField,
   getRow,
   openSettings,
+  startAtSettings,
   submitField,
   tapRow,
 } from '../support/steps/settings';
@@ -11,9 +12,10 @@ test('saves the nightly cycle time and the hardness on the hub', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'System', 'Nightly cycle time');
+  const hub = await startAtSettings(simulator, phone, [
+    'System',
+    'Nightly cycle time',
+  ]);
   await submitField(phone, 'Start time', '3:15 am');
   await tapRow(phone, 'Water hardness');
   await submitField(phone, 'Hardness', '22');
@@ -26,9 +28,7 @@ test('saves the nightly cycle time and the hardness on the hub', async ({
 });
 
 test('shows times in a newly selected zone', async ({ simulator, phone }) => {
-  await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'System', 'Time zone');
+  await startAtSettings(simulator, phone, ['System', 'Time zone']);
   await getField(phone, 'Search').fill('MUMBAI');
   await tapRow(phone, 'India Time', 'radio');
   await expect(getRow(phone, 'Time zone')).toContainText('India Time');
@@ -44,9 +44,7 @@ test('sends no push for a type that is turned off', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Notifications');
+  const hub = await startAtSettings(simulator, phone, ['Notifications']);
   await tapRow(phone, 'Salt low', 'switch');
   await expect(getRow(phone, 'Salt low', 'switch')).not.toBeChecked();
 
@@ -79,9 +77,7 @@ test('says what to fix when the hub loses its internet', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Remote access');
+  const hub = await startAtSettings(simulator, phone, ['Remote access']);
   await expect(phone.getText('Connected')).toBeVisible();
 
   await hub.setFaults({ internetCut: true });

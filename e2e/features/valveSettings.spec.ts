@@ -4,6 +4,7 @@ import {
   getField,
   getRow,
   openSettings,
+  startAtSettings,
   submitField,
   tapRow,
 } from '../support/steps/settings';
@@ -34,9 +35,9 @@ test('keeps the exact gallons of a rate left unedited in liters', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome({ settings: { maxFlowGpm: 5 } });
-  await phone.signIn();
-  await openSettings(phone, 'System');
+  const hub = await startAtSettings(simulator, phone, ['System'], {
+    settings: { maxFlowGpm: 5 },
+  });
   await tapRow(phone, 'Liters', 'radio');
   await phone.tapButton('Back');
 
@@ -52,9 +53,7 @@ test('leaves the valve open on a leak once Protect Mode is off', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  const hub = await startAtSettings(simulator, phone, ['Valve']);
   await tapRow(phone, 'Protect Mode', 'switch');
   await phone.tapButton('Turn off');
   await expect(phone.getText('Protect Mode is off')).toBeVisible();
@@ -69,9 +68,9 @@ test('allows a high flow during a pause, until it is resumed', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome({ settings: { maxFlowGpm: 5 } });
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  const hub = await startAtSettings(simulator, phone, ['Valve'], {
+    settings: { maxFlowGpm: 5 },
+  });
   await tapRow(phone, '1 hour', 'radio');
   await expect(phone.getButton('Resume now')).toBeVisible();
 
@@ -87,9 +86,7 @@ test('allows a high flow during a pause, until it is resumed', async ({
 });
 
 test('ends a pause by itself', async ({ simulator, phone }) => {
-  await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  await startAtSettings(simulator, phone, ['Valve']);
   await tapRow(phone, '1 hour', 'radio');
   await expect(phone.getButton('Resume now')).toBeVisible();
 
@@ -102,9 +99,10 @@ test("allows sprinklers during a watering time in the home's zone", async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Valve', 'Irrigation schedule');
+  const hub = await startAtSettings(simulator, phone, [
+    'Valve',
+    'Irrigation schedule',
+  ]);
   await phone.tapButton('Add a watering time');
   await tapRow(phone, 'Mon', 'checkbox');
   await submitField(phone, 'Start time', '10am');
@@ -125,9 +123,9 @@ test('ends the pause and clears the schedule when Away Mode is turned on', async
   const irrigationSchedule = [
     { weekdays: [2], startTime: '06:00', durationMinutes: 30 },
   ];
-  const hub = await simulator.createHome({ settings: { irrigationSchedule } });
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  const hub = await startAtSettings(simulator, phone, ['Valve'], {
+    settings: { irrigationSchedule },
+  });
   await tapRow(phone, '8 hours', 'radio');
   await expect(phone.getButton('Resume now')).toBeVisible();
 
@@ -143,9 +141,7 @@ test('shuts off after 15 minutes of flow in Away Mode', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  const hub = await startAtSettings(simulator, phone, ['Valve']);
   await tapRow(phone, 'Away Mode', 'switch');
   await expect(phone.getText('Away Mode is on')).toBeVisible();
 

@@ -2,6 +2,7 @@ import { expect, MEMBER_EMAIL, OWNER_EMAIL, test } from '../support/fixtures';
 import {
   getRow,
   openSettings,
+  startAtSettings,
   submitField,
   tapRow,
 } from '../support/steps/settings';
@@ -43,9 +44,7 @@ test('members while loading', async ({ simulator, phone, captureScreen }) => {
 });
 
 test('no members', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Members');
+  await startAtSettings(simulator, phone, ['Members']);
   await expect(phone.getText("It's just you so far")).toBeVisible();
   await captureScreen('members-empty');
 
@@ -56,9 +55,7 @@ test('no members', async ({ simulator, phone, captureScreen }) => {
 });
 
 test('home settings', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome({ serial: 'MS-204817' });
-  await phone.signIn();
-  await openSettings(phone, 'Home');
+  await startAtSettings(simulator, phone, ['Home'], { serial: 'MS-204817' });
   await expect(phone.getText('MS-204817')).toBeVisible();
   await captureScreen('home-settings');
 
@@ -68,9 +65,7 @@ test('home settings', async ({ simulator, phone, captureScreen }) => {
 });
 
 test('account', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Account');
+  await startAtSettings(simulator, phone, ['Account']);
   await expect(getRow(phone, 'Sign out')).toBeVisible();
   await captureScreen('account');
 

@@ -4,13 +4,12 @@ import {
   getField,
   getRow,
   openSettings,
+  startAtSettings,
   tapRow,
 } from '../support/steps/settings';
 
 test('settings', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome({ members: [MEMBER_EMAIL] });
-  await phone.signIn();
-  await openSettings(phone);
+  await startAtSettings(simulator, phone, [], { members: [MEMBER_EMAIL] });
   await expect(getRow(phone, 'Members')).toContainText('2 people');
   await captureScreen('settings');
 
@@ -56,9 +55,7 @@ test("a member's settings, with long names", async ({
 });
 
 test('system settings', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'System');
+  await startAtSettings(simulator, phone, ['System']);
   await expect(getRow(phone, 'Water hardness')).toBeEnabled();
   await captureScreen('system-settings');
 
@@ -82,9 +79,7 @@ test('system settings', async ({ simulator, phone, captureScreen }) => {
 });
 
 test('notifications', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Notifications');
+  await startAtSettings(simulator, phone, ['Notifications']);
   await expect(getRow(phone, 'Salt low', 'switch')).toBeChecked();
   await captureScreen('notifications');
 });
@@ -105,9 +100,7 @@ test('notifications that are denied and fail to load', async ({
 });
 
 test('remote access', async ({ simulator, phone, captureScreen }) => {
-  const hub = await simulator.createHome();
-  await phone.signIn();
-  await openSettings(phone, 'Remote access');
+  const hub = await startAtSettings(simulator, phone, ['Remote access']);
   await expect(phone.getText('Connected')).toBeVisible();
   await captureScreen('remote-access');
 

@@ -3,6 +3,7 @@ import {
   getField,
   getRow,
   openSettings,
+  startAtSettings,
   submitField,
   tapRow,
 } from '../support/steps/settings';
@@ -14,9 +15,9 @@ const irrigationSchedule = [
 ];
 
 test('valve settings', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome({ settings: { irrigationSchedule } });
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  await startAtSettings(simulator, phone, ['Valve'], {
+    settings: { irrigationSchedule },
+  });
   await expect(getRow(phone, 'Protect Mode', 'switch')).toBeEnabled();
   await captureScreen('valve-settings');
 
@@ -48,9 +49,10 @@ test('valve settings in liters, without a valve', async ({
 }) => {
   const { token } = await simulator.createAccount(OWNER_EMAIL);
   await simulator.send('PATCH', '/me', { units: 'L' }, token);
-  await simulator.createHome({ devices: [], settings: { protectMode: false } });
-  await phone.signIn();
-  await openSettings(phone, 'Valve');
+  await startAtSettings(simulator, phone, ['Valve'], {
+    devices: [],
+    settings: { protectMode: false },
+  });
   await expect(getField(phone, 'Maximum flow rate')).toHaveValue('37.9');
   await captureScreen('valve-settings-no-valve-liters');
 
@@ -77,9 +79,9 @@ test('valve settings before any state', async ({
 });
 
 test('irrigation schedule', async ({ simulator, phone, captureScreen }) => {
-  await simulator.createHome({ settings: { irrigationSchedule } });
-  await phone.signIn();
-  await openSettings(phone, 'Valve', 'Irrigation schedule');
+  await startAtSettings(simulator, phone, ['Valve', 'Irrigation schedule'], {
+    settings: { irrigationSchedule },
+  });
   await expect(phone.getText('Watering now')).toBeVisible();
   await captureScreen('irrigation');
 
