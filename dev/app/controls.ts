@@ -14,11 +14,13 @@ export type DevOptions = {
   localNetworkDenied?: boolean;
 };
 
-/** What the dev app adds to `globalThis.mainstayDev`. */
+/** What the dev app adds to `globalThis.mainstayDev` in a browser. */
 export type DevControls = {
   setNetwork: (kind: NetworkKind) => void;
   tapPush: (data: PushData) => void;
   openLink: (url: string) => void;
   getPushToken: () => Promise<string>;
   getSharedFiles: () => SharedFile[];
+  /** Stands in for the system's text size; 2 is 200%. */
+  setFontScale: (scale: number) => void;
 };

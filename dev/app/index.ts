@@ -13,6 +13,7 @@ import type { DevControls, DevOptions } from './controls';
 import { createBrowserServices } from './services/browser';
 import { createSimulatedNetwork } from './services/network';
 import { createRecordedPush } from './services/push';
+import { emulateNativeTextLayout } from './textLayout';
 
 const globals = globalThis as { mainstayDev?: DevOptions };
 const options = (globals.mainstayDev ??= {});
@@ -23,23 +24,28 @@ const serverUrl =
 
 const { network, setNetwork } = createSimulatedNetwork(serverUrl, options);
 const { push, tapPush, getPushToken } = createRecordedPush(serverUrl, options);
-const { services, openLink, getSharedFiles } = createBrowserServices();
-const phoneServices = { keystore, haptics, links, sharing, systemSettings };
 
-Object.assign(options, {
-  setNetwork,
-  tapPush,
-  openLink,
-  getPushToken,
-  getSharedFiles,
-} satisfies DevControls);
-
-// Detaches inactive tabs in the browser, as is the default on a phone.
-enableScreens();
+function setUpBrowser() {
+  const { services, openLink, getSharedFiles } = createBrowserServices();
+  const { setFontScale } = emulateNativeTextLayout();
+  // Detaches inactive tabs, as is the default on a phone.
+  enableScreens();
+  Object.assign(options, {
+    setNetwork,
+    tapPush,
+    openLink,
+    getPushToken,
+    getSharedFiles,
+    setFontScale,
+  } satisfies DevControls);
+  return services;
+}
 
 registerApp({
   serverUrl,
   network,
   push,
-  ...(Platform.OS === 'web' ? services : phoneServices),
+  ...(Platform.OS === 'web'
+    ? setUpBrowser()
+    : { keystore, haptics, links, sharing, systemSettings }),
 });

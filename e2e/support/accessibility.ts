@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
 
-import { setDisplay, VIEWPORTS } from './displays';
+import { LARGE_FONT_SCALE, setDisplay, VIEWPORTS } from './displays';
 
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
 // These rules concern a web page and its keyboard, which the phone app does not have.
@@ -66,7 +66,10 @@ function findLayoutViolations(minTargetSize: number) {
   ];
 }
 
-/** Checks roles, labels, contrast, target sizes and clipping on a small phone and a tablet. */
+/**
+ * Checks roles, labels, contrast, target sizes and clipping on a small phone and a tablet, and
+ * the layout again with 200% text.
+ */
 export async function expectAccessible(page: Page, screenName: string) {
   for (const [viewportName, colorScheme] of DISPLAYS) {
     await setDisplay(page, VIEWPORTS[viewportName], colorScheme);
@@ -78,4 +81,11 @@ export async function expectAccessible(page: Page, screenName: string) {
       .soft(violations, `${screenName} at ${viewportName}, ${colorScheme}`)
       .toEqual([]);
   }
+  await setDisplay(page, VIEWPORTS['phone-390'], 'light', LARGE_FONT_SCALE);
+  expect
+    .soft(
+      await page.evaluate(findLayoutViolations, MIN_TARGET_SIZE),
+      `${screenName} at phone-390, 200% text`,
+    )
+    .toEqual([]);
 }

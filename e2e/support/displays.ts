@@ -1,11 +1,19 @@
 import type { Page } from '@playwright/test';
 
+import type { DevControls } from '../../dev/app/controls';
+
+declare const mainstayDev: DevControls;
+
 export const VIEWPORTS = {
   'phone-320': { width: 320, height: 568 },
   'phone-390': { width: 390, height: 844 },
+  'phone-landscape': { width: 844, height: 390 },
   'tablet-portrait': { width: 820, height: 1180 },
   'tablet-landscape': { width: 1180, height: 820 },
 };
+
+/** The largest scale that the app's text follows. */
+export const LARGE_FONT_SCALE = 2;
 
 export type Viewport = { width: number; height: number };
 export type ColorScheme = 'light' | 'dark';
@@ -15,9 +23,11 @@ export async function setDisplay(
   page: Page,
   viewport: Viewport,
   colorScheme: ColorScheme,
+  fontScale = 1,
 ) {
   await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  await page.evaluate((scale) => mainstayDev.setFontScale(scale), fontScale);
   await page.evaluate(waitForStableDocument);
 }
 
