@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import { keystore } from './keystore';
@@ -28,4 +29,10 @@ it('stores values that do not migrate to another device', async () => {
   expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith('token', 'secret', {
     keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
   });
+});
+
+it('returns null for a value of a deleted installation', async () => {
+  await keystore.setItem('token', 'secret');
+  await AsyncStorage.clear();
+  expect(await keystore.getItem('token')).toBeNull();
 });

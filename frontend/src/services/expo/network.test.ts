@@ -1,4 +1,5 @@
 import * as Network from 'expo-network';
+import { AppState } from 'react-native';
 
 import { network } from './network';
 
@@ -51,9 +52,49 @@ it.each([
   expect(await network.getCandidateHubAddresses()).toEqual([]);
 });
 
-it('reports a change of connection', () => {
+describe('changes', () => {
   const handler = jest.fn();
-  network.onChange(handler);
-  expoNetwork.addNetworkStateListener.mock.lastCall[0]({ type: 'CELLULAR' });
-  expect(handler).toHaveBeenCalledWith('cellular');
+
+  async function emitEvent(listenerMock, event) {
+    listenerMock.mock.lastCall.at(-1)(event);
+    await new Promise(setImmediate);
+  }
+
+  const emitNetworkEvent = (type) =>
+    emitEvent(expoNetwork.addNetworkStateListener, { type });
+
+  beforeEach(async () => {
+    network.onChange(handler);
+    setConnection('WIFI', '192.168.4.2');
+    await emitNetworkEvent('WIFI');
+    handler.mockClear();
+  });
+
+  it('reports another kind of connection', async () => {
+    setConnection('CELLULAR');
+    await emitNetworkEvent('CELLULAR');
+    expect(handler.mock.calls).toEqual([['cellular']]);
+  });
+
+  it('reports another Wi-Fi network', async () => {
+    setConnection('WIFI', '10.0.0.7');
+    await emitNetworkEvent('WIFI');
+    expect(handler.mock.calls).toEqual([['wifi']]);
+  });
+
+  it('ignores a change of signal strength', async () => {
+    await emitNetworkEvent('WIFI');
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('ignores the late loss of an earlier network', async () => {
+    await emitNetworkEvent('NONE');
+    expect(handler).not.toHaveBeenCalled();
+  });
+
+  it('reports a change that had no event on return to the foreground', async () => {
+    setConnection('CELLULAR');
+    await emitEvent(AppState.addEventListener, 'active');
+    expect(handler.mock.calls).toEqual([['cellular']]);
+  });
 });

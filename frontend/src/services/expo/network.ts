@@ -1,6 +1,7 @@
 import * as Network from 'expo-network';
+import { AppState } from 'react-native';
 
-import type { NetworkKind, NetworkService } from '../types';
+import type { NetworkKind, NetworkService, Unsubscribe } from '../types';
 
 const HUB_PORT = 8470;
 const SUBNET_HOST_COUNT = 254;
@@ -29,14 +30,36 @@ async function getCandidateHubAddresses(): Promise<string[]> {
     .map((host) => `${host}:${HUB_PORT}`);
 }
 
+/**
+ * Reads the state anew on each event and on each return to the foreground. Android sends an event
+ * for every change of signal strength, and its last one can be a stale `NONE` after the background.
+ */
+function watchConnection(handler: (kind: NetworkKind) => void): Unsubscribe {
+  let lastConnectionKey: string | undefined;
+
+  async function reportChange() {
+    const [kind, ipAddress] = await Promise.all([
+      getKind(),
+      Network.getIpAddressAsync().catch(() => undefined),
+    ]);
+    const connectionKey = `${kind} ${ipAddress}`;
+    if (connectionKey === lastConnectionKey) return;
+    lastConnectionKey = connectionKey;
+    handler(kind);
+  }
+
+  const subscriptions = [
+    Network.addNetworkStateListener(() => void reportChange()),
+    AppState.addEventListener('change', (state) => {
+      if (state === 'active') void reportChange();
+    }),
+  ];
+  return () => subscriptions.forEach((subscription) => subscription.remove());
+}
+
 export const network: NetworkService = {
   getKind,
   getCandidateHubAddresses,
   fetchLocal: (url, init) => fetch(url, init),
-  onChange(handler) {
-    const subscription = Network.addNetworkStateListener((state) =>
-      handler(toNetworkKind(state)),
-    );
-    return () => subscription.remove();
-  },
+  onChange: watchConnection,
 };

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createPushService } from './push';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: { DEFAULT: 5, MAX: 7 },
+  AndroidImportance: { HIGH: 6, MAX: 7 },
   addNotificationReceivedListener: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -75,6 +75,15 @@ it('creates the channels before the permission prompt, on Android only', async (
   expect(actual).toEqual(
     Platform.select({ android: ['leaks', 'alerts'], ios: [] }),
   );
+});
+
+it('creates only channels that show a banner', async () => {
+  await createPushService().register();
+  const actual = notifications.setNotificationChannelAsync.mock.calls.map(
+    ([, { importance }]) => importance,
+  );
+  const { MAX, HIGH } = Notifications.AndroidImportance;
+  expect(actual).toEqual(Platform.select({ android: [MAX, HIGH], ios: [] }));
 });
 
 it.each([

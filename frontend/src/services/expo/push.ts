@@ -35,7 +35,8 @@ async function createAndroidChannels(): Promise<void> {
   });
   await Notifications.setNotificationChannelAsync('alerts', {
     name: 'Other alerts',
-    importance: Notifications.AndroidImportance.DEFAULT,
+    // A lower importance shows no banner, and one of these warns of a coming shutoff.
+    importance: Notifications.AndroidImportance.HIGH,
   });
 }
 
