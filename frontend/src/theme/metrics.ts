@@ -10,6 +10,8 @@ export const size = {
   header: 56,
   /** The window width from which the tablet layout applies. */
   tabletBreakpoint: 768,
+  /** A phone in landscape is as wide as a tablet, but too short for the rail. */
+  minTabletHeight: 500,
   formWidth: 480,
   contentWidth: 680,
   wideContentWidth: 1280,

@@ -4,6 +4,8 @@ import interMedium from '../../assets/fonts/Inter-Medium.ttf';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
 
+export const MAX_FONT_SCALE = 2;
+
 export const fontFamily = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',

@@ -1,21 +1,17 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
+
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 
 const MIN_REGULAR_HEIGHT = 640;
 
-function subscribeToKeyboard(onChange: () => void) {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', onChange),
-    Keyboard.addListener('keyboardDidHide', onChange),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
-
-/** True on a short window or with the keyboard open, where decoration should yield to the form. */
+/**
+ * True where decoration should yield to the form: on a window that is short for its text size,
+ * or with the keyboard open.
+ */
 export function useIsHeightCompact(): boolean {
-  const { height } = useWindowDimensions();
-  const isKeyboardVisible = useSyncExternalStore(subscribeToKeyboard, () =>
-    Keyboard.isVisible(),
+  const { height, fontScale } = useWindowDimensions();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  return (
+    isKeyboardVisible || height < MIN_REGULAR_HEIGHT * Math.max(fontScale, 1)
   );
-  return isKeyboardVisible || height < MIN_REGULAR_HEIGHT;
 }

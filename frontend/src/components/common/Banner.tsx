@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 type Props = {
   tone: Tone;
@@ -23,6 +24,7 @@ type Props = {
 
 export function Banner({ tone, icon, title, message, onPress, action }: Props) {
   const { colors } = useTheme();
+  useAnnouncement(tone === 'error' ? title : undefined);
   const { foreground, container } = TONES[tone];
   const bannerStyle = [styles.banner, { backgroundColor: colors[container] }];
   const content = (
@@ -57,7 +59,7 @@ export function Banner({ tone, icon, title, message, onPress, action }: Props) {
     </>
   );
   return onPress ? (
-    <Touchable aria-live="polite" onPress={onPress} style={bannerStyle}>
+    <Touchable onPress={onPress} style={bannerStyle}>
       {content}
       <Icon name="chevron-right" color={foreground} />
     </Touchable>

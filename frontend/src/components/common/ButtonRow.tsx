@@ -1,14 +1,18 @@
 import { Children, type ReactNode } from 'react';
-import { StyleSheet, View, useWindowDimensions } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../../theme';
+import { spacing, useLayout } from '../../theme';
 
 const MIN_BUTTON_WIDTH = 128;
 
 /** Buttons of equal width, stacked when their labels would not fit side by side. */
 export function ButtonRow({ children }: { children: ReactNode }) {
-  const { fontScale } = useWindowDimensions();
-  const cellStyle = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * fontScale };
+  const { textScale } = useLayout();
+  const cellStyle = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: MIN_BUTTON_WIDTH * textScale,
+  };
   return (
     <View style={styles.row}>
       {Children.map(

@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  Platform,
+  StyleSheet,
+  TextInput,
+  View,
+  type TextInputProps,
+} from 'react-native';
 
 import { radius, spacing, useTheme } from '../../theme';
 import { CODE_LENGTH, normalizeCode } from '../../utils/code';
@@ -11,6 +17,12 @@ type Props = Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing'> & {
   onChangeText: (code: string) => void;
   invalid?: boolean;
 };
+
+/** Latin letters without predictions: Android repeats composing text that the app has rewritten. */
+const KEYBOARD_TYPE = Platform.select<TextInputProps['keyboardType']>({
+  ios: 'ascii-capable',
+  android: 'visible-password',
+});
 
 /** A pasted whole code replaces `code`, although the input appends it. */
 function applyEdit(code: string, text: string): string {
@@ -71,7 +83,7 @@ export function CodeField({
         autoCapitalize="characters"
         autoComplete="one-time-code"
         autoCorrect={false}
-        caretHidden
+        keyboardType={KEYBOARD_TYPE}
         returnKeyType="done"
         style={styles.input}
       />
@@ -89,7 +101,8 @@ const styles = StyleSheet.create({
     borderRadius: radius.control - 2,
   },
   groupStart: { marginLeft: spacing.md },
-  // iOS delivers no touches to a view whose opacity is below 0.01.
+  // iOS delivers no touches to a view whose opacity is below 0.01. The caret is not
+  // hidden separately, because Android offers Paste only beside a caret.
   input: {
     position: 'absolute',
     inset: 0,

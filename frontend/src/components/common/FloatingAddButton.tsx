@@ -1,8 +1,6 @@
-import { StyleSheet } from 'react-native';
+import { FAB } from 'react-native-paper';
 
-import { radius, shadow, size, useTheme } from '../../theme';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { useTheme } from '../../theme';
 import { useScreenPadding } from './useScreenPadding';
 
 type Props = {
@@ -16,32 +14,18 @@ export function FloatingAddButton({ label, onPress, disabled }: Props) {
   const { colors } = useTheme();
   const { paddingRight, paddingBottom } = useScreenPadding();
   return (
-    <Touchable
-      aria-label={label}
+    <FAB
+      icon="plus"
+      color={disabled ? colors.muted : colors.onPrimary}
+      accessibilityLabel={label}
       disabled={disabled}
-      onPress={onPress}
-      style={[
-        styles.button,
-        {
-          right: paddingRight,
-          bottom: paddingBottom,
-          backgroundColor: disabled ? colors.raised : colors.primary,
-        },
-      ]}
-    >
-      <Icon name="plus" size={28} color={disabled ? 'muted' : 'onPrimary'} />
-    </Touchable>
+      onPress={() => onPress()}
+      style={{
+        position: 'absolute',
+        right: paddingRight,
+        bottom: paddingBottom,
+        backgroundColor: disabled ? colors.raised : colors.primary,
+      }}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    width: size.field,
-    height: size.field,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.card,
-    boxShadow: shadow.floating,
-  },
-});

@@ -8,15 +8,22 @@ export const iconFontAssets = MaterialCommunityIcons.font;
 
 type Props = { name: IconName; size?: number; color?: ColorName };
 
-/** A decorative icon, hidden from screen readers. */
-export function Icon({ name, size = 24, color = 'text' }: Props) {
-  const { colors } = useTheme();
+type PaperIconProps = { name: string; size: number; color?: string };
+
+/** The form in which Paper's components draw an icon. It is hidden from screen readers. */
+export function PaperIcon({ name, size, color }: PaperIconProps) {
   return (
     <MaterialCommunityIcons
       aria-hidden
-      name={name}
+      name={name as IconName}
       size={size}
-      color={colors[color]}
+      color={color}
     />
   );
+}
+
+/** A decorative icon in a color of the theme. */
+export function Icon({ name, size = 24, color = 'text' }: Props) {
+  const { colors } = useTheme();
+  return <PaperIcon name={name} size={size} color={colors[color]} />;
 }

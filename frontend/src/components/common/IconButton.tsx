@@ -1,9 +1,14 @@
 import { StyleSheet, View } from 'react-native';
+import { Badge, IconButton as PaperIconButton } from 'react-native-paper';
 
-import { radius, size, spacing, useTheme, type ColorName } from '../../theme';
-import { Icon, type IconName } from './Icon';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
+import {
+  size,
+  spacing,
+  typography,
+  useTheme,
+  type ColorName,
+} from '../../theme';
+import type { IconName } from './Icon';
 
 type Props = {
   icon: IconName;
@@ -16,6 +21,7 @@ type Props = {
 };
 
 const MAX_BADGE_COUNT = 9;
+const BADGE_SIZE = 18;
 
 export function IconButton({
   icon,
@@ -27,24 +33,27 @@ export function IconButton({
 }: Props) {
   const { colors } = useTheme();
   return (
-    <Touchable
-      aria-label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, disabled && styles.disabled]}
-    >
-      <Icon name={icon} color={color} />
+    <View>
+      <PaperIconButton
+        icon={icon}
+        iconColor={colors[color]}
+        accessibilityLabel={label}
+        disabled={disabled}
+        onPress={() => onPress()}
+        style={styles.button}
+      />
       {badgeCount > 0 && (
-        <View
-          aria-hidden
-          style={[styles.badge, { backgroundColor: colors.error }]}
-        >
-          <Text variant="small" color="onError" maxFontSizeMultiplier={1}>
+        <View aria-hidden style={styles.badgeAnchor}>
+          <Badge
+            size={BADGE_SIZE}
+            allowFontScaling={false}
+            style={styles.badge}
+          >
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
+          </Badge>
         </View>
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -52,20 +61,14 @@ const styles = StyleSheet.create({
   button: {
     width: size.touchTarget,
     height: size.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.full,
+    margin: 0,
+    borderRadius: size.touchTarget / 2,
   },
-  disabled: { opacity: 0.38 },
-  badge: {
+  badgeAnchor: {
     position: 'absolute',
     top: spacing.xs,
     left: size.touchTarget / 2,
-    minWidth: 18,
-    height: 18,
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
-    borderRadius: radius.full,
+    pointerEvents: 'none',
   },
+  badge: { ...typography.small, lineHeight: BADGE_SIZE },
 });

@@ -46,7 +46,14 @@ export function ListRow({
       }
     />
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) {
+    // A screen reader cannot reach a control inside an accessible view.
+    return (
+      <View accessible={!trailing} style={styles.row}>
+        {content}
+      </View>
+    );
+  }
   return (
     <Touchable
       {...accessibilityProps}

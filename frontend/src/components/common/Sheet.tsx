@@ -61,6 +61,8 @@ export function Sheet(props: SheetProps) {
           isTablet && styles.centered,
           {
             paddingTop: insets.top + spacing.xl,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
             backgroundColor: colors.scrim,
             opacity: progress,
             pointerEvents: visible ? 'auto' : 'none',
@@ -86,6 +88,7 @@ export function Sheet(props: SheetProps) {
           <ScrollView
             alwaysBounceVertical={false}
             keyboardShouldPersistTaps="handled"
+            style={styles.scrollView}
             contentContainerStyle={styles.content}
           >
             {content.icon && (
@@ -119,6 +122,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   dialog: { maxWidth: size.formWidth, borderRadius: radius.sheet },
+  scrollView: { flexGrow: 0 },
   content: { gap: spacing.md, padding: spacing.xl },
   texts: { gap: spacing.xs, marginBottom: spacing.xs },
 });

@@ -1,6 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import {
+  MAX_FONT_SCALE,
   typography,
   useTheme,
   type ColorName,
@@ -12,8 +13,6 @@ type Props = TextProps & {
   color?: ColorName;
   centered?: boolean;
 };
-
-const MAX_FONT_SCALE = 2;
 
 export function Text({
   variant = 'body',

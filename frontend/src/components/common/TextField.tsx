@@ -15,6 +15,7 @@ import {
 
 import {
   fontFamily,
+  MAX_FONT_SCALE,
   radius,
   size,
   spacing,
@@ -96,7 +97,9 @@ export function TextField({
             aria-label={label}
             accessibilityHint={supportingText}
             readOnly={disabled}
-            maxFontSizeMultiplier={2}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            // The iOS number pads get a Done button only from this prop.
+            returnKeyType="done"
             placeholderTextColor={colors.muted}
             selectionColor={colors.accent}
             {...inputProps}

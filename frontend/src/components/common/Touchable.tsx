@@ -1,43 +1,25 @@
-import type { ReactNode } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  View,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { TouchableRipple } from 'react-native-paper';
 
 import { useTheme } from '../../theme';
 
-type Props = Omit<PressableProps, 'style' | 'children'> & {
-  style?: StyleProp<ViewStyle>;
+type Props = Omit<ComponentProps<typeof TouchableRipple>, 'children'> & {
   children: ReactNode;
 };
 
-/** A pressable area, by default a button, with Material's pressed state layer. */
-export function Touchable({ style, children, ...pressableProps }: Props) {
+/** A pressable area, by default a button, with a ripple on Android and a highlight on iOS. */
+export function Touchable({ children, ...rippleProps }: Props) {
   const { colors } = useTheme();
-  const { borderRadius } = StyleSheet.flatten(style) ?? {};
   return (
-    <Pressable role="button" {...pressableProps} style={style}>
-      {({ pressed }) => (
-        <>
-          {children}
-          {pressed && !pressableProps.disabled && (
-            <View
-              style={[
-                styles.stateLayer,
-                { borderRadius, backgroundColor: colors.pressed },
-              ]}
-            />
-          )}
-        </>
-      )}
-    </Pressable>
+    <TouchableRipple
+      // Clips the ripple to the corner radius.
+      borderless
+      role="button"
+      rippleColor={colors.pressed}
+      underlayColor={colors.pressed}
+      {...rippleProps}
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
-
-const styles = StyleSheet.create({
-  stateLayer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
-});

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Speaks `message` through the screen reader whenever it changes. */
+/** Speaks `message` through the screen reader whenever it changes. iOS has no `aria-live`. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) AccessibilityInfo.announceForAccessibility(message);

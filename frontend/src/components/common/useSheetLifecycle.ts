@@ -16,6 +16,7 @@ export function useSheetLifecycle(visible: boolean, onDismiss: () => void) {
   const dismiss = useEffectEvent(onDismiss);
   useEffect(() => {
     if (!visible) return;
+    Keyboard.dismiss();
     const unregisterSheet = registerOpenSheet();
     const removeBlurListener = navigation?.addListener('blur', () => dismiss());
     const backSubscription = BackHandler.addEventListener(

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 
 import type { TabParamList } from '../../navigation/types';
 import {
@@ -22,6 +22,9 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
 
 const RAIL_WIDTH = 92;
 
+/** iOS has no trait for `tablist`, and Android throws on `tabbar`. */
+const BAR_ROLE = Platform.OS === 'ios' ? 'tabbar' : 'tablist';
+
 /** A bottom bar on a phone and a rail on a tablet. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors } = useTheme();
@@ -34,13 +37,16 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   };
   const barStyle = {
     flexDirection: 'row',
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
     paddingBottom: insets.bottom,
     borderTopWidth: 1,
   } as const;
 
   return (
     <View
-      role="tablist"
+      collapsable={false}
+      accessibilityRole={BAR_ROLE}
       style={[
         isTablet ? railStyle : barStyle,
         { backgroundColor: colors.card, borderColor: colors.outline },

@@ -1,13 +1,14 @@
 import { View } from 'react-native';
 
 import { spacing } from '../../theme';
-import { Text } from '../common';
+import { Text, useAnnouncement } from '../common';
 
 type Props = { title: string; message: string };
 
 export function StepHeading({ title, message }: Props) {
+  useAnnouncement(title);
   return (
-    <View aria-live="polite" style={{ gap: spacing.xs }}>
+    <View style={{ gap: spacing.xs }}>
       <Text role="heading" variant="headline">
         {title}
       </Text>
