@@ -63,7 +63,7 @@ test('a hub that moves is relayed, then Local again at its new address', async (
   await expect(phone.getText('Local')).toBeVisible();
 
   await hub.setFaults({ hangsLocal: true });
-  await hub.changeAddress({ impostor: true });
+  await hub.changeAddress({ reassignOldAddress: true });
   await expect(phone.getText('Remote')).toBeVisible();
   await hub.setFaults({ hangsLocal: false });
 

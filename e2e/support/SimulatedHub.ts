@@ -59,8 +59,8 @@ export class SimulatedHub {
     await this.send('POST', '/reset-button');
   }
 
-  /** With `impostor`, another machine takes the old address. */
-  async changeAddress(options: { impostor?: boolean } = {}) {
+  /** With `reassignOldAddress`, another host takes the old address. */
+  async changeAddress(options: { reassignOldAddress?: boolean } = {}) {
     await this.send('POST', '/address', options);
   }
 

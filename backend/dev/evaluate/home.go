@@ -21,8 +21,8 @@ type home struct {
 	isLeaking    bool
 }
 
-func readHomes(opts options) ([]home, error) {
-	entries, err := os.ReadDir(opts.directory)
+func readHomes(options commandOptions) ([]home, error) {
+	entries, err := os.ReadDir(options.directory)
 	if err != nil {
 		return nil, fmt.Errorf("list traces: %w", err)
 	}
@@ -32,24 +32,24 @@ func readHomes(opts options) ([]home, error) {
 		if !isTrace {
 			continue
 		}
-		minutes, err := trace.ReadFile(filepath.Join(opts.directory, entry.Name()))
+		minutes, err := trace.ReadFile(filepath.Join(options.directory, entry.Name()))
 		if err != nil {
 			return nil, err
 		}
-		minutes = sumConsecutiveDays(minutes, opts.householdCount)
+		minutes = sumConsecutiveDays(minutes, options.householdCount)
 		pulseGallons := findSmallestReading(minutes)
-		if opts.pulseGallons > 0 {
-			pulseGallons = opts.pulseGallons
+		if options.pulseGallons > 0 {
+			pulseGallons = options.pulseGallons
 			meter := pulseMeter{pulseGallons: pulseGallons}
 			for index := range minutes {
 				minutes[index].Gallons = meter.measureGallons(minutes[index].Gallons)
 			}
 		}
-		homes = append(homes, home{name, minutes, pulseGallons, slices.Contains(opts.leakingNames, name)})
+		homes = append(homes, home{name, minutes, pulseGallons, slices.Contains(options.leakingNames, name)})
 	}
-	for _, name := range opts.leakingNames {
+	for _, name := range options.leakingNames {
 		if !slices.ContainsFunc(homes, func(h home) bool { return h.name == name }) {
-			return nil, fmt.Errorf("-leaking names %q, but %s has no %s.csv or %s.csv.gz", name, opts.directory, name, name)
+			return nil, fmt.Errorf("-leaking names %q, but %s has no %s.csv or %s.csv.gz", name, options.directory, name, name)
 		}
 	}
 	return homes, nil

@@ -12,7 +12,7 @@ import (
 	"strings"
 )
 
-type options struct {
+type commandOptions struct {
 	directory      string
 	leakingNames   []string
 	trialCount     int
@@ -22,21 +22,21 @@ type options struct {
 }
 
 func main() {
-	var opts options
+	var options commandOptions
 	flag.Func("leaking", "comma-separated `names` of the traces that contain a leak, without extension", func(value string) error {
-		opts.leakingNames = strings.FieldsFunc(value, func(r rune) bool { return r == ',' || r == ' ' })
+		options.leakingNames = strings.FieldsFunc(value, func(r rune) bool { return r == ',' || r == ' ' })
 		return nil
 	})
-	flag.IntVar(&opts.trialCount, "trials", 600, "injected leaks of each kind")
-	flag.Uint64Var(&opts.seed, "seed", 1, "seed of the injected leaks")
-	flag.Float64Var(&opts.pulseGallons, "pulse-gallons", 0, "round every trace to a meter with this pulse (default: each trace's smallest reading)")
-	flag.IntVar(&opts.householdCount, "households", 1, "simulate a busier home by summing this many consecutive days of each trace")
+	flag.IntVar(&options.trialCount, "trials", 600, "injected leaks of each kind")
+	flag.Uint64Var(&options.seed, "seed", 1, "seed of the injected leaks")
+	flag.Float64Var(&options.pulseGallons, "pulse-gallons", 0, "round every trace to a meter with this pulse (default: each trace's smallest reading)")
+	flag.IntVar(&options.householdCount, "households", 1, "simulate a busier home by summing this many consecutive days of each trace")
 	flag.Parse()
-	opts.directory = flag.Arg(0)
+	options.directory = flag.Arg(0)
 
 	err := errors.New("usage: evaluate [flags] DIRECTORY; -help lists the flags")
 	if flag.NArg() == 1 {
-		err = runEvaluation(os.Stdout, opts)
+		err = runEvaluation(os.Stdout, options)
 	}
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -44,16 +44,16 @@ func main() {
 	}
 }
 
-func runEvaluation(output io.Writer, opts options) error {
-	if opts.trialCount < 1 || opts.householdCount < 1 || opts.pulseGallons < 0 {
+func runEvaluation(output io.Writer, options commandOptions) error {
+	if options.trialCount < 1 || options.householdCount < 1 || options.pulseGallons < 0 {
 		return fmt.Errorf("-trials and -households must be 1 or more and -pulse-gallons 0 or more, got %d, %d and %g",
-			opts.trialCount, opts.householdCount, opts.pulseGallons)
+			options.trialCount, options.householdCount, options.pulseGallons)
 	}
-	homes, err := readHomes(opts)
+	homes, err := readHomes(options)
 	if err != nil {
 		return err
 	}
-	trials, err := createTrials(homes, opts.trialCount, opts.seed)
+	trials, err := createTrials(homes, options.trialCount, options.seed)
 	if err != nil {
 		return err
 	}

@@ -34,8 +34,8 @@ func createTraceDirectory(t *testing.T) string {
 func assertReportContains(t *testing.T, leakingNames []string, expectedTexts ...string) {
 	t.Helper()
 	var actual strings.Builder
-	opts := options{directory: createTraceDirectory(t), leakingNames: leakingNames, trialCount: 9, seed: 1, householdCount: 1}
-	if err := runEvaluation(&actual, opts); err != nil {
+	options := commandOptions{directory: createTraceDirectory(t), leakingNames: leakingNames, trialCount: 9, seed: 1, householdCount: 1}
+	if err := runEvaluation(&actual, options); err != nil {
 		t.Fatal(err)
 	}
 	for _, expected := range expectedTexts {
@@ -55,7 +55,7 @@ func TestRunEvaluation_CountsAlertsInAHomeThatIsNotListedAsLeakingAsFalse(t *tes
 }
 
 func TestRunEvaluation_RejectsALeakingNameWithoutATrace(t *testing.T) {
-	actual := runEvaluation(&strings.Builder{}, options{directory: createTraceDirectory(t), leakingNames: []string{"laeky"}, trialCount: 1, householdCount: 1})
+	actual := runEvaluation(&strings.Builder{}, commandOptions{directory: createTraceDirectory(t), leakingNames: []string{"laeky"}, trialCount: 1, householdCount: 1})
 
 	if expected := `"laeky"`; actual == nil || !strings.Contains(actual.Error(), expected) {
 		t.Errorf("error: actual %v, expected one that names %s", actual, expected)

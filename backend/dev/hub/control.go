@@ -16,7 +16,7 @@ func (h *Hub) Update(change func(*controller.Controller, *hardware.Simulator)) {
 	defer h.lock()()
 	change(h.controller, h.hardware)
 	h.stepOnce(h.steppedAt)
-	h.controller.HasNews = true
+	h.controller.IsReportDue = true
 }
 
 // AddDevice installs a device without pairing. An empty name selects a default.

@@ -43,8 +43,8 @@ type persistentState struct {
 type Hub struct {
 	config Config
 	client apiclient.Client
-	// news wakes the uploader of Run.
-	news chan struct{}
+	// reportDue wakes the uploader of Run.
+	reportDue chan struct{}
 
 	mutex        sync.Mutex
 	state        *persistentState
@@ -71,7 +71,7 @@ func New(config Config) (*Hub, error) {
 	h := &Hub{
 		config:     config,
 		client:     apiclient.Client{HTTPClient: config.HTTPClient, BaseURL: config.ServerURL, Token: config.HubToken},
-		news:       make(chan struct{}, 1),
+		reportDue:  make(chan struct{}, 1),
 		state:      state,
 		controller: controller.New(&state.Controller, simulator),
 		hardware:   simulator,
@@ -122,9 +122,9 @@ func (h *Hub) lock() (unlock func()) {
 }
 
 func (h *Hub) unlock() {
-	if h.controller.HasNews && h.canReport() {
+	if h.controller.IsReportDue && h.canReport() {
 		select {
-		case h.news <- struct{}{}:
+		case h.reportDue <- struct{}{}:
 		default:
 		}
 	}

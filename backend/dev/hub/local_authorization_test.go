@@ -81,10 +81,10 @@ func TestLocalInterface_RejectsAnAnonymousCaller(t *testing.T) {
 	})
 }
 
-func TestLocalInterface_RejectsAStranger(t *testing.T) {
+func TestLocalInterface_RejectsANonMember(t *testing.T) {
 	forEachRoute(t, func(t *testing.T, f *fixture, sign func(api.HubMember) localRequest, expected expectation) {
-		stranger := newMember(api.RoleOwner, "0c")
-		servertest.ExpectEqual(t, expected.unauthorized, f.describeResponse(stranger, sign(stranger)))
+		nonMember := newMember(api.RoleOwner, "0c")
+		servertest.ExpectEqual(t, expected.unauthorized, f.describeResponse(nonMember, sign(nonMember)))
 	})
 }
 

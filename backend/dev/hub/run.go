@@ -25,7 +25,7 @@ func (h *Hub) Run(ctx context.Context) {
 		}
 	})
 	group.Go(func() {
-		for waitForTimer(ctx, tickInterval, h.news) {
+		for waitForTimer(ctx, tickInterval, h.reportDue) {
 			_, err := h.uploadTelemetry(ctx)
 			h.logFailure(err)
 		}

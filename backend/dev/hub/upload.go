@@ -33,7 +33,7 @@ func (h *Hub) uploadTelemetry(ctx context.Context) (hasReported bool, err error)
 		}
 		if err := h.sendTelemetry(ctx, telemetry); err != nil {
 			unlock := h.lock()
-			h.controller.HasNews = true
+			h.controller.IsReportDue = true
 			h.uplink.retryAt = h.steppedAt.Add(retryInterval)
 			unlock()
 			return hasReported, err
@@ -52,11 +52,11 @@ func (h *Hub) takeDueTelemetry() (telemetry api.Telemetry, isDue bool) {
 	if now.Before(h.uplink.highRateUntil) {
 		interval = protocol.HighRateTelemetryInterval
 	}
-	isDue = h.controller.HasNews || h.uplink.isReleaseDue || now.Sub(h.uplink.reportedAt) >= interval
+	isDue = h.controller.IsReportDue || h.uplink.isReleaseDue || now.Sub(h.uplink.reportedAt) >= interval
 	if !isDue || !h.canReport() {
 		return telemetry, false
 	}
-	h.controller.HasNews = false
+	h.controller.IsReportDue = false
 	h.uplink.reportedAt = now
 
 	telemetry = h.controller.BuildTelemetry()
@@ -91,7 +91,7 @@ func (h *Hub) sendTelemetry(ctx context.Context, telemetry api.Telemetry) error 
 	previousMinuteCount := len(queue.Usage)
 	queue.RemoveDelivered(telemetry, receipt.UsageAcceptedThrough)
 	hasUsageBacklog := len(queue.Usage) > 0 && len(queue.Usage) < previousMinuteCount
-	h.controller.HasNews = h.controller.HasNews || hasUsageBacklog || len(queue.Events) > 0
+	h.controller.IsReportDue = h.controller.IsReportDue || hasUsageBacklog || len(queue.Events) > 0
 	return nil
 }
 

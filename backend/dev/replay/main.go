@@ -13,7 +13,7 @@ import (
 )
 
 func main() {
-	opts, err := parseOptions(os.Args[1:])
+	options, err := parseOptions(os.Args[1:])
 	if errors.Is(err, flag.ErrHelp) {
 		return
 	}
@@ -21,7 +21,7 @@ func main() {
 		os.Exit(2)
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	result, err := replayTrace(ctx, opts)
+	result, err := replayTrace(ctx, options)
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)

@@ -13,22 +13,22 @@ import (
 
 var weekdayNames = []string{"sun", "mon", "tue", "wed", "thu", "fri", "sat"}
 
-type options struct {
+type commandOptions struct {
 	path     string
 	timezone string
 	settings api.Settings
 }
 
 // parseOptions prints the usage with any error.
-func parseOptions(arguments []string) (options, error) {
-	opts := options{settings: controller.NewState().Settings}
-	settings := &opts.settings
+func parseOptions(arguments []string) (commandOptions, error) {
+	options := commandOptions{settings: controller.NewState().Settings}
+	settings := &options.settings
 	flags := flag.NewFlagSet("replay", flag.ContinueOnError)
 	flags.Usage = func() {
 		fmt.Fprintln(flags.Output(), "Usage: replay [flags] TRACE")
 		flags.PrintDefaults()
 	}
-	flags.StringVar(&opts.timezone, "timezone", "UTC", "IANA `zone` of the home")
+	flags.StringVar(&options.timezone, "timezone", "UTC", "IANA `zone` of the home")
 	flags.BoolVar(&settings.ProtectMode, "protect-mode", settings.ProtectMode, "close the valve when a limit is exceeded")
 	flags.Float64Var(&settings.MaxFlowGpm, "max-flow-gpm", settings.MaxFlowGpm, "maximum flow rate")
 	flags.IntVar(&settings.MaxDurationMin, "max-duration-min", settings.MaxDurationMin, "maximum continuous flow time")
@@ -38,14 +38,14 @@ func parseOptions(arguments []string) (options, error) {
 		return err
 	})
 	if err := flags.Parse(arguments); err != nil {
-		return opts, err
+		return options, err
 	}
 	if flags.NArg() != 1 {
 		flags.Usage()
-		return opts, errors.New("expected one trace path")
+		return options, errors.New("expected one trace path")
 	}
-	opts.path = flags.Arg(0)
-	return opts, nil
+	options.path = flags.Arg(0)
+	return options, nil
 }
 
 func parseIrrigationWindow(text string) (window api.IrrigationWindow, err error) {

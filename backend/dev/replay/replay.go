@@ -30,12 +30,12 @@ type result struct {
 	pushesByEmail map[string][]push.Record
 }
 
-func replayTrace(ctx context.Context, opts options) (_ *result, err error) {
-	minutes, err := trace.ReadFile(opts.path)
+func replayTrace(ctx context.Context, options commandOptions) (_ *result, err error) {
+	minutes, err := trace.ReadFile(options.path)
 	if err != nil {
 		return nil, err
 	}
-	location, err := time.LoadLocation(opts.timezone)
+	location, err := time.LoadLocation(options.timezone)
 	if err != nil {
 		return nil, err
 	}
@@ -51,7 +51,7 @@ func replayTrace(ctx context.Context, opts options) (_ *result, err error) {
 	defer os.RemoveAll(snapshotDirectory)
 
 	// The clock starts in the trace's own time, so the report has the dates of the file.
-	sim, err := simulation.Start(ctx, simulation.Options{
+	simulator, err := simulation.Start(ctx, simulation.Options{
 		DatabaseURL:       databaseURL,
 		SnapshotDirectory: snapshotDirectory,
 		ListenAddress:     "127.0.0.1:0",
@@ -61,30 +61,30 @@ func replayTrace(ctx context.Context, opts options) (_ *result, err error) {
 	if err != nil {
 		return nil, err
 	}
-	defer sim.Close()
-	home, err := createHome(ctx, sim, opts)
+	defer simulator.Close()
+	home, err := createHome(ctx, simulator, options)
 	if err != nil {
 		return nil, err
 	}
 	r := &result{minutes: minutes, location: location, gallonsByDay: map[int64]float64{}, pushesByEmail: map[string][]push.Record{}}
-	if err := r.playMinutes(ctx, sim, home); err != nil {
+	if err := r.playMinutes(ctx, simulator, home); err != nil {
 		return nil, err
 	}
-	return r, r.readOutcome(ctx, sim, home)
+	return r, r.readOutcome(ctx, simulator, home)
 }
 
-func createHome(ctx context.Context, sim *simulation.Simulation, opts options) (seed.Home, error) {
-	home, err := seed.CreateHome(ctx, sim, seed.HomeSpec{
+func createHome(ctx context.Context, simulator *simulation.Simulation, options commandOptions) (seed.Home, error) {
+	home, err := seed.CreateHome(ctx, simulator, seed.HomeSpec{
 		Owner:    seed.OwnerEmail,
 		Members:  []string{seed.MemberEmail},
-		Timezone: opts.timezone,
+		Timezone: options.timezone,
 		Devices:  []seed.DeviceSpec{{Type: api.DeviceTypeValve}},
-		Flow:     flow.Config{Kind: flow.KindTrace, Path: opts.path},
+		Flow:     flow.Config{Kind: flow.KindTrace, Path: options.path},
 		Settings: api.SettingsUpdate{
-			ProtectMode:        &opts.settings.ProtectMode,
-			MaxFlowGpm:         &opts.settings.MaxFlowGpm,
-			MaxDurationMin:     &opts.settings.MaxDurationMin,
-			IrrigationSchedule: &opts.settings.IrrigationSchedule,
+			ProtectMode:        &options.settings.ProtectMode,
+			MaxFlowGpm:         &options.settings.MaxFlowGpm,
+			MaxDurationMin:     &options.settings.MaxDurationMin,
+			IrrigationSchedule: &options.settings.IrrigationSchedule,
 		},
 	})
 	if err != nil {
@@ -93,11 +93,11 @@ func createHome(ctx context.Context, sim *simulation.Simulation, opts options) (
 	return home, home.RegisterPushTokens(ctx)
 }
 
-func (r *result) playMinutes(ctx context.Context, sim *simulation.Simulation, home seed.Home) error {
+func (r *result) playMinutes(ctx context.Context, simulator *simulation.Simulation, home seed.Home) error {
 	// The last minute takes one minute to complete and at most another to be reported.
 	end := r.minutes[len(r.minutes)-1].Start.Add(2 * time.Minute)
-	for sim.Clock.Now().Before(end) {
-		if err := sim.Advance(ctx, min(end.Sub(sim.Clock.Now()), usageReadInterval)); err != nil {
+	for simulator.Clock.Now().Before(end) {
+		if err := simulator.Advance(ctx, min(end.Sub(simulator.Clock.Now()), usageReadInterval)); err != nil {
 			return err
 		}
 		var usage api.Usage
@@ -113,9 +113,9 @@ func (r *result) playMinutes(ctx context.Context, sim *simulation.Simulation, ho
 	return nil
 }
 
-func (r *result) readOutcome(ctx context.Context, sim *simulation.Simulation, home seed.Home) (err error) {
+func (r *result) readOutcome(ctx context.Context, simulator *simulation.Simulation, home seed.Home) (err error) {
 	for _, account := range home.Accounts {
-		r.pushesByEmail[account.User.Email] = sim.Pushes.List(account.User.Email)
+		r.pushesByEmail[account.User.Email] = simulator.Pushes.List(account.User.Email)
 	}
 	r.events, err = home.ListEvents(ctx)
 	return errors.Join(err, home.GetResource(ctx, "/alerts", &r.alerts), home.GetResource(ctx, "/state", &r.state))

@@ -20,11 +20,11 @@ func replayHose(t *testing.T, flags ...string) string {
 	if err := os.WriteFile(path, []byte(content), 0o600); err != nil {
 		t.Fatal(err)
 	}
-	opts, err := parseOptions(append(flags, "-timezone", "America/Denver", path))
+	options, err := parseOptions(append(flags, "-timezone", "America/Denver", path))
 	if err != nil {
 		t.Fatal(err)
 	}
-	result, err := replayTrace(t.Context(), opts)
+	result, err := replayTrace(t.Context(), options)
 	if err != nil {
 		t.Fatal(err)
 	}

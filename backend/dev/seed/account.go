@@ -27,9 +27,9 @@ type Account struct {
 }
 
 // SignIn registers email with Password, or logs in if it is registered.
-func SignIn(ctx context.Context, sim *simulation.Simulation, email string) (Account, error) {
+func SignIn(ctx context.Context, simulator *simulation.Simulation, email string) (Account, error) {
 	var session api.Session
-	anonymous, credentials := sim.NewClient(""), api.Credentials{Email: email, Password: Password}
+	anonymous, credentials := simulator.NewClient(""), api.Credentials{Email: email, Password: Password}
 	err := anonymous.Call(ctx, http.MethodPost, "/auth/register", credentials, &session)
 	if statusError, ok := errors.AsType[*apiclient.StatusError](err); ok && statusError.Body.Code == api.ErrorCodeEmailAlreadyRegistered {
 		err = anonymous.Call(ctx, http.MethodPost, "/auth/login", credentials, &session)
@@ -37,12 +37,12 @@ func SignIn(ctx context.Context, sim *simulation.Simulation, email string) (Acco
 	if err != nil {
 		return Account{}, fmt.Errorf("sign in: email=%s: %w", email, err)
 	}
-	return Account{Session: session, Client: sim.NewClient(session.Token)}, nil
+	return Account{Session: session, Client: simulator.NewClient(session.Token)}, nil
 }
 
 // addMember goes through the invitation: mail, sign-in and code.
-func addMember(ctx context.Context, sim *simulation.Simulation, owner Account, hubID uuid.UUID, email string) (Account, error) {
-	member, err := SignIn(ctx, sim, email)
+func addMember(ctx context.Context, simulator *simulation.Simulation, owner Account, hubID uuid.UUID, email string) (Account, error) {
+	member, err := SignIn(ctx, simulator, email)
 	if err != nil {
 		return member, err
 	}
@@ -50,10 +50,10 @@ func addMember(ctx context.Context, sim *simulation.Simulation, owner Account, h
 	if err := owner.Client.Call(ctx, http.MethodPost, "/hubs/"+hubID.String()+"/members", invitation, nil); err != nil {
 		return member, err
 	}
-	if err := sim.Settle(ctx); err != nil {
+	if err := simulator.RunDueWork(ctx); err != nil {
 		return member, err
 	}
-	mails := sim.Mails.List(member.User.Email)
+	mails := simulator.Mails.List(member.User.Email)
 	if len(mails) == 0 {
 		return member, fmt.Errorf("no invitation was mailed: email=%s", email)
 	}

@@ -8,9 +8,9 @@ import (
 	"mainstay/internal/api"
 )
 
-// CreateDemo creates the dev server's data: one lived-in home and one unclaimed hub.
-func CreateDemo(ctx context.Context, sim *simulation.Simulation) error {
-	_, err := CreateHome(ctx, sim, HomeSpec{
+// CreateDemo creates the dev server's data: one home with history and one unclaimed hub.
+func CreateDemo(ctx context.Context, simulator *simulation.Simulation) error {
+	_, err := CreateHome(ctx, simulator, HomeSpec{
 		Owner:         OwnerEmail,
 		Members:       []string{MemberEmail},
 		RemoteEnabled: true,
@@ -29,6 +29,6 @@ func CreateDemo(ctx context.Context, sim *simulation.Simulation) error {
 	if err != nil {
 		return err
 	}
-	_, err = CreateHome(ctx, sim, HomeSpec{})
+	_, err = CreateHome(ctx, simulator, HomeSpec{})
 	return err
 }

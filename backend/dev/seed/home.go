@@ -49,29 +49,29 @@ type Home struct {
 }
 
 // CreateHome creates what spec describes, and returns when the server has all of it.
-func CreateHome(ctx context.Context, sim *simulation.Simulation, spec HomeSpec) (home Home, err error) {
+func CreateHome(ctx context.Context, simulator *simulation.Simulation, spec HomeSpec) (home Home, err error) {
 	spec.Name, spec.Timezone = cmp.Or(spec.Name, defaultName), cmp.Or(spec.Timezone, defaultTimezone)
 	spec.Flow.Timezone = cmp.Or(spec.Flow.Timezone, spec.Timezone)
 	if err := validateSpec(spec); err != nil {
 		return home, err
 	}
-	identity, err := sim.ProvisionHub(ctx, spec.Serial)
+	identity, err := simulator.ProvisionHub(ctx, spec.Serial)
 	if err != nil {
 		return home, err
 	}
 	if spec.Owner != "" {
-		if home.Accounts, err = claimHub(ctx, sim, identity, spec); err != nil {
+		if home.Accounts, err = claimHub(ctx, simulator, identity, spec); err != nil {
 			return home, err
 		}
 	}
-	savedState, err := simulatePast(ctx, sim.GetHubConfig(identity, nil), spec, home.Accounts)
+	savedState, err := simulateHistory(ctx, simulator.GetHubConfig(identity, nil), spec, home.Accounts)
 	if err != nil {
 		return home, err
 	}
-	if home.Hub, err = sim.StartHub(identity, savedState); err != nil {
+	if home.Hub, err = simulator.StartHub(identity, savedState); err != nil {
 		return home, err
 	}
-	return home, sim.Settle(ctx)
+	return home, simulator.RunDueWork(ctx)
 }
 
 func validateSpec(spec HomeSpec) error {
@@ -84,8 +84,8 @@ func validateSpec(spec HomeSpec) error {
 	return protocol.ValidateSettingsUpdate(spec.Settings)
 }
 
-func claimHub(ctx context.Context, sim *simulation.Simulation, identity service.ProvisionedHub, spec HomeSpec) ([]Account, error) {
-	owner, err := SignIn(ctx, sim, spec.Owner)
+func claimHub(ctx context.Context, simulator *simulation.Simulation, identity service.ProvisionedHub, spec HomeSpec) ([]Account, error) {
+	owner, err := SignIn(ctx, simulator, spec.Owner)
 	if err != nil {
 		return nil, err
 	}
@@ -99,7 +99,7 @@ func claimHub(ctx context.Context, sim *simulation.Simulation, identity service.
 	}
 	accounts := []Account{owner}
 	for _, email := range spec.Members {
-		member, err := addMember(ctx, sim, owner, identity.HubID, email)
+		member, err := addMember(ctx, simulator, owner, identity.HubID, email)
 		if err != nil {
 			return nil, err
 		}

@@ -21,7 +21,7 @@ import (
 	"mainstay/dev/simulation"
 )
 
-type options struct {
+type commandOptions struct {
 	listenAddress  string
 	stateDirectory string
 	isTemporary    bool
@@ -30,16 +30,16 @@ type options struct {
 }
 
 func main() {
-	var opts options
-	flag.StringVar(&opts.listenAddress, "listen", "127.0.0.1:8080", "`address` of the API and the control page; port 0 selects a free port")
-	flag.StringVar(&opts.stateDirectory, "state-directory", "../.local", "`directory` of the clock offset, simulator state and snapshots")
-	flag.BoolVar(&opts.isTemporary, "temporary", false, "use a new database and state directory, and delete both on exit")
-	flag.BoolVar(&opts.skipsSeed, "no-seed", false, "create no accounts and no hubs")
-	flag.TextVar(&opts.startTime, "start-time", time.Time{}, "RFC 3339 `time` at which a new simulation's clock starts; the zero time means now")
+	var options commandOptions
+	flag.StringVar(&options.listenAddress, "listen", "127.0.0.1:8080", "`address` of the API and the control page; port 0 selects a free port")
+	flag.StringVar(&options.stateDirectory, "state-directory", "../.local", "`directory` of the clock offset, simulator state and snapshots")
+	flag.BoolVar(&options.isTemporary, "temporary", false, "use a new database and state directory, and delete both on exit")
+	flag.BoolVar(&options.skipsSeed, "no-seed", false, "create no accounts and no hubs")
+	flag.TextVar(&options.startTime, "start-time", time.Time{}, "RFC 3339 `time` at which a new simulation's clock starts; the zero time means now")
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, opts, os.Stdout)
+	err := run(ctx, options, os.Stdout)
 	stop()
 	if err != nil && !errors.Is(err, context.Canceled) {
 		fmt.Fprintln(os.Stderr, err)
@@ -47,56 +47,56 @@ func main() {
 	}
 }
 
-func run(ctx context.Context, opts options, output io.Writer) (err error) {
-	store, err := openStorage(ctx, opts)
+func run(ctx context.Context, options commandOptions, output io.Writer) (err error) {
+	store, err := openStorage(ctx, options)
 	if err != nil {
 		return err
 	}
 	defer func() { err = errors.Join(err, store.close()) }()
-	saved, err := store.loadState(ctx, opts.startTime)
+	saved, err := store.loadState(ctx, options.startTime)
 	if err != nil {
 		return err
 	}
-	sim, err := simulation.Start(ctx, simulation.Options{
+	simulator, err := simulation.Start(ctx, simulation.Options{
 		DatabaseURL:       store.databaseURL,
 		SnapshotDirectory: filepath.Join(store.directory, "snapshots"),
-		ListenAddress:     opts.listenAddress,
+		ListenAddress:     options.listenAddress,
 		Clock:             simulation.NewRunningClock(saved.ClockOffset),
 		Logger:            slog.New(slog.NewTextHandler(os.Stderr, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})
 	if err != nil {
 		return err
 	}
-	defer sim.Close()
-	if err := startHubs(ctx, sim, saved, opts.skipsSeed); err != nil {
+	defer simulator.Close()
+	if err := startHubs(ctx, simulator, saved, options.skipsSeed); err != nil {
 		return err
 	}
-	control.Register(sim)
-	printSummary(output, sim, opts.skipsSeed)
+	control.Register(simulator)
+	printSummary(output, simulator, options.skipsSeed)
 
 	var group sync.WaitGroup
-	group.Go(func() { sim.Run(ctx) })
-	group.Go(func() { store.saveStatePeriodically(ctx, sim) })
+	group.Go(func() { simulator.Run(ctx) })
+	group.Go(func() { store.saveStatePeriodically(ctx, simulator) })
 	group.Wait()
-	return store.saveState(sim)
+	return store.saveState(simulator)
 }
 
-func startHubs(ctx context.Context, sim *simulation.Simulation, saved savedState, skipsSeed bool) error {
+func startHubs(ctx context.Context, simulator *simulation.Simulation, saved savedState, skipsSeed bool) error {
 	if len(saved.Hubs) == 0 && !skipsSeed {
-		// An interrupt must not leave half a seed behind.
-		return seed.CreateDemo(context.WithoutCancel(ctx), sim)
+		// Seeding ignores cancellation, so that an interrupt leaves no partial data.
+		return seed.CreateDemo(context.WithoutCancel(ctx), simulator)
 	}
 	for _, savedHub := range saved.Hubs {
-		if _, err := sim.StartHub(savedHub.Identity, savedHub.State); err != nil {
+		if _, err := simulator.StartHub(savedHub.Identity, savedHub.State); err != nil {
 			return err
 		}
 	}
-	return sim.Settle(ctx)
+	return simulator.RunDueWork(ctx)
 }
 
-func printSummary(output io.Writer, sim *simulation.Simulation, skipsSeed bool) {
-	summary := fmt.Sprintf("Server: %s\nControl page: %s/dev/\n", sim.URL, sim.URL)
-	for _, hub := range sim.ListHubs() {
+func printSummary(output io.Writer, simulator *simulation.Simulation, skipsSeed bool) {
+	summary := fmt.Sprintf("Server: %s\nControl page: %s/dev/\n", simulator.URL, simulator.URL)
+	for _, hub := range simulator.ListHubs() {
 		status := "claimed"
 		if !hub.GetInfo().Claimed {
 			status = "unclaimed, claim code " + hub.ClaimCode

@@ -28,13 +28,13 @@ type devServer struct {
 	stop   func()
 }
 
-func startDevServer(t *testing.T, opts options) devServer {
-	opts.listenAddress = "127.0.0.1:0"
+func startDevServer(t *testing.T, options commandOptions) devServer {
+	options.listenAddress = "127.0.0.1:0"
 	ctx, cancel := context.WithCancel(t.Context())
 	reader, writer := io.Pipe()
 	var group sync.WaitGroup
 	group.Go(func() {
-		if err := run(ctx, opts, writer); err != nil {
+		if err := run(ctx, options, writer); err != nil {
 			t.Errorf("run: %v", err)
 		}
 		writer.Close()
@@ -68,14 +68,14 @@ func (s devServer) listHubs() []hubView {
 
 func TestDevServer_RestoresItsHubsAndClockInsteadOfSeedingAgain(t *testing.T) {
 	t.Setenv("DATABASE_URL", dbtest.CreateDatabase(t))
-	opts := options{stateDirectory: t.TempDir()}
-	server := startDevServer(t, opts)
+	options := commandOptions{stateDirectory: t.TempDir()}
+	server := startDevServer(t, options)
 	home := server.listHubs()[0]
 	server.call(http.MethodPatch, "/dev/hubs/"+home.HubID+"/devices/"+home.Devices[1].ID, map[string]any{"wet": true}, nil)
 	server.call(http.MethodPost, "/dev/clock/advance", map[string]any{"seconds": 60}, nil)
 	server.stop()
 
-	server = startDevServer(t, opts)
+	server = startDevServer(t, options)
 	hubs := server.listHubs()
 	var clock struct{ OffsetSeconds float64 }
 	server.call(http.MethodGet, "/dev/clock", nil, &clock)
@@ -87,14 +87,14 @@ func TestDevServer_RestoresItsHubsAndClockInsteadOfSeedingAgain(t *testing.T) {
 func TestDevServer_NamesTheVariableWhenTheDatabaseIsUnreachable(t *testing.T) {
 	// No PostgreSQL socket exists in an empty directory.
 	t.Setenv("DATABASE_URL", "postgres:///mainstay?host="+t.TempDir())
-	actual := run(t.Context(), options{}, io.Discard)
+	actual := run(t.Context(), commandOptions{}, io.Discard)
 	if actual == nil || !strings.Contains(actual.Error(), "set DATABASE_URL") || strings.Contains(actual.Error(), "\n") {
 		t.Errorf("actual error %q, expected one line that names DATABASE_URL", actual)
 	}
 }
 
 func TestControlRoutes_RejectAnInvalidBodyAndChangeNothing(t *testing.T) {
-	server := startDevServer(t, options{isTemporary: true, skipsSeed: true})
+	server := startDevServer(t, commandOptions{isTemporary: true, skipsSeed: true})
 	var hub hubView
 	server.call(http.MethodPost, "/dev/hubs", map[string]any{"devices": []any{map[string]any{"type": "leak_detector"}}}, &hub)
 	for _, body := range []map[string]any{{"battery": 5, "wett": true}, {"battery": 5, "status": "broken"}} {

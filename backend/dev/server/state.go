@@ -63,9 +63,9 @@ func (s *storage) loadState(ctx context.Context, startTime time.Time) (savedStat
 	return saved, err
 }
 
-func (s *storage) saveState(sim *simulation.Simulation) error {
+func (s *storage) saveState(simulator *simulation.Simulation) error {
 	var saved savedState
-	for _, hub := range sim.ListHubs() {
+	for _, hub := range simulator.ListHubs() {
 		state, err := hub.SaveState()
 		if err != nil {
 			return err
@@ -73,7 +73,7 @@ func (s *storage) saveState(sim *simulation.Simulation) error {
 		saved.Hubs = append(saved.Hubs, savedHub{Identity: hub.ProvisionedHub, State: state})
 	}
 	// The offset is read last, so that no hub is ahead of the restored clock.
-	saved.ClockOffset = sim.Clock.GetOffset()
+	saved.ClockOffset = simulator.Clock.GetOffset()
 	content, err := json.Marshal(saved)
 	if err != nil {
 		return err
@@ -85,10 +85,10 @@ func (s *storage) saveState(sim *simulation.Simulation) error {
 	return os.Rename(temporaryPath, s.getStatePath())
 }
 
-func (s *storage) saveStatePeriodically(ctx context.Context, sim *simulation.Simulation) {
+func (s *storage) saveStatePeriodically(ctx context.Context, simulator *simulation.Simulation) {
 	for {
-		if err := s.saveState(sim); err != nil {
-			sim.Logger.Error("save simulation state", "error", err)
+		if err := s.saveState(simulator); err != nil {
+			simulator.Logger.Error("save simulation state", "error", err)
 		}
 		select {
 		case <-ctx.Done():

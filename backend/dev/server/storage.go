@@ -18,8 +18,8 @@ type storage struct {
 	close       func() error
 }
 
-func openStorage(ctx context.Context, opts options) (*storage, error) {
-	if opts.isTemporary {
+func openStorage(ctx context.Context, options commandOptions) (*storage, error) {
+	if options.isTemporary {
 		return openTemporaryStorage(ctx)
 	}
 	databaseURL := database.GetURL()
@@ -30,7 +30,7 @@ func openStorage(ctx context.Context, opts options) (*storage, error) {
 	if err != nil {
 		return nil, err
 	}
-	directory := filepath.Join(opts.stateDirectory, config.Database)
+	directory := filepath.Join(options.stateDirectory, config.Database)
 	return &storage{databaseURL: databaseURL, directory: directory, close: func() error { return nil }}, os.MkdirAll(directory, 0o700)
 }
 

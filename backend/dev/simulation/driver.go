@@ -25,15 +25,15 @@ func (s *Simulation) Run(ctx context.Context) {
 			return
 		case <-ticker.C:
 			// A step in progress ends by itself, so that stopping logs no canceled requests.
-			if err := s.Settle(context.WithoutCancel(ctx)); err != nil {
+			if err := s.RunDueWork(context.WithoutCancel(ctx)); err != nil {
 				s.Logger.Error("step simulation", "error", err)
 			}
 		}
 	}
 }
 
-// Settle delivers everything that is due now: commands, telemetry, pushes and mail.
-func (s *Simulation) Settle(ctx context.Context) error {
+// RunDueWork delivers everything that is due now: commands, telemetry, pushes and mail.
+func (s *Simulation) RunDueWork(ctx context.Context) error {
 	return s.Advance(ctx, 0)
 }
 

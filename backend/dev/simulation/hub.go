@@ -23,8 +23,8 @@ type Hub struct {
 	mutex    sync.Mutex
 	address  string
 	listener *http.Server
-	// impostors are the machines that took the hub's earlier addresses.
-	impostors []*http.Server
+	// oldAddressServers listen on the hub's earlier addresses.
+	oldAddressServers []*http.Server
 }
 
 // ProvisionHub registers a hub with the server. An empty serial selects a random one.
@@ -112,7 +112,7 @@ func (h *Hub) listen(host string) error {
 func (h *Hub) closeListeners() {
 	h.mutex.Lock()
 	defer h.mutex.Unlock()
-	for _, server := range append(h.impostors, h.listener) {
+	for _, server := range append(h.oldAddressServers, h.listener) {
 		_ = server.Close() // Fails only if the listener is closed already.
 	}
 }

@@ -38,7 +38,7 @@ func (s *system) expectOutcome(expected string, request api.CommandRequest) {
 func (s *system) runCommand(kind api.CommandKind, args api.CommandArgs) {
 	s.t.Helper()
 	request := newCommand(kind, args)
-	s.check(s.postCommand(request))
+	s.requireNoError(s.postCommand(request))
 	s.advance(0)
 	s.expectOutcome("acked", request)
 }
@@ -46,7 +46,7 @@ func (s *system) runCommand(kind api.CommandKind, args api.CommandArgs) {
 func (s *system) openValve() {
 	s.t.Helper()
 	s.runCommand("open_valve", api.CommandArgs{CloseCount: s.getServerState().ReportedState.Valve.CloseCount})
-	s.advance(valveTravel)
+	s.advance(valveTravelDuration)
 }
 
 func (s *system) acknowledgeFirstAlert() {
@@ -57,7 +57,7 @@ func (s *system) acknowledgeFirstAlert() {
 
 func (s *system) getLocalAccess(account seed.Account) (access api.LocalAccess) {
 	s.t.Helper()
-	s.check(account.Client.Call(s.t.Context(), http.MethodGet, s.GetPath("/local-access"), nil, &access))
+	s.requireNoError(account.Client.Call(s.t.Context(), http.MethodGet, s.GetPath("/local-access"), nil, &access))
 	return access
 }
 
@@ -65,17 +65,17 @@ func (s *system) getLocalAccess(account seed.Account) (access api.LocalAccess) {
 func (s *system) postLocalCommand(access api.LocalAccess, command api.CommandRequest) int {
 	s.t.Helper()
 	key, err := signing.ParseKey(access.SigningKey)
-	s.check(err)
+	s.requireNoError(err)
 	body, err := json.Marshal(command)
-	s.check(err)
+	s.requireNoError(err)
 	request, err := http.NewRequestWithContext(s.t.Context(), http.MethodPost, "http://"+*access.LocalAddress+"/commands", bytes.NewReader(body))
-	s.check(err)
-	timestamp := strconv.FormatInt(s.sim.Clock.Now().UnixMilli(), 10)
+	s.requireNoError(err)
+	timestamp := strconv.FormatInt(s.simulator.Clock.Now().UnixMilli(), 10)
 	request.Header.Set(signing.MemberHeader, access.MemberID.String())
 	request.Header.Set(signing.TimestampHeader, timestamp)
 	request.Header.Set(signing.SignatureHeader, key.SignRequest(http.MethodPost, "/commands", timestamp, body))
 	response, err := http.DefaultClient.Do(request)
-	s.check(err)
+	s.requireNoError(err)
 	defer response.Body.Close()
 	return response.StatusCode
 }

@@ -15,7 +15,7 @@ func TestCommand_ExpiresAfter30SecondsIfTheHubIgnoresIt(t *testing.T) {
 	s := startSystem(t)
 	s.SetFaults(hub.Faults{IgnoresCommands: true})
 	request := newCommand("close_valve", api.CommandArgs{})
-	s.check(s.postCommand(request))
+	s.requireNoError(s.postCommand(request))
 	s.advance(25 * time.Second)
 	s.expectOutcome("sent", request)
 	s.advance(5 * time.Second)
@@ -26,7 +26,7 @@ func TestCommand_ExpiresAfter30SecondsIfTheHubIgnoresIt(t *testing.T) {
 func TestCommand_DoesNotRunWhenTheHubReconnectsAfterItsExpiry(t *testing.T) {
 	s := startSystem(t)
 	s.SetFaults(hub.Faults{IsInternetCut: true})
-	s.check(s.postCommand(newCommand("close_valve", api.CommandArgs{})))
+	s.requireNoError(s.postCommand(newCommand("close_valve", api.CommandArgs{})))
 	s.advance(30 * time.Second)
 	s.SetFaults(hub.Faults{})
 	s.advance(time.Minute)
@@ -49,7 +49,7 @@ func TestCommand_AFailedShutoffClearsWhenTheValveCloses(t *testing.T) {
 	s.runCommand("close_valve", api.CommandArgs{})
 	s.advance(time.Minute)
 	s.updateDevice(valve, func(device *hardware.Device) { device.IsStalled = false })
-	s.advance(valveTravel)
+	s.advance(valveTravelDuration)
 	s.expectAlerts()
 }
 
@@ -57,10 +57,10 @@ func TestCommand_AQueuedOpenDoesNotUndoALaterShutoff(t *testing.T) {
 	s := startSystem(t)
 	s.SetFaults(hub.Faults{IsInternetCut: true})
 	request := newCommand("open_valve", api.CommandArgs{CloseCount: new(0), IgnoreLeakAlarm: new(true)})
-	s.check(s.postCommand(request))
+	s.requireNoError(s.postCommand(request))
 	s.setWet(detector, true)
 	s.SetFaults(hub.Faults{})
-	s.advance(valveTravel)
+	s.advance(valveTravelDuration)
 	s.expectOutcome("stale_close_count", request)
 	s.expectPosition("closed")
 }
@@ -69,8 +69,8 @@ func TestCommand_RunsOnceWhenItTakesBothRoutes(t *testing.T) {
 	s := startSystem(t)
 	request := newCommand("close_valve", api.CommandArgs{})
 	expectEqual(s, http.StatusAccepted, s.postLocalCommand(s.getLocalAccess(s.Accounts[0]), request))
-	s.check(s.postCommand(request))
-	s.advance(valveTravel)
+	s.requireNoError(s.postCommand(request))
+	s.advance(valveTravelDuration)
 	s.expectOutcome("acked", request)
 	expectEqual(s, 1, *s.getServerState().ReportedState.Valve.CloseCount)
 }
@@ -78,26 +78,26 @@ func TestCommand_RunsOnceWhenItTakesBothRoutes(t *testing.T) {
 func TestCommand_ALocalCloseIsLoggedWithItsMember(t *testing.T) {
 	s := startSystem(t)
 	s.postLocalCommand(s.getLocalAccess(s.Accounts[1]), newCommand("close_valve", api.CommandArgs{}))
-	s.advance(valveTravel)
+	s.advance(valveTravelDuration)
 	expectEqual(s, new(seed.MemberEmail), s.listEvents()[0].ActorEmail)
 }
 
 func TestCommand_ReopensLocallyWhileTheServerIsDown(t *testing.T) {
 	s := startSystem(t)
 	access := s.getLocalAccess(s.Accounts[1])
-	s.sim.StopServer()
+	s.simulator.StopServer()
 	s.setWet(detector, true)
 	s.setWet(detector, false)
 	s.postLocalCommand(access, newCommand("open_valve", api.CommandArgs{CloseCount: new(1)}))
-	s.advance(valveTravel)
+	s.advance(valveTravelDuration)
 	expectEqual(s, api.ValvePositionOpen, s.GetState().Valve.Position)
 }
 
 func TestCommand_ReachesTheHubAtItsNewAddress(t *testing.T) {
 	s := startSystem(t)
-	s.check(s.ChangeAddress(true))
+	s.requireNoError(s.ChangeAddress(true))
 	s.advance(0)
 	s.postLocalCommand(s.getLocalAccess(s.Accounts[0]), newCommand("close_valve", api.CommandArgs{}))
-	s.advance(valveTravel)
+	s.advance(valveTravelDuration)
 	s.expectPosition("closed")
 }

@@ -41,19 +41,19 @@ func TestOffline_AnUnpluggedHubIsOfflineAfter5Minutes(t *testing.T) {
 func TestOffline_AServerOutageOf10MinutesSendsNoPush(t *testing.T) {
 	s := startSystem(t)
 	s.advance(10 * time.Minute)
-	s.sim.StopServer()
+	s.simulator.StopServer()
 	s.advance(10 * time.Minute)
-	s.sim.StartServer()
+	s.simulator.StartServer()
 	s.advance(10 * time.Minute)
 	s.expectPushes()
 }
 
 func TestOffline_ALeakIsDeliveredWithItsOwnTimeAfterAServerOutage(t *testing.T) {
 	s := startSystem(t)
-	s.sim.StopServer()
+	s.simulator.StopServer()
 	s.setWet(detector, true)
 	s.advance(10 * time.Minute)
-	s.sim.StartServer()
+	s.simulator.StartServer()
 	s.advance(5 * time.Second)
 	s.expectPushes("leak_detected")
 	expectEqual(s, defaultStartTime, s.listEvents()[0].CreatedAt)
@@ -63,10 +63,10 @@ func TestOffline_ALeakIsDeliveredWithItsOwnTimeAfterAServerOutage(t *testing.T) 
 func TestUsage_CountsEachMinuteOnceWhenTheHubResendsAfterARestart(t *testing.T) {
 	s := startSystem(t)
 	s.SetFaults(hub.Faults{IsInternetCut: true})
-	s.drawWater(3, 3*time.Minute)
-	s.drawWater(0, time.Minute)
+	s.applyFlow(3, 3*time.Minute)
+	s.applyFlow(0, time.Minute)
 	stateWithBacklog, err := s.SaveState()
-	s.check(err)
+	s.requireNoError(err)
 	for range 2 {
 		s.restartHub(stateWithBacklog)
 		s.SetFaults(hub.Faults{})
@@ -77,21 +77,21 @@ func TestUsage_CountsEachMinuteOnceWhenTheHubResendsAfterARestart(t *testing.T) 
 
 func TestUsage_KeepsTheMinuteInProgressAcrossARestart(t *testing.T) {
 	s := startSystem(t)
-	s.drawWater(6, 90*time.Second)
+	s.applyFlow(6, 90*time.Second)
 	savedState, err := s.SaveState()
-	s.check(err)
+	s.requireNoError(err)
 	s.restartHub(savedState)
 	s.advance(30 * time.Second)
-	s.drawWater(0, 2*time.Minute)
+	s.applyFlow(0, 2*time.Minute)
 	expectEqual(s, 12, s.getMonthGallons())
 }
 
 func TestUsage_PutsADaysBacklogInItsOwnHours(t *testing.T) {
 	s := startSystem(t)
-	s.sim.StopServer()
-	s.drawWater(0.04, 25*time.Hour)
-	s.sim.StartServer()
-	s.drawWater(0, 2*time.Minute)
+	s.simulator.StopServer()
+	s.applyFlow(0.04, 25*time.Hour)
+	s.simulator.StartServer()
+	s.applyFlow(0, 2*time.Minute)
 	expectEqual(s, 60, s.getMonthGallons())
 	for _, bucket := range getResource[api.Usage](s, "/usage?from=2026-06-02&to=2026-06-02&granularity=hour").Buckets[:13] {
 		expectEqual(s, new(2.4), bucket.Gallons)

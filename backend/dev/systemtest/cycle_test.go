@@ -33,7 +33,7 @@ func TestCycle_ReportsItsProgressAndBothEvents(t *testing.T) {
 	s.advance(20 * time.Minute)
 	cycle := getCycle(s)
 	expectEqual(s, "brine_draw", *cycle.Step)
-	expectEqual(s, 58*time.Minute, cycle.EstEndAt.Sub(s.sim.Clock.Now()))
+	expectEqual(s, 58*time.Minute, cycle.EstEndAt.Sub(s.simulator.Clock.Now()))
 	s.advance(58 * time.Minute)
 	s.expectEvents("cycle_started", "cycle_finished")
 }
@@ -58,7 +58,7 @@ func TestCycle_FinishesInAwayModeWithTheValveOpen(t *testing.T) {
 
 func TestCycle_DoesNotHideAnother12Gpm(t *testing.T) {
 	s := startAwayRegeneration(t)
-	s.drawWater(12, time.Minute+valveTravel)
+	s.applyFlow(12, time.Minute+valveTravelDuration)
 	s.expectPosition("closed")
 }
 

@@ -29,7 +29,7 @@ func TestRemoval_KeepsTheNameOnPastEvents(t *testing.T) {
 
 func TestRemoval_OfTheLastValveClearsItsShutoffAlert(t *testing.T) {
 	s := startSystem(t)
-	s.drawWater(15, 2*time.Minute)
+	s.applyFlow(15, 2*time.Minute)
 	s.runCommand("remove_device", api.CommandArgs{DeviceID: &s.deviceIDs[valve]})
 	expectEqual(s, nil, s.getServerState().ReportedState.Valve)
 	s.expectAlerts()

@@ -23,7 +23,7 @@ func (s *system) expectPushes(expected ...api.EventType) {
 	s.t.Helper()
 	for _, account := range s.Accounts {
 		var actual []api.EventType
-		for _, push := range s.sim.Pushes.List(account.User.Email) {
+		for _, push := range s.simulator.Pushes.List(account.User.Email) {
 			actual = append(actual, push.Data.EventType)
 		}
 		expectEqual(s, expected, actual)
@@ -44,7 +44,7 @@ func (s *system) expectAlerts(expected ...string) {
 func (s *system) listEvents() []api.Event {
 	s.t.Helper()
 	events, err := s.ListEvents(s.t.Context())
-	s.check(err)
+	s.requireNoError(err)
 	return slices.DeleteFunc(events, func(event api.Event) bool {
 		return event.Type == api.EventTypeDeviceAdded && slices.Contains(s.deviceIDs, *event.DeviceID)
 	})

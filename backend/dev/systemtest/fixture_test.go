@@ -26,7 +26,7 @@ const (
 	filter
 )
 
-const valveTravel = 5 * time.Second
+const valveTravelDuration = 5 * time.Second
 
 var defaultStartTime = time.Date(2026, 6, 1, 12, 0, 0, 0, time.UTC)
 
@@ -34,7 +34,7 @@ var defaultStartTime = time.Date(2026, 6, 1, 12, 0, 0, 0, time.UTC)
 type system struct {
 	seed.Home
 	t         *testing.T
-	sim       *simulation.Simulation
+	simulator *simulation.Simulation
 	deviceIDs []uuid.UUID
 }
 
@@ -45,22 +45,22 @@ func startSystem(t *testing.T) *system {
 // startSystemAt adds the accounts, devices and remote access to spec.
 func startSystemAt(t *testing.T, startTime time.Time, spec seed.HomeSpec) *system {
 	t.Parallel()
-	sim, err := simulation.Start(t.Context(), simulation.Options{
+	simulator, err := simulation.Start(t.Context(), simulation.Options{
 		DatabaseURL:       dbtest.CreateDatabase(t),
 		SnapshotDirectory: t.TempDir(),
 		ListenAddress:     "127.0.0.1:0",
 		Clock:             simulation.NewStoppedClock(startTime),
 		Logger:            slog.New(slog.NewTextHandler(failingWriter{t}, &slog.HandlerOptions{Level: slog.LevelWarn})),
 	})
-	s := &system{t: t, sim: sim}
-	s.check(err)
-	t.Cleanup(sim.Close)
+	s := &system{t: t, simulator: simulator}
+	s.requireNoError(err)
+	t.Cleanup(simulator.Close)
 
 	spec.Owner, spec.Members, spec.RemoteEnabled = seed.OwnerEmail, []string{seed.MemberEmail}, true
 	spec.Devices = []seed.DeviceSpec{{Type: "valve"}, {Type: "leak_detector"}, {Type: "leak_detector"}, {Type: "softener"}, {Type: "filter"}}
-	s.Home, err = seed.CreateHome(t.Context(), sim, spec)
-	s.check(err)
-	s.check(s.RegisterPushTokens(t.Context()))
+	s.Home, err = seed.CreateHome(t.Context(), simulator, spec)
+	s.requireNoError(err)
+	s.requireNoError(s.RegisterPushTokens(t.Context()))
 	for _, device := range s.GetState().Devices {
 		s.deviceIDs = append(s.deviceIDs, device.ID)
 	}
@@ -75,7 +75,7 @@ func (w failingWriter) Write(line []byte) (int, error) {
 	return len(line), nil
 }
 
-func (s *system) check(err error) {
+func (s *system) requireNoError(err error) {
 	s.t.Helper()
 	if err != nil {
 		s.t.Fatal(err)
@@ -85,39 +85,39 @@ func (s *system) check(err error) {
 // advance delivers what is due, also if duration is 0.
 func (s *system) advance(duration time.Duration) {
 	s.t.Helper()
-	s.check(s.sim.Advance(s.t.Context(), duration))
+	s.requireNoError(s.simulator.Advance(s.t.Context(), duration))
 }
 
-// drawWater sets the demand, which stays, and advances.
-func (s *system) drawWater(gpm float64, duration time.Duration) {
+// applyFlow sets the demand to gpm, where it stays, and advances the clock by duration.
+func (s *system) applyFlow(gpm float64, duration time.Duration) {
 	s.t.Helper()
-	s.check(s.SetFlow(flow.Config{Gpm: gpm}))
+	s.requireNoError(s.SetFlow(flow.Config{Gpm: gpm}))
 	s.advance(duration)
 }
 
 // setWet changes a detector and waits for the valve's travel.
 func (s *system) setWet(deviceIndex int, isWet bool) {
 	s.t.Helper()
-	s.check(s.SetWet(s.deviceIDs[deviceIndex], isWet))
-	s.advance(valveTravel)
+	s.requireNoError(s.SetWet(s.deviceIDs[deviceIndex], isWet))
+	s.advance(valveTravelDuration)
 }
 
 func (s *system) updateDevice(deviceIndex int, change func(*hardware.Device)) {
 	s.t.Helper()
-	s.check(s.UpdateDevice(s.deviceIDs[deviceIndex], change))
+	s.requireNoError(s.UpdateDevice(s.deviceIDs[deviceIndex], change))
 	s.advance(0)
 }
 
 func (s *system) restartHub(savedState []byte) {
 	s.t.Helper()
 	var err error
-	s.Hub, err = s.sim.StartHub(s.ProvisionedHub, savedState)
-	s.check(err)
+	s.Hub, err = s.simulator.StartHub(s.ProvisionedHub, savedState)
+	s.requireNoError(err)
 }
 
 func (s *system) callAsOwner(method, path string, body, result any) {
 	s.t.Helper()
-	s.check(s.Accounts[0].Client.Call(s.t.Context(), method, path, body, result))
+	s.requireNoError(s.Accounts[0].Client.Call(s.t.Context(), method, path, body, result))
 }
 
 func getResource[T any](s *system, resource string) (result T) {

@@ -15,15 +15,15 @@ func pauseLimitsFor60Minutes(s *system) {
 func TestHighFlow_ClosesTheValveAfter60Seconds(t *testing.T) {
 	s := startSystem(t)
 	s.runCommand("update_settings", api.CommandArgs{MaxFlowGpm: new(5.0)})
-	s.drawWater(6, 61*time.Second)
-	s.advance(valveTravel)
+	s.applyFlow(6, 61*time.Second)
+	s.advance(valveTravelDuration)
 	s.expectEvents("settings_changed", "high_flow", "valve_closed")
 	s.expectPushes("high_flow")
 }
 
 func TestLongFlow_TheShutoffReplacesItsWarning(t *testing.T) {
 	s := startSystem(t)
-	s.drawWater(1, 50*time.Minute)
+	s.applyFlow(1, 50*time.Minute)
 	s.expectAlerts("long_flow_warning active")
 	s.advance(11 * time.Minute)
 	s.expectAlerts("long_flow active")
@@ -32,7 +32,7 @@ func TestLongFlow_TheShutoffReplacesItsWarning(t *testing.T) {
 
 func TestLongFlow_ResettingTheTimerClearsTheWarning(t *testing.T) {
 	s := startSystem(t)
-	s.drawWater(1, 50*time.Minute)
+	s.applyFlow(1, 50*time.Minute)
 	s.runCommand("reset_flow_timer", api.CommandArgs{})
 	s.expectAlerts()
 	s.advance(20 * time.Minute)
@@ -42,8 +42,8 @@ func TestLongFlow_ResettingTheTimerClearsTheWarning(t *testing.T) {
 func TestPause_AllowsAHoseAndRecordsItsWater(t *testing.T) {
 	s := startSystem(t)
 	pauseLimitsFor60Minutes(s)
-	s.drawWater(4, 45*time.Minute)
-	s.drawWater(0, 2*time.Minute)
+	s.applyFlow(4, 45*time.Minute)
+	s.applyFlow(0, 2*time.Minute)
 	s.expectPosition("open")
 	expectEqual(s, 180, s.getMonthGallons())
 }
@@ -51,11 +51,11 @@ func TestPause_AllowsAHoseAndRecordsItsWater(t *testing.T) {
 func TestPause_EndsAtMinute60(t *testing.T) {
 	s := startSystem(t)
 	pauseLimitsFor60Minutes(s)
-	s.drawWater(4, 60*time.Minute)
+	s.applyFlow(4, 60*time.Minute)
 	expectEqual(s, nil, s.getServerState().ReportedState.FlowLimits.PausedUntil)
 	s.advance(29 * time.Minute)
 	s.expectPosition("open")
-	s.advance(time.Minute + valveTravel)
+	s.advance(time.Minute + valveTravelDuration)
 	s.expectPosition("closed")
 }
 
@@ -69,8 +69,8 @@ func TestPause_DoesNotSuspendLeakDetectors(t *testing.T) {
 func TestDrip_RaisesOneWarningAndNoShutoff(t *testing.T) {
 	s := startSystem(t)
 	for range 720 {
-		s.drawWater(0.01, time.Minute)
-		s.drawWater(0, time.Minute)
+		s.applyFlow(0.01, time.Minute)
+		s.applyFlow(0, time.Minute)
 	}
 	expectEqual(s, 7.2, s.getMonthGallons())
 	s.expectEvents("abnormal_usage")

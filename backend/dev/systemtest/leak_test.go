@@ -19,7 +19,7 @@ func TestLeak_ClosesTheValveAndNotifiesEachMemberOnce(t *testing.T) {
 
 func TestLeak_StoresTheSnapshotThatItsEventNames(t *testing.T) {
 	s := startSystem(t)
-	s.drawWater(2, 35*time.Minute)
+	s.applyFlow(2, 35*time.Minute)
 	s.setWet(detector, true)
 	snapshot := getResource[api.Snapshot](s, "/snapshots/latest")
 	expectEqual(s, *s.listEvents()[0].Payload.SnapshotID, snapshot.ID)
@@ -30,7 +30,7 @@ func TestLeak_RepeatedReportsMergeAcrossAServerRestart(t *testing.T) {
 	s := startSystem(t)
 	for reportIndex := range 54 {
 		if reportIndex == 24 {
-			s.sim.StartServer()
+			s.simulator.StartServer()
 		}
 		s.setWet(detector, true)
 		s.setWet(detector, false)
@@ -90,9 +90,9 @@ func TestLeak_IsMailedOnceIfNobodyAcknowledgesItIn5Minutes(t *testing.T) {
 	s := startSystem(t)
 	s.setWet(detector, true)
 	s.advance(4 * time.Minute)
-	expectEqual(s, 0, len(s.sim.Mails.List(seed.OwnerEmail)))
+	expectEqual(s, 0, len(s.simulator.Mails.List(seed.OwnerEmail)))
 	s.advance(20 * time.Minute)
-	expectEqual(s, 1, len(s.sim.Mails.List(seed.OwnerEmail)))
+	expectEqual(s, 1, len(s.simulator.Mails.List(seed.OwnerEmail)))
 }
 
 // repeatLeak resolves a leak, and wets the detector again at delay after the first time.
@@ -100,7 +100,7 @@ func repeatLeak(s *system, delay time.Duration) {
 	s.setWet(detector, true)
 	s.setWet(detector, false)
 	s.openValve()
-	s.advance(defaultStartTime.Add(delay).Sub(s.sim.Clock.Now()))
+	s.advance(defaultStartTime.Add(delay).Sub(s.simulator.Clock.Now()))
 	s.setWet(detector, true)
 }
 
@@ -109,7 +109,7 @@ func TestLeak_ARecurrenceAtMinute7IsPushedAtMinute10(t *testing.T) {
 	repeatLeak(s, 7*time.Minute)
 	s.advance(5 * time.Minute)
 	s.expectPushes("leak_detected", "leak_detected")
-	expectEqual(s, defaultStartTime.Add(10*time.Minute), s.sim.Pushes.List(seed.OwnerEmail)[1].SentAt)
+	expectEqual(s, defaultStartTime.Add(10*time.Minute), s.simulator.Pushes.List(seed.OwnerEmail)[1].SentAt)
 }
 
 func TestLeak_ARecurrenceThatClearsBeforeMinute10IsNotPushed(t *testing.T) {

@@ -10,28 +10,28 @@ import (
 	"mainstay/internal/api"
 )
 
-// claimAsBuyer makes a new account the only one of the system.
-func claimAsBuyer(s *system) {
-	buyer, err := seed.SignIn(s.t.Context(), s.sim, "buyer@example.com")
-	s.check(err)
-	s.Accounts = []seed.Account{buyer}
-	s.check(s.RegisterPushTokens(s.t.Context()))
+// claimAsNextOwner makes a new account the only one of the system.
+func claimAsNextOwner(s *system) {
+	nextOwner, err := seed.SignIn(s.t.Context(), s.simulator, "next-owner@example.com")
+	s.requireNoError(err)
+	s.Accounts = []seed.Account{nextOwner}
+	s.requireNoError(s.RegisterPushTokens(s.t.Context()))
 	s.callAsOwner(http.MethodPost, "/hubs/claim", api.HubClaim{Serial: s.Serial, ClaimCode: s.ClaimCode, Timezone: "UTC"}, nil)
 }
 
 func TestRelease_TheNextOwnerGetsNoQueuedHistory(t *testing.T) {
 	s := startSystem(t)
 	s.SetFaults(hub.Faults{IsInternetCut: true})
-	s.drawWater(3, 10*time.Minute)
+	s.applyFlow(3, 10*time.Minute)
 	s.setWet(detector, true)
 	s.setWet(detector, false)
 	s.callAsOwner(http.MethodDelete, s.GetPath(""), nil, nil)
-	claimAsBuyer(s)
+	claimAsNextOwner(s)
 
 	// The backlog reaches the server before the hub learns of the new claim.
 	s.SetFaults(hub.Faults{})
 	_, err := s.Upload(t.Context())
-	s.check(err)
+	s.requireNoError(err)
 	s.advance(2 * time.Minute)
 
 	s.expectEvents()
@@ -39,12 +39,12 @@ func TestRelease_TheNextOwnerGetsNoQueuedHistory(t *testing.T) {
 	s.expectErrorCode(api.ErrorCodeNotFound, s.GetResource(t.Context(), "/snapshots/latest", nil))
 }
 
-func TestRelease_TheNextOwnerIsToldOfALeakThatContinues(t *testing.T) {
+func TestRelease_TheNextOwnerIsNotifiedOfALeakThatContinues(t *testing.T) {
 	s := startSystem(t)
 	s.setWet(detector, true)
 	s.callAsOwner(http.MethodDelete, s.GetPath(""), nil, nil)
 	s.advance(time.Minute)
-	claimAsBuyer(s)
+	claimAsNextOwner(s)
 	s.advance(0)
 	s.expectAlerts("leak_detected active")
 	s.expectPushes("leak_detected")
@@ -54,7 +54,7 @@ func TestRelease_TurnsOffAwayModeAndKeepsTheDevices(t *testing.T) {
 	s := startSystem(t)
 	s.runCommand("update_settings", api.CommandArgs{AwayMode: new(true)})
 	s.callAsOwner(http.MethodDelete, "/me", api.AccountDeletion{Password: seed.Password}, nil)
-	claimAsBuyer(s)
+	claimAsNextOwner(s)
 	s.advance(0)
 	state := s.getServerState().ReportedState
 	expectEqual(s, false, state.Settings.AwayMode)
@@ -66,12 +66,12 @@ func TestResetButton_ReleasesTheHubOnceItIsOnlineAgain(t *testing.T) {
 	s.SetFaults(hub.Faults{IsInternetCut: true})
 	s.PressResetButton()
 	savedState, err := s.SaveState()
-	s.check(err)
+	s.requireNoError(err)
 	s.restartHub(savedState)
 	s.SetFaults(hub.Faults{})
 	s.advance(0)
 	s.expectErrorCode(api.ErrorCodeNotFound, s.GetResource(t.Context(), "/state", nil))
-	claimAsBuyer(s)
+	claimAsNextOwner(s)
 	s.advance(time.Minute)
 	expectEqual(s, true, s.GetInfo().Claimed)
 }

@@ -42,7 +42,7 @@ func (c *Controller) RunCommand(command api.HubCommand) api.Command {
 	})
 	c.Commands[command.ID] = result
 	if result.State != api.CommandStateExpired {
-		c.HasNews = true
+		c.IsReportDue = true
 		c.Step(c.now)
 	}
 	return result

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -15,24 +16,24 @@ func TestRunCommand_RunsAnIDOnceAcrossBothRoutes(t *testing.T) {
 	f.RunCommand(command)
 	f.RunRelayedCommand(command)
 	f.RunRelayedCommand(command)
-	expectEqual(t, 1, f.Valve.CloseCount)
-	expectEqual(t, []api.CommandResult{{ID: command.ID, State: api.CommandStateAcked}}, f.Queue.Results)
+	servertest.ExpectEqual(t, 1, f.Valve.CloseCount)
+	servertest.ExpectEqual(t, []api.CommandResult{{ID: command.ID, State: api.CommandStateAcked}}, f.Queue.Results)
 }
 
-func TestRunCommand_AnswersARepeatWithTheFirstResult(t *testing.T) {
+func TestRunCommand_ReturnsTheFirstResultForARepeatedID(t *testing.T) {
 	f := newFixture(t)
 	f.setWet(true)
 	command := f.newCommand("open_valve", f.getOpenArgs())
 	expected := f.RunCommand(command)
 	f.setWet(false)
-	expectEqual(t, expected, f.RunCommand(command))
+	servertest.ExpectEqual(t, expected, f.RunCommand(command))
 }
 
 func TestRunCommand_NeverRunsAnExpiredCommand(t *testing.T) {
 	f := newFixture(t)
 	command := f.newCommand("close_valve", api.CommandArgs{})
 	f.advance(30 * time.Second)
-	expectEqual(t, "expired", getOutcome(f.RunCommand(command)))
+	servertest.ExpectEqual(t, "expired", getOutcome(f.RunCommand(command)))
 	f.expectPosition("open")
 }
 
@@ -49,7 +50,7 @@ func TestRunCommand_ChecksTheRoleOfTheSender(t *testing.T) {
 	} {
 		command := f.newCommand(test.kind, api.CommandArgs{})
 		command.CreatedBy = test.sender
-		expectEqual(t, test.expected, getOutcome(f.RunCommand(command)))
+		servertest.ExpectEqual(t, test.expected, getOutcome(f.RunCommand(command)))
 	}
 }
 
@@ -57,13 +58,13 @@ func TestRunCommand_AppliesNoPartOfAnInvalidUpdate(t *testing.T) {
 	f := newFixture(t)
 	expected := f.Settings
 	f.expectOutcome("invalid_argument", "update_settings", api.CommandArgs{AwayMode: new(true), MaxFlowGpm: new(25.0)})
-	expectEqual(t, expected, f.Settings)
+	servertest.ExpectEqual(t, expected, f.Settings)
 }
 
 func TestUpdateSettings_RecordsOnlyTheChangedValues(t *testing.T) {
 	f := newFixture(t)
 	f.runCommand("update_settings", api.CommandArgs{MaxFlowGpm: new(5.0), MaxDurationMin: new(60)})
-	expectEqual(t, api.EventPayload{
+	servertest.ExpectEqual(t, api.EventPayload{
 		UserID:           &ownerID,
 		Settings:         &api.SettingsUpdate{MaxFlowGpm: new(5.0)},
 		PreviousSettings: &api.SettingsUpdate{MaxFlowGpm: new(10.0)},
@@ -73,7 +74,7 @@ func TestUpdateSettings_RecordsOnlyTheChangedValues(t *testing.T) {
 func TestRenameDevice_StoresTheTrimmedName(t *testing.T) {
 	f := newFixture(t)
 	f.runCommand("rename_device", api.CommandArgs{DeviceID: &f.detector.ID, Name: new(" Küche ")})
-	expectEqual(t, "Küche", f.ReportState().Devices[1].Name)
+	servertest.ExpectEqual(t, "Küche", f.ReportState().Devices[1].Name)
 }
 
 func TestRemoveDevice_RefusesAnUnknownDevice(t *testing.T) {

@@ -84,7 +84,7 @@ func (c *Controller) reportAlarmsAgain() {
 	if c.Valve.isClosedBy(api.CloseReasonHighFlow) || c.Valve.isClosedBy(api.CloseReasonLongFlow) {
 		c.reportFlowShutoff(*c.Valve.CloseReason, api.EventPayload{})
 	}
-	c.HasNews = true
+	c.IsReportDue = true
 	c.Step(c.now)
 }
 

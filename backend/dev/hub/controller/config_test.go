@@ -4,16 +4,17 @@ import (
 	"testing"
 	"time"
 
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
 func TestClaimChange_DropsTheHistoryOfThePreviousClaim(t *testing.T) {
 	f := newFixture(t)
-	f.drawWater(2, 10*time.Minute)
+	f.applyFlow(2, 10*time.Minute)
 	f.setWet(true)
 	f.setWet(false)
 	f.ApplyConfig(newConfig("UTC"))
-	expectEqual(t, []int{0, 0, 0, 0}, []int{len(f.Queue.Usage), len(f.Queue.Events), len(f.Queue.Snapshots), len(f.Meter.Samples)})
+	servertest.ExpectEqual(t, []int{0, 0, 0, 0}, []int{len(f.Queue.Usage), len(f.Queue.Events), len(f.Queue.Snapshots), len(f.Meter.Samples)})
 }
 
 func TestClaimChange_ReportsCurrentAlarmsAgain(t *testing.T) {
@@ -27,7 +28,7 @@ func TestClaimChange_ReportsCurrentAlarmsAgain(t *testing.T) {
 
 func TestClaimChange_ReportsAFlowShutoffAgain(t *testing.T) {
 	f := newFixture(t)
-	f.drawWater(20, 2*time.Minute)
+	f.applyFlow(20, 2*time.Minute)
 	f.ApplyConfig(newConfig("UTC"))
 	f.expectEvents("high_flow")
 }
@@ -39,8 +40,8 @@ func TestRelease_EndsAwayModePauseAndIrrigation(t *testing.T) {
 	setIrrigation(f, time.Monday, "12:00", 60)
 	pauseLimits(f, 60)
 	f.Release()
-	expectEqual(t, expected, f.Settings)
-	expectEqual(t, api.FlowLimits{}, *f.ReportState().FlowLimits)
+	servertest.ExpectEqual(t, expected, f.Settings)
+	servertest.ExpectEqual(t, api.FlowLimits{}, *f.ReportState().FlowLimits)
 }
 
 func TestRelease_KeepsProtectingTheHome(t *testing.T) {
@@ -50,12 +51,12 @@ func TestRelease_KeepsProtectingTheHome(t *testing.T) {
 	f.expectPosition("closed")
 }
 
-func TestRelease_DoesNotTakeTheReleasedClaimBack(t *testing.T) {
+func TestRelease_IgnoresAConfigWithTheReleasedClaim(t *testing.T) {
 	f := newFixture(t)
 	outdatedConfig := f.Config
 	f.Release()
 	f.ApplyConfig(outdatedConfig)
-	expectEqual(t, api.HubConfig{Timezone: "UTC"}, f.Config)
+	servertest.ExpectEqual(t, api.HubConfig{Timezone: "UTC"}, f.Config)
 }
 
 func TestQueue_KeepsACriticalEventWhenItOverflows(t *testing.T) {
@@ -64,5 +65,5 @@ func TestQueue_KeepsACriticalEventWhenItOverflows(t *testing.T) {
 	for index := range 5000 {
 		f.UpdateSettings(api.SettingsUpdate{HardnessGrains: new(index % 2)}, nil)
 	}
-	expectEqual(t, []any{5000, api.EventTypeLeakDetected}, []any{len(f.Queue.Events), f.Queue.Events[0].Type})
+	servertest.ExpectEqual(t, []any{5000, api.EventTypeLeakDetected}, []any{len(f.Queue.Events), f.Queue.Events[0].Type})
 }

@@ -51,8 +51,8 @@ func NewState() State {
 // Controller applies the hub's rules to State.
 type Controller struct {
 	*State
-	// HasNews is set when the server should get a report at once. The sender resets it.
-	HasNews bool
+	// IsReportDue is set when the server should get a report at once. The sender resets it.
+	IsReportDue bool
 
 	hardware Hardware
 	location *time.Location
@@ -61,7 +61,7 @@ type Controller struct {
 
 // New returns a controller that changes state in place. Call Step before any other method.
 func New(state *State, hardware Hardware) *Controller {
-	c := &Controller{State: state, HasNews: true, hardware: hardware, location: time.UTC}
+	c := &Controller{State: state, IsReportDue: true, hardware: hardware, location: time.UTC}
 	c.setTimezone(state.Config.Timezone)
 	return c
 }

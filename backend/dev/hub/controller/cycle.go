@@ -117,7 +117,7 @@ func (c *Controller) updateRunningCycle(device *Device) {
 		c.failCycle(device, api.CycleFailureReasonOverrun)
 	case step.Name != *cycle.Report.Step:
 		cycle.Report.Step = new(step.Name)
-		c.HasNews = true
+		c.IsReportDue = true
 	}
 }
 

@@ -78,7 +78,7 @@ func (c *Controller) rescheduleCycles() {
 	for _, device := range c.Devices {
 		if device.Cycle.hasState(api.CycleStateScheduled) {
 			device.Cycle.Report.ScheduledFor = new(c.getNextNightlyTime())
-			c.HasNews = true
+			c.IsReportDue = true
 		}
 	}
 }

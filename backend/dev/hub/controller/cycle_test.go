@@ -6,6 +6,7 @@ import (
 	"time"
 
 	"mainstay/dev/hub/hardware"
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -20,7 +21,7 @@ func getCycle(f *fixture) api.Cycle {
 func expectFailure(f *fixture, expected api.CycleFailureReason) {
 	f.t.Helper()
 	cycle := getCycle(f)
-	expectEqual(f.t, []any{api.CycleStateFailed, &expected}, []any{cycle.State, cycle.FailureReason})
+	servertest.ExpectEqual(f.t, []any{api.CycleStateFailed, &expected}, []any{cycle.State, cycle.FailureReason})
 }
 
 func TestCycle_RunsItsStepsInOrder(t *testing.T) {
@@ -31,7 +32,7 @@ func TestCycle_RunsItsStepsInOrder(t *testing.T) {
 		steps = append(steps, *getCycle(f).Step)
 		f.advance(time.Minute)
 	}
-	expectEqual(t, []string{"backwash", "brine_draw", "rapid_rinse", "brine_refill"}, slices.Compact(steps))
+	servertest.ExpectEqual(t, []string{"backwash", "brine_draw", "rapid_rinse", "brine_refill"}, slices.Compact(steps))
 	f.expectEvents("cycle_started", "cycle_finished")
 }
 
@@ -41,7 +42,7 @@ func TestCycle_DoesNotTriggerTheStrictestFlowRules(t *testing.T) {
 	f.runCommand("start_cycle", getStartArgs(f.softener, "now"))
 	f.runCommand("start_cycle", getStartArgs(f.addDevice(api.DeviceTypeFilter), "now"))
 	f.advance(2 * time.Hour)
-	expectEqual(t, 2, len(f.listEvents("cycle_finished")))
+	servertest.ExpectEqual(t, 2, len(f.listEvents("cycle_finished")))
 }
 
 func TestCycle_RunsOnceOnTheDaysOfAClockChange(t *testing.T) {
@@ -57,7 +58,7 @@ func TestCycle_RunsOnceOnTheDaysOfAClockChange(t *testing.T) {
 		f.runCommand("start_cycle", getStartArgs(f.softener, "tonight"))
 		f.advance(24 * time.Hour)
 		f.expectEvents("cycle_started", "cycle_finished")
-		expectEqual(t, expected, *getCycle(f).StartedAt)
+		servertest.ExpectEqual(t, expected, *getCycle(f).StartedAt)
 	}
 }
 
@@ -65,7 +66,7 @@ func TestCycle_FollowsAChangeOfTheNightlyTime(t *testing.T) {
 	f := newFixture(t)
 	f.runCommand("start_cycle", getStartArgs(f.softener, "tonight"))
 	f.runCommand("update_settings", api.CommandArgs{NightlyCycleTime: new("23:00")})
-	expectEqual(t, startTime.Add(11*time.Hour), *getCycle(f).ScheduledFor)
+	servertest.ExpectEqual(t, startTime.Add(11*time.Hour), *getCycle(f).ScheduledFor)
 }
 
 func TestCycle_IsRefused(t *testing.T) {
@@ -125,7 +126,7 @@ func TestCycle_Fails30MinutesPastItsEstimatedEnd(t *testing.T) {
 	f.softener.IsStalled = true
 	f.runCommand("start_cycle", getStartArgs(f.softener, "now"))
 	f.advance(108 * time.Minute)
-	expectEqual(t, api.CycleStateRunning, getCycle(f).State)
+	servertest.ExpectEqual(t, api.CycleStateRunning, getCycle(f).State)
 	f.advance(5 * time.Second)
 	expectFailure(f, "overrun")
 }

@@ -75,7 +75,7 @@ func (c *Controller) findDeviceByID(id uuid.UUID) *Device {
 func (c *Controller) readDevices() {
 	for _, device := range c.Devices {
 		reading := c.hardware.ReadDevice(device.ID)
-		c.HasNews = c.HasNews || reading.Status != device.Reading.Status
+		c.IsReportDue = c.IsReportDue || reading.Status != device.Reading.Status
 		switch reading.Status {
 		case api.DeviceStatusOffline:
 			device.Reading.Status = reading.Status

@@ -4,12 +4,12 @@ import (
 	"testing"
 	"time"
 
-	"github.com/google/go-cmp/cmp"
 	"github.com/google/uuid"
 
 	"mainstay/dev/hub/controller"
 	"mainstay/dev/hub/flow"
 	"mainstay/dev/hub/hardware"
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -73,8 +73,8 @@ func (f *fixture) addDevice(deviceType api.DeviceType) *hardware.Device {
 	return f.hardware.Devices[id]
 }
 
-// drawWater sets the demand, which stays, and advances.
-func (f *fixture) drawWater(gpm float64, duration time.Duration) {
+// applyFlow sets the demand to gpm, where it stays, and advances the clock by duration.
+func (f *fixture) applyFlow(gpm float64, duration time.Duration) {
 	if err := f.hardware.SetFlow(flow.Config{Gpm: gpm}); err != nil {
 		f.t.Fatal(err)
 	}
@@ -101,7 +101,7 @@ func getOutcome(result api.Command) string {
 
 func (f *fixture) expectOutcome(expected string, kind api.CommandKind, args api.CommandArgs) {
 	f.t.Helper()
-	expectEqual(f.t, expected, getOutcome(f.RunCommand(f.newCommand(kind, args))))
+	servertest.ExpectEqual(f.t, expected, getOutcome(f.RunCommand(f.newCommand(kind, args))))
 }
 
 func (f *fixture) runCommand(kind api.CommandKind, args api.CommandArgs) {
@@ -115,7 +115,7 @@ func (f *fixture) getOpenArgs() api.CommandArgs {
 
 func (f *fixture) expectPosition(expected api.ValvePosition) {
 	f.t.Helper()
-	expectEqual(f.t, expected, f.ReportState().Valve.Position)
+	servertest.ExpectEqual(f.t, expected, f.ReportState().Valve.Position)
 }
 
 func (f *fixture) expectEvents(expected ...api.EventType) {
@@ -124,7 +124,7 @@ func (f *fixture) expectEvents(expected ...api.EventType) {
 	for _, event := range f.Queue.Events {
 		actual = append(actual, event.Type)
 	}
-	expectEqual(f.t, expected, actual)
+	servertest.ExpectEqual(f.t, expected, actual)
 }
 
 func (f *fixture) listEvents(eventType api.EventType) (events []api.EventReport) {
@@ -134,11 +134,4 @@ func (f *fixture) listEvents(eventType api.EventType) (events []api.EventReport)
 		}
 	}
 	return events
-}
-
-func expectEqual[T any](t *testing.T, expected, actual T) {
-	t.Helper()
-	if diff := cmp.Diff(expected, actual); diff != "" {
-		t.Fatalf("(-expected +actual):\n%s", diff)
-	}
 }

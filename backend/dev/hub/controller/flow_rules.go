@@ -98,7 +98,7 @@ func (c *Controller) restartFlowTimer() {
 
 func (c *Controller) setFlowTimer(startedAt time.Time) {
 	// The server clears the warning's alert when it sees the timer change.
-	c.HasNews = c.HasNews || c.FlowRules.IsWarningReported
+	c.IsReportDue = c.IsReportDue || c.FlowRules.IsWarningReported
 	c.FlowRules.TimerStartedAt = startedAt
 	c.FlowRules.IsWarningReported = false
 }

@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -12,17 +13,17 @@ func TestLeakRule_ClosesTheValve(t *testing.T) {
 	f.setWet(true)
 	f.expectEvents("leak_detected", "valve_closed")
 	valve := f.ReportState().Valve
-	expectEqual(t, []any{api.ValvePositionClosed, api.CloseReasonLeakDetected, f.detector.ID}, []any{valve.Position, *valve.CloseReason, *valve.CloseDeviceID})
+	servertest.ExpectEqual(t, []any{api.ValvePositionClosed, api.CloseReasonLeakDetected, f.detector.ID}, []any{valve.Position, *valve.CloseReason, *valve.CloseDeviceID})
 }
 
 func TestLeakRule_SavesTheLast30MinutesOfFlow(t *testing.T) {
 	f := newFixture(t)
-	f.drawWater(2, 40*time.Minute)
+	f.applyFlow(2, 40*time.Minute)
 	f.setWet(true)
 	snapshot := f.Queue.Snapshots[0]
-	expectEqual(t, snapshot.ID, *f.Queue.Events[0].Payload.SnapshotID)
-	expectEqual(t, 360, len(snapshot.Upload.Samples))
-	expectEqual(t, api.FlowSample{T: snapshot.Upload.TriggeredAt, Gpm: 2}, snapshot.Upload.Samples[359])
+	servertest.ExpectEqual(t, snapshot.ID, *f.Queue.Events[0].Payload.SnapshotID)
+	servertest.ExpectEqual(t, 360, len(snapshot.Upload.Samples))
+	servertest.ExpectEqual(t, api.FlowSample{T: snapshot.Upload.TriggeredAt, Gpm: 2}, snapshot.Upload.Samples[359])
 }
 
 func TestLeakRule_OnlyReportsWithProtectModeOff(t *testing.T) {
@@ -30,7 +31,7 @@ func TestLeakRule_OnlyReportsWithProtectModeOff(t *testing.T) {
 	f.Settings.ProtectMode = false
 	f.setWet(true)
 	f.expectEvents("leak_detected")
-	expectEqual(t, false, *f.Queue.Events[0].Payload.ClosesValve)
+	servertest.ExpectEqual(t, false, *f.Queue.Events[0].Payload.ClosesValve)
 }
 
 func TestLeakRule_ClosesWhenProtectModeIsTurnedOnDuringALeak(t *testing.T) {
@@ -72,7 +73,7 @@ func TestLeakRule_IgnoresADetectorFor24Hours(t *testing.T) {
 	f := newFixture(t)
 	f.setWet(true)
 	openIgnoringAlarm(f)
-	expectEqual(t, f.now.Add(24*time.Hour), *f.ReportState().Devices[1].AlarmIgnoredUntil)
+	servertest.ExpectEqual(t, f.now.Add(24*time.Hour), *f.ReportState().Devices[1].AlarmIgnoredUntil)
 	f.advance(24*time.Hour - 5*time.Second)
 	f.expectPosition("open")
 	f.advance(10 * time.Second)

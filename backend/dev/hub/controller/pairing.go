@@ -42,7 +42,7 @@ func (c *Controller) updatePairing() {
 	report := &c.Pairing.Report
 	if !c.now.Before(c.Pairing.ExpiresAt) || !c.HasDeviceCapacity() {
 		report.State = api.PairingStateTimedOut
-		c.HasNews = true
+		c.IsReportDue = true
 		return
 	}
 	if id, ok := c.hardware.PairDevice(report.DeviceType); ok {

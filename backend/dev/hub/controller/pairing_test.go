@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -17,7 +18,7 @@ func TestPairing_AddsTheDeviceWhoseButtonIsPressed(t *testing.T) {
 	f.step()
 	state := f.ReportState()
 	added := state.Devices[3]
-	expectEqual(t, []any{api.PairingStateFound, added.ID, "Leak detector 2"}, []any{state.Pairing.State, *state.Pairing.DeviceID, added.Name})
+	servertest.ExpectEqual(t, []any{api.PairingStateFound, added.ID, "Leak detector 2"}, []any{state.Pairing.State, *state.Pairing.DeviceID, added.Name})
 	f.expectEvents("device_added")
 }
 
@@ -26,7 +27,7 @@ func TestPairing_TimesOutWithoutADeviceOfItsType(t *testing.T) {
 	f.runCommand("start_pairing", detectorPairingArgs)
 	f.hardware.PressPairingButton(api.DeviceTypeFilter)
 	f.advance(120 * time.Second)
-	expectEqual(t, api.PairingStateTimedOut, f.ReportState().Pairing.State)
+	servertest.ExpectEqual(t, api.PairingStateTimedOut, f.ReportState().Pairing.State)
 	f.expectEvents()
 }
 

@@ -56,7 +56,7 @@ func (c *Controller) recordUsage(minute api.UsageMinute) {
 }
 
 func (c *Controller) recordEvent(eventType api.EventType, deviceID *uuid.UUID, payload api.EventPayload) {
-	c.HasNews = true
+	c.IsReportDue = true
 	if c.Config.ClaimID == nil {
 		return
 	}
@@ -80,7 +80,7 @@ func (c *Controller) recordEvent(eventType api.EventType, deviceID *uuid.UUID, p
 func (c *Controller) recordResult(result api.CommandResult) {
 	if !containsResult(c.Queue.Results, result.ID) {
 		c.Queue.Results = appendBounded(c.Queue.Results, result, protocol.MaxResultsPerMessage)
-		c.HasNews = true
+		c.IsReportDue = true
 	}
 }
 

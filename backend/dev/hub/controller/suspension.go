@@ -27,7 +27,7 @@ func (c *Controller) pauseFlowLimits(minutes int, userID *uuid.UUID) {
 func (c *Controller) endExpiredPause() {
 	if pausedUntil := c.FlowRules.PausedUntil; !pausedUntil.IsZero() && !c.now.Before(pausedUntil) {
 		c.FlowRules.PausedUntil = time.Time{}
-		c.HasNews = true
+		c.IsReportDue = true
 	}
 }
 

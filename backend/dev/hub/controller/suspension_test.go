@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -19,7 +20,7 @@ func setIrrigation(f *fixture, weekday time.Weekday, startTime string, minutes i
 func TestPause_SuspendsTheFlowRulesUntilItEnds(t *testing.T) {
 	f := newFixture(t)
 	pauseLimits(f, 120)
-	f.drawWater(21, 2*time.Hour)
+	f.applyFlow(21, 2*time.Hour)
 	f.expectPosition("open")
 	f.advance(time.Minute)
 	f.expectPosition("closed")
@@ -29,7 +30,7 @@ func TestPause_EndsWithADurationOfZero(t *testing.T) {
 	f := newFixture(t)
 	pauseLimits(f, 120)
 	pauseLimits(f, 0)
-	f.drawWater(21, 65*time.Second)
+	f.applyFlow(21, 65*time.Second)
 	f.expectPosition("closed")
 }
 
@@ -37,7 +38,7 @@ func TestPause_EndsWhenAwayModeIsTurnedOn(t *testing.T) {
 	f := newFixture(t)
 	pauseLimits(f, 120)
 	f.runCommand("update_settings", api.CommandArgs{AwayMode: new(true)})
-	expectEqual(t, nil, f.ReportState().FlowLimits.PausedUntil)
+	servertest.ExpectEqual(t, nil, f.ReportState().FlowLimits.PausedUntil)
 }
 
 func TestPause_MarksItsUsageMinutes(t *testing.T) {
@@ -48,7 +49,7 @@ func TestPause_MarksItsUsageMinutes(t *testing.T) {
 	for _, minute := range f.Queue.Usage {
 		actual = append(actual, minute.LimitsPaused != nil)
 	}
-	expectEqual(t, []bool{true, true, false}, actual)
+	servertest.ExpectEqual(t, []bool{true, true, false}, actual)
 }
 
 func TestPause_KeepsItsLengthWhenTheClockIsSet(t *testing.T) {
@@ -57,16 +58,16 @@ func TestPause_KeepsItsLengthWhenTheClockIsSet(t *testing.T) {
 	f.ClockOffset = 5 * time.Hour
 	f.advance(10 * time.Minute)
 	state := f.ReportState()
-	expectEqual(t, 50*time.Minute, state.FlowLimits.PausedUntil.Sub(state.TS))
+	servertest.ExpectEqual(t, 50*time.Minute, state.FlowLimits.PausedUntil.Sub(state.TS))
 }
 
 func TestIrrigation_RunsPastMidnightInTheHubsZone(t *testing.T) {
 	mondayAt2330InKolkata := time.Date(2026, 6, 1, 18, 0, 0, 0, time.UTC)
 	f := newFixtureAt(t, mondayAt2330InKolkata, "Asia/Kolkata")
 	setIrrigation(f, time.Monday, "23:30", 150)
-	f.drawWater(21, 149*time.Minute)
+	f.applyFlow(21, 149*time.Minute)
 	f.expectPosition("open")
-	expectEqual(t, mondayAt2330InKolkata.Add(150*time.Minute), *f.ReportState().FlowLimits.IrrigationUntil)
+	servertest.ExpectEqual(t, mondayAt2330InKolkata.Add(150*time.Minute), *f.ReportState().FlowLimits.IrrigationUntil)
 	f.advance(2 * time.Minute)
 	f.expectPosition("closed")
 }
@@ -74,7 +75,7 @@ func TestIrrigation_RunsPastMidnightInTheHubsZone(t *testing.T) {
 func TestIrrigation_DoesNotApplyOnOtherWeekdays(t *testing.T) {
 	f := newFixture(t)
 	setIrrigation(f, time.Tuesday, "12:00", 60)
-	f.drawWater(21, 65*time.Second)
+	f.applyFlow(21, 65*time.Second)
 	f.expectPosition("closed")
 }
 

@@ -145,6 +145,6 @@ func (c *Controller) setValvePosition(position api.ValvePosition) {
 	if c.Valve.Position != position {
 		c.Valve.Position = position
 		c.Valve.ChangedAt = new(c.GetWallTime())
-		c.HasNews = true
+		c.IsReportDue = true
 	}
 }

@@ -4,6 +4,7 @@ import (
 	"testing"
 	"time"
 
+	"mainstay/dev/servertest"
 	"mainstay/internal/api"
 )
 
@@ -24,15 +25,15 @@ func TestValve_IsMovingUntilTheTravelEnds(t *testing.T) {
 func TestValve_StopsTheWater(t *testing.T) {
 	f := newFixture(t)
 	closeValve(f)
-	f.drawWater(3, 5*time.Second)
-	expectEqual(t, 0, f.ReportState().FlowGpm)
+	f.applyFlow(3, 5*time.Second)
+	servertest.ExpectEqual(t, 0, f.ReportState().FlowGpm)
 }
 
 func TestValve_RecordsWhoMovedIt(t *testing.T) {
 	f := newFixture(t)
 	closeValve(f)
 	f.advance(5 * time.Second)
-	expectEqual(t, api.EventPayload{UserID: &ownerID, Reason: new(api.CloseReasonManual)}, *f.Queue.Events[0].Payload)
+	servertest.ExpectEqual(t, api.EventPayload{UserID: &ownerID, Reason: new(api.CloseReasonManual)}, *f.Queue.Events[0].Payload)
 }
 
 func TestValve_ReportsAFailedShutoffOnce(t *testing.T) {
@@ -44,7 +45,7 @@ func TestValve_ReportsAFailedShutoffOnce(t *testing.T) {
 	f.expectEvents("leak_detected", "shutoff_failed")
 }
 
-func TestValve_KeepsTryingAfterAFailedShutoff(t *testing.T) {
+func TestValve_RetriesAfterAFailedShutoff(t *testing.T) {
 	f := newFixture(t)
 	f.valve.Status = api.DeviceStatusOffline
 	f.setWet(true)
@@ -61,7 +62,7 @@ func TestValve_IsNotClosedUntilEveryValveIs(t *testing.T) {
 	closeValve(f)
 	f.advance(time.Minute)
 	f.expectPosition("fault")
-	expectEqual(t, stalledValve.ID, *f.listEvents("shutoff_failed")[0].DeviceID)
+	servertest.ExpectEqual(t, stalledValve.ID, *f.listEvents("shutoff_failed")[0].DeviceID)
 }
 
 func TestValve_IsNotClosedWhileItIsOffline(t *testing.T) {
@@ -84,19 +85,19 @@ func TestValve_RefusesAnOpenFromBeforeTheLastClose(t *testing.T) {
 
 func TestValve_KeepsTheShutoffReasonAfterAManualClose(t *testing.T) {
 	f := newFixture(t)
-	f.drawWater(20, 2*time.Minute)
+	f.applyFlow(20, 2*time.Minute)
 	closeValve(f)
-	expectEqual(t, api.CloseReasonHighFlow, *f.ReportState().Valve.CloseReason)
+	servertest.ExpectEqual(t, api.CloseReasonHighFlow, *f.ReportState().Valve.CloseReason)
 }
 
 func TestValve_IsAbsentAfterTheLastOneIsRemoved(t *testing.T) {
 	f := newFixture(t)
 	f.runCommand("remove_device", api.CommandArgs{DeviceID: &f.valve.ID})
-	expectEqual(t, nil, f.ReportState().Valve)
+	servertest.ExpectEqual(t, nil, f.ReportState().Valve)
 	f.expectOutcome("no_valve", "close_valve", api.CommandArgs{})
 }
 
-func TestValve_StaysOpenWhenAStalledCloseWasTakenBack(t *testing.T) {
+func TestValve_StaysOpenWhenAStalledCloseWasReverted(t *testing.T) {
 	f := newFixture(t)
 	f.valve.IsStalled = true
 	closeValve(f)

@@ -88,7 +88,7 @@ func (d *Device) getValvePosition() api.ValvePosition {
 	}
 }
 
-func (d *Device) turnMotor(elapsed time.Duration) {
+func (d *Device) advanceMotor(elapsed time.Duration) {
 	if d.Type != api.DeviceTypeValve || d.IsStalled || d.Status == api.DeviceStatusFault {
 		return
 	}

@@ -69,7 +69,7 @@ func (s *Simulator) Step(now time.Time) {
 	demandGpm, cycleGpm, isShutOff := s.source(now), 0.0, false
 	for _, device := range s.Devices {
 		device.treatWater(min(demandGpm, s.flowGpm) * elapsed.Minutes())
-		device.turnMotor(elapsed)
+		device.advanceMotor(elapsed)
 		cycleGpm += device.runCycle(now)
 		isShutOff = isShutOff || device.getValvePosition() == api.ValvePositionClosed
 	}

@@ -22,15 +22,15 @@ import (
 var pageFiles embed.FS
 
 type routes struct {
-	sim *simulation.Simulation
+	simulator *simulation.Simulation
 }
 
 // route returns the value of a 200 response.
 type route func(r *http.Request) (any, error)
 
 // Register adds the page and the routes to the simulation's listener.
-func Register(sim *simulation.Simulation) {
-	c := routes{sim}
+func Register(simulator *simulation.Simulation) {
+	c := routes{simulator}
 	for pattern, handler := range map[string]route{
 		"GET /dev/discovery":                         c.listAddresses,
 		"GET /dev/pushes":                            c.listPushes,
@@ -53,10 +53,10 @@ func Register(sim *simulation.Simulation) {
 		"POST /dev/hubs/{hubId}/devices":             c.changeHub(addDevice),
 		"PATCH /dev/hubs/{hubId}/devices/{deviceId}": c.changeHub(updateDevice),
 	} {
-		sim.Routes.Handle(pattern, handler)
+		simulator.Routes.Handle(pattern, handler)
 	}
 	page, _ := fs.Sub(pageFiles, "page") // Fails only for an invalid path.
-	sim.Routes.Handle("GET /dev/", http.StripPrefix("/dev/", http.FileServerFS(page)))
+	simulator.Routes.Handle("GET /dev/", http.StripPrefix("/dev/", http.FileServerFS(page)))
 }
 
 func (handle route) ServeHTTP(w http.ResponseWriter, r *http.Request) {

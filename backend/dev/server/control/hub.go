@@ -56,7 +56,7 @@ func buildHubView(simulatedHub *simulation.Hub) hubView {
 
 func (c routes) listHubs(*http.Request) (any, error) {
 	views := []hubView{}
-	for _, simulatedHub := range c.sim.ListHubs() {
+	for _, simulatedHub := range c.simulator.ListHubs() {
 		views = append(views, buildHubView(simulatedHub))
 	}
 	return map[string]any{"hubs": views}, nil
@@ -67,7 +67,7 @@ func (c routes) createHub(r *http.Request) (any, error) {
 	if err := decodeBody(r.Body, &spec); err != nil {
 		return nil, err
 	}
-	home, err := seed.CreateHome(r.Context(), c.sim, spec)
+	home, err := seed.CreateHome(r.Context(), c.simulator, spec)
 	if err != nil {
 		return nil, err
 	}
@@ -80,14 +80,14 @@ func (c routes) createHub(r *http.Request) (any, error) {
 func (c routes) changeHub(action hubAction) route {
 	return func(r *http.Request) (any, error) {
 		id, _ := uuid.Parse(r.PathValue("hubId")) // A malformed id matches no hub.
-		simulatedHub := c.sim.FindHub(id)
+		simulatedHub := c.simulator.FindHub(id)
 		if simulatedHub == nil {
 			return nil, protocol.NewError(api.ErrorCodeNotFound, "hub is not simulated: hub_id=%s", r.PathValue("hubId"))
 		}
 		if err := action(r, simulatedHub); err != nil {
 			return nil, err
 		}
-		if err := c.sim.Settle(r.Context()); err != nil {
+		if err := c.simulator.RunDueWork(r.Context()); err != nil {
 			return nil, err
 		}
 		return buildHubView(simulatedHub), nil

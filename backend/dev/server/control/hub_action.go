@@ -14,7 +14,7 @@ func leaveUnchanged(*http.Request, *simulation.Hub) error {
 }
 
 func (c routes) removeHub(_ *http.Request, simulatedHub *simulation.Hub) error {
-	c.sim.RemoveHub(simulatedHub.HubID)
+	c.simulator.RemoveHub(simulatedHub.HubID)
 	return nil
 }
 
@@ -47,14 +47,14 @@ func (c routes) replayTrace(r *http.Request, simulatedHub *simulation.Hub) error
 	if err := decodeBody(r.Body, &body); err != nil {
 		return err
 	}
-	start, end, err := c.sim.SetTraceFlow(simulatedHub, body.Path)
+	start, end, err := c.simulator.SetTraceFlow(simulatedHub, body.Path)
 	if err != nil {
 		return err
 	}
 	if body.Minutes != nil && float64(*body.Minutes) < end.Sub(start).Minutes() {
 		end = start.Add(time.Duration(*body.Minutes) * time.Minute)
 	}
-	return c.sim.Advance(r.Context(), end.Sub(c.sim.Clock.Now()))
+	return c.simulator.Advance(r.Context(), end.Sub(c.simulator.Clock.Now()))
 }
 
 func pressResetButton(_ *http.Request, simulatedHub *simulation.Hub) error {
@@ -64,10 +64,10 @@ func pressResetButton(_ *http.Request, simulatedHub *simulation.Hub) error {
 
 func changeAddress(r *http.Request, simulatedHub *simulation.Hub) error {
 	var body struct {
-		HasImpostor bool `json:"impostor"`
+		ReassignsOldAddress bool `json:"reassignOldAddress"`
 	}
 	if err := decodeBody(r.Body, &body); err != nil {
 		return err
 	}
-	return simulatedHub.ChangeAddress(body.HasImpostor)
+	return simulatedHub.ChangeAddress(body.ReassignsOldAddress)
 }

@@ -16,7 +16,7 @@ type serverStatus struct {
 
 func (c routes) listAddresses(*http.Request) (any, error) {
 	addresses := []string{}
-	for _, hub := range c.sim.ListHubs() {
+	for _, hub := range c.simulator.ListHubs() {
 		if !hub.GetFaults().IsUnplugged {
 			addresses = append(addresses, hub.GetAddress())
 		}
@@ -25,15 +25,15 @@ func (c routes) listAddresses(*http.Request) (any, error) {
 }
 
 func (c routes) listPushes(r *http.Request) (any, error) {
-	return map[string]any{"pushes": c.sim.Pushes.List(r.URL.Query().Get("token"))}, nil
+	return map[string]any{"pushes": c.simulator.Pushes.List(r.URL.Query().Get("token"))}, nil
 }
 
 func (c routes) listMails(r *http.Request) (any, error) {
-	return map[string]any{"mails": c.sim.Mails.List(r.URL.Query().Get("to"))}, nil
+	return map[string]any{"mails": c.simulator.Mails.List(r.URL.Query().Get("to"))}, nil
 }
 
 func (c routes) getClock(*http.Request) (any, error) {
-	return map[string]any{"now": c.sim.Clock.Now(), "offsetSeconds": c.sim.Clock.GetOffset().Seconds()}, nil
+	return map[string]any{"now": c.simulator.Clock.Now(), "offsetSeconds": c.simulator.Clock.GetOffset().Seconds()}, nil
 }
 
 func (c routes) advanceClock(r *http.Request) (any, error) {
@@ -46,14 +46,14 @@ func (c routes) advanceClock(r *http.Request) (any, error) {
 	if body.Seconds < 0 || body.Seconds > maxAdvance.Seconds() {
 		return nil, protocol.NewFieldError("seconds", "must be between 0 and %.0f, got %v", maxAdvance.Seconds(), body.Seconds)
 	}
-	if err := c.sim.Advance(r.Context(), time.Duration(body.Seconds*float64(time.Second))); err != nil {
+	if err := c.simulator.Advance(r.Context(), time.Duration(body.Seconds*float64(time.Second))); err != nil {
 		return nil, err
 	}
 	return c.getClock(r)
 }
 
 func (c routes) getServer(*http.Request) (any, error) {
-	return serverStatus{IsRunning: c.sim.IsServerRunning()}, nil
+	return serverStatus{IsRunning: c.simulator.IsServerRunning()}, nil
 }
 
 func (c routes) setServer(r *http.Request) (any, error) {
@@ -62,11 +62,11 @@ func (c routes) setServer(r *http.Request) (any, error) {
 		return nil, err
 	}
 	if status.IsRunning {
-		c.sim.StartServer()
+		c.simulator.StartServer()
 	} else {
-		c.sim.StopServer()
+		c.simulator.StopServer()
 	}
-	return status, c.sim.Settle(r.Context())
+	return status, c.simulator.RunDueWork(r.Context())
 }
 
 func (c routes) createAccount(r *http.Request) (any, error) {
@@ -76,5 +76,5 @@ func (c routes) createAccount(r *http.Request) (any, error) {
 	if err := decodeBody(r.Body, &body); err != nil {
 		return nil, err
 	}
-	return seed.SignIn(r.Context(), c.sim, body.Email)
+	return seed.SignIn(r.Context(), c.simulator, body.Email)
 }
