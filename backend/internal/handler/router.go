@@ -2,6 +2,7 @@ package handler
 
 import (
 	"net/http"
+	"slices"
 	"strings"
 
 	"mainstay/internal/api"
@@ -28,7 +29,22 @@ func newRouter(h *handler, maxLongPolls int) *router {
 
 func (router *router) HandleFunc(pattern string, route func(http.ResponseWriter, *http.Request)) {
 	h, class := router.handler, router.classes.getClass(pattern)
+	if strings.HasPrefix(pattern, "GET /hubs/") {
+		route = ignoreEmptyParameters(route)
+	}
 	router.Handle(pattern, h.observeRequests(class, h.recoverPanics(h.admitRequests(class, route))))
+}
+
+// ignoreEmptyParameters makes `?from=` equal to an absent parameter. The generated code reads it as a value.
+func ignoreEmptyParameters(next http.HandlerFunc) http.HandlerFunc {
+	return func(w http.ResponseWriter, r *http.Request) {
+		parameters := slices.DeleteFunc(strings.Split(r.URL.RawQuery, "&"), func(parameter string) bool {
+			_, value, _ := strings.Cut(parameter, "=")
+			return value == ""
+		})
+		r.URL.RawQuery = strings.Join(parameters, "&")
+		next(w, r)
+	}
 }
 
 // refuseUnknownRoute replaces ServeMux's plain-text 404 and 405.

@@ -111,3 +111,10 @@ func TestEvents_CarryTheOffsetOfTheHub(t *testing.T) {
 
 	servertest.ExpectEqual(t, "2026-01-14T17:30:00+05:30", f.listEvents()[0].CreatedAt.Format(time.RFC3339))
 }
+
+func TestEvents_TreatAnEmptyParameterAsAbsent(t *testing.T) {
+	f := startHome(t)
+	f.report(buildLeak(kitchenID))
+
+	servertest.ExpectEqual(t, f.listEvents(), f.getEventPage("cursor=&type=").Events)
+}

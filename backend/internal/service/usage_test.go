@@ -170,3 +170,9 @@ func TestUsage_RefusesAnInvalidQuery(t *testing.T) {
 		f.Owner.Get(f.Path("/usage?" + query)).ExpectError(api.ErrorCodeInvalidArgument)
 	}
 }
+
+func TestUsage_TreatsAnEmptyParameterAsAbsent(t *testing.T) {
+	f := startHome(t)
+
+	servertest.ExpectEqual(t, f.getUsage(""), f.getUsage("from=&to=&granularity="))
+}
