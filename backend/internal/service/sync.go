@@ -1,11 +1,9 @@
 package service
 
 import (
-	"cmp"
 	"context"
 	"encoding/hex"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -82,7 +80,6 @@ func (s *Service) GetHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync,
 			MemberID: row.ID, UserID: row.UserID, Role: row.Role, SigningKey: hex.EncodeToString(row.SigningKey),
 		}
 	}
-	slices.SortFunc(commands, func(a, b db.Command) int { return cmp.Compare(a.Number, b.Number) })
 	for index, row := range commands {
 		result.Commands[index] = api.HubCommand{
 			ID: row.ID, Kind: row.Kind, Args: row.Args, CreatedBy: row.CreatedBy, ExpiresAt: row.ExpiresAt,

@@ -149,3 +149,15 @@ func TestSync_KeepsTheNormalRateWithRemoteAccessOff(t *testing.T) {
 
 	servertest.ExpectEqual(t, 0, f.syncHub().HighRateTelemetrySeconds)
 }
+
+func TestSync_DoesNotWaitForACommandThatTelemetryHasLocked(t *testing.T) {
+	f := startRemoteHome(t)
+	f.createCommand(buildCloseCommand())
+	transaction, err := f.Pool.Begin(t.Context())
+	requireNoError(t, err)
+	_, err = transaction.Exec(t.Context(), "SELECT FROM commands FOR UPDATE")
+	requireNoError(t, err)
+	defer func() { requireNoError(t, transaction.Rollback(t.Context())) }()
+
+	servertest.ExpectEqual(t, 1, len(f.syncHub().Commands))
+}

@@ -9,11 +9,20 @@ RETURNING *;
 SELECT * FROM commands WHERE id = @id;
 
 -- name: SendPendingCommands :many
-UPDATE commands SET state = 'sent'
-FROM memberships
-WHERE commands.hub_id = @hub_id AND expires_at > @now AND state IN ('queued', 'sent')
-    AND memberships.hub_id = commands.hub_id AND memberships.user_id = created_by
-RETURNING commands.*;
+-- Skips a row whose result telemetry is storing: waiting for several rows could deadlock with it.
+WITH pending AS (
+    SELECT unexpired.id FROM commands AS unexpired
+    JOIN memberships ON memberships.hub_id = unexpired.hub_id AND memberships.user_id = unexpired.created_by
+    WHERE unexpired.hub_id = @hub_id AND unexpired.expires_at > @now AND unexpired.state IN ('queued', 'sent')
+), sent AS (
+    UPDATE commands SET state = 'sent'
+    WHERE id IN (
+        SELECT queued.id FROM commands AS queued
+        WHERE queued.id IN (SELECT id FROM pending) AND queued.state = 'queued'
+        FOR UPDATE SKIP LOCKED
+    )
+)
+SELECT * FROM commands WHERE id IN (SELECT id FROM pending) ORDER BY number;
 
 -- name: SetCommandResult :exec
 UPDATE commands SET state = @state, error_code = @error_code
