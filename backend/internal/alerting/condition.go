@@ -44,7 +44,7 @@ func DetectConditions(devices []api.Device) []telemetry.Event {
 
 // hasDeviceRecovered reports whether report shows the end of the condition behind eventType.
 // isObservable is false if report lacks the reading that would show it.
-func hasDeviceRecovered(eventType api.EventType, report api.DeviceReport) (hasRecovered, isObservable bool) {
+func hasDeviceRecovered(eventType api.EventType, report telemetry.DeviceReport) (hasRecovered, isObservable bool) {
 	switch eventType {
 	case api.EventTypeDeviceOffline:
 		return report.Status != "" && report.Status != api.DeviceStatusOffline, true

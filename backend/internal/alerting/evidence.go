@@ -9,31 +9,28 @@ import (
 	"mainstay/internal/telemetry"
 )
 
-// minFlowGpm is the rate below which a hub regards the flow as stopped.
-const minFlowGpm = 0.05
-
-// Evidence is what one current message says about one uncleared alert. Only a field that the
-// message reports counts: a value that the state kept from an earlier message may predate the event.
+// Evidence is what one message says about one uncleared alert. Only a field that the message
+// reports counts: a value that the state kept from an earlier message may predate the event.
 type Evidence struct {
 	EventType      api.EventType
 	DeviceID       *uuid.UUID
 	IsAcknowledged bool
 	Message        *telemetry.Message
-	// State is the hub's state with Message merged into it.
+	// State is the hub's state as of Message.
 	State *api.ReportedState
 	// HasOpenEpisode is true while the abnormal usage detector sees a leak.
 	HasOpenEpisode bool
 }
 
-// AddEvidence returns the progress after a message.
+// AddEvidence returns the progress after a current message.
 func (p Progress) AddEvidence(evidence Evidence) Progress {
-	if p.Shutoff != ShutoffClosed && evidence.showsShutoff(p) {
+	if evidence.showsShutoff(p) {
 		p.Shutoff = ShutoffClosed
 	}
 	if !evidence.isLaterThanEvent(p) {
 		return p
 	}
-	if p.Shutoff == ShutoffClosed && evidence.isValveOpen() {
+	if p.Shutoff == ShutoffClosed && evidence.showsReopening(p) {
 		p.Shutoff = ShutoffReopened
 	}
 	if p.Shutoff == ShutoffClosed && evidence.isValveRemoved() {
@@ -43,31 +40,54 @@ func (p Progress) AddEvidence(evidence Evidence) Progress {
 	return p
 }
 
+// AddOutdatedEvidence returns the progress after a message that a newer one has overtaken. It ends
+// nothing, but may be the only one that shows the shutoff of the event that it carries.
+func (p Progress) AddOutdatedEvidence(evidence Evidence) Progress {
+	carriesLatestEvent := slices.ContainsFunc(evidence.Message.Events, func(event telemetry.Event) bool {
+		return evidence.isOfAlert(event) && event.TS.Equal(p.EventAt)
+	})
+	if carriesLatestEvent && p.Shutoff == "" && evidence.showsShutoff(p) {
+		p.Shutoff = ShutoffClosed
+	}
+	return p
+}
+
 func (e Evidence) isLaterThanEvent(progress Progress) bool {
 	message := e.Message
 	if message.Sequence != nil && progress.Sequence > 0 && *message.Sequence != progress.Sequence {
 		return *message.Sequence > progress.Sequence
 	}
 	// With equal times, as under a frozen clock, only a message that no longer carries the event is later.
-	carriesEvent := slices.ContainsFunc(message.Events, func(event telemetry.Event) bool {
-		return event.Type == e.EventType && IsSameDevice(event.DeviceID, e.DeviceID)
-	})
-	return message.TS.After(progress.EventAt) || (message.TS.Equal(progress.EventAt) && !carriesEvent)
+	if message.TS.Equal(progress.EventAt) {
+		return !e.carriesEvent()
+	}
+	return message.TS.After(progress.EventAt)
+}
+
+func (e Evidence) carriesEvent() bool {
+	return slices.ContainsFunc(e.Message.Events, e.isOfAlert)
+}
+
+func (e Evidence) isOfAlert(event telemetry.Event) bool {
+	return event.Type == e.EventType && IsSameDevice(event.DeviceID, e.DeviceID)
 }
 
 // IsSameDevice compares two device ids, of which nil stands for the hub.
 func IsSameDevice(a, b *uuid.UUID) bool {
-	return a == b || (a != nil && b != nil && *a == *b)
+	if a == nil || b == nil {
+		return a == b
+	}
+	return *a == *b
 }
 
 func (e Evidence) hasConditionEnded(progress Progress) bool {
 	switch e.EventType {
 	case api.EventTypeHighFlow, api.EventTypeLongFlow:
-		return progress.Shutoff == ShutoffReopened || e.isValveRemoved()
+		return e.hasFlowShutoffEnded(progress)
 	case api.EventTypeShutoffFailed:
 		return e.hasValvePosition(api.ValvePositionClosed) || e.isValveRemoved()
 	case api.EventTypeLongFlowWarning:
-		return e.isFlowBelow(minFlowGpm) || e.hasValvePosition(api.ValvePositionClosed) || e.isFlowAllowed(progress)
+		return e.hasFlowStopped() || e.hasValvePosition(api.ValvePositionClosed) || e.isFlowAllowed(progress)
 	case api.EventTypeAbnormalUsage:
 		return !e.HasOpenEpisode && e.Message.FlowGpm != nil && *e.Message.FlowGpm == 0
 	case api.EventTypeCycleFailed:
@@ -75,58 +95,4 @@ func (e Evidence) hasConditionEnded(progress Progress) bool {
 	default:
 		return e.isDeviceRemoved() || e.hasDeviceConditionEnded(progress)
 	}
-}
-
-// hasDeviceConditionEnded lets an acknowledgement end a condition that no reading can show,
-// because the alert would otherwise never clear.
-func (e Evidence) hasDeviceConditionEnded(progress Progress) bool {
-	isLeak := e.EventType == api.EventTypeLeakDetected
-	unobservableResult := progress.HasConditionEnded || e.IsAcknowledged
-	if e.DeviceID == nil {
-		if isLeak && e.Message.Devices != nil {
-			return !slices.ContainsFunc(e.Message.Devices, func(report api.DeviceReport) bool { return report.Status == api.DeviceStatusAlarm })
-		}
-		return unobservableResult
-	}
-
-	report, device := e.Message.FindDevice(*e.DeviceID), telemetry.FindDevice(e.State, *e.DeviceID)
-	switch {
-	case report == nil && device == nil:
-		return unobservableResult
-	case report == nil:
-		return progress.HasConditionEnded && device.Status != api.DeviceStatusOffline
-	case isLeak:
-		isIgnored := report.AlarmIgnoredUntil != nil && report.AlarmIgnoredUntil.After(e.Message.TS)
-		return report.Status == api.DeviceStatusOk || isIgnored
-	}
-	hasRecovered, isObservable := hasDeviceRecovered(e.EventType, *report)
-	if !isObservable && e.IsAcknowledged {
-		return !e.isConditionDetected(device)
-	}
-	return hasRecovered
-}
-
-// isConditionDetected reports whether the stored readings of device would raise the alert again.
-func (e Evidence) isConditionDetected(device *api.Device) bool {
-	return device != nil && slices.ContainsFunc(DetectConditions([]api.Device{*device}), func(event telemetry.Event) bool {
-		return event.Type == e.EventType
-	})
-}
-
-func (e Evidence) isDeviceRemoved() bool {
-	return e.DeviceID != nil && e.Message.FindRemoval(*e.DeviceID) != nil
-}
-
-func (e Evidence) isFlowBelow(gpm float64) bool {
-	return e.Message.FlowGpm != nil && *e.Message.FlowGpm < gpm
-}
-
-// isFlowAllowed reports whether the flow timer that caused a long_flow_warning no longer runs.
-func (e Evidence) isFlowAllowed(progress Progress) bool {
-	if e.Message.Valve != nil && e.Message.Valve.ProtectMode != nil && !*e.Message.Valve.ProtectMode {
-		return true
-	}
-	limits := e.Message.FlowLimits
-	return limits != nil && (limits.PausedUntil != nil || limits.IrrigationUntil != nil ||
-		limits.FlowTimerStartedAt == nil || !limits.FlowTimerStartedAt.Before(progress.EventAt))
 }

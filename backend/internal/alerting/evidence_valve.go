@@ -2,10 +2,14 @@ package alerting
 
 import (
 	"slices"
+	"time"
 
 	"mainstay/internal/api"
 	"mainstay/internal/telemetry"
 )
+
+// maxCloseDelay is how long after its event a valve that is about to close may be reported as open.
+const maxCloseDelay = time.Minute
 
 func (e Evidence) hasValvePosition(position api.ValvePosition) bool {
 	return e.Message.Valve != nil && e.Message.Valve.Position == position
@@ -28,21 +32,33 @@ func (e Evidence) showsShutoff(progress Progress) bool {
 	}
 	switch e.EventType {
 	case api.EventTypeLeakDetected:
-		if progress.HasConditionEnded || e.isValveOpen() {
-			return false
-		}
-		valve := e.State.Valve
-		if valve.CloseReason != nil {
-			return *valve.CloseReason == api.CloseReasonLeakDetected
-		}
-		return valve.ProtectMode
+		return !progress.HasConditionEnded && !e.isValveOpen() && isClosedForLeak(e.State.Valve)
 	case api.EventTypeHighFlow, api.EventTypeLongFlow:
 		// These events always close the valve, but a backlog can arrive after it was reopened.
-		return !e.isValveOpen() || (report.CloseCount != nil && *report.CloseCount > 0) ||
-			slices.ContainsFunc(e.Message.Events, func(event telemetry.Event) bool {
-				return event.Type == api.EventTypeValveOpened && !event.TS.Before(progress.EventAt)
-			})
+		hasEverClosed := report.CloseCount != nil && *report.CloseCount > 0
+		return !e.isValveOpen() || e.carriesValveOpened(progress) || (hasEverClosed && e.showsReopening(progress))
 	default:
 		return false
 	}
+}
+
+// isClosedForLeak assumes that a hub in Protect Mode that gives no reason has closed for the leak.
+func isClosedForLeak(valve *api.Valve) bool {
+	if valve.CloseReason == nil {
+		return valve.ProtectMode
+	}
+	return *valve.CloseReason == api.CloseReasonLeakDetected
+}
+
+// showsReopening is false for an open valve that arrives with a recent event: a hub that sends no
+// closeReason reports that before the valve moves.
+func (e Evidence) showsReopening(progress Progress) bool {
+	mayBeAboutToClose := e.carriesEvent() && e.Message.TS.Sub(progress.EventAt) < maxCloseDelay
+	return e.isValveOpen() && (!mayBeAboutToClose || e.carriesValveOpened(progress))
+}
+
+func (e Evidence) carriesValveOpened(progress Progress) bool {
+	return slices.ContainsFunc(e.Message.Events, func(event telemetry.Event) bool {
+		return event.Type == api.EventTypeValveOpened && !event.TS.Before(progress.EventAt)
+	})
 }

@@ -1,7 +1,7 @@
 package protocol
 
-// enum is implemented by every generated enum type.
-type enum interface {
+// Enum is implemented by every generated enum type.
+type Enum interface {
 	~string
 	Valid() bool
 }
@@ -21,7 +21,7 @@ func requireField[T any](field string, value *T) error {
 	return nil
 }
 
-func requireEnum[T enum](field string, value *T) error {
+func requireEnum[T Enum](field string, value *T) error {
 	if value != nil && !(*value).Valid() {
 		return NewFieldError(field, "has the unknown value %.60q", string(*value))
 	}

@@ -11,15 +11,16 @@ import (
 
 const timeOfDayLayout = "15:04"
 
-// ValidateSettings checks every field of settings.
-func ValidateSettings(settings api.Settings) error {
-	return ValidateSettingsUpdate(api.SettingsUpdate{
-		MaxFlowGpm:         &settings.MaxFlowGpm,
-		MaxDurationMin:     &settings.MaxDurationMin,
-		NightlyCycleTime:   &settings.NightlyCycleTime,
-		HardnessGrains:     &settings.HardnessGrains,
-		IrrigationSchedule: &settings.IrrigationSchedule,
-	})
+// GetDefaultSettings returns the settings of a new hub.
+func GetDefaultSettings() api.Settings {
+	return api.Settings{
+		ProtectMode:        true,
+		MaxFlowGpm:         10,
+		MaxDurationMin:     60,
+		NightlyCycleTime:   "02:00",
+		HardnessGrains:     15,
+		IrrigationSchedule: api.IrrigationSchedule{},
+	}
 }
 
 // ValidateSettingsUpdate checks the fields that update contains.

@@ -16,7 +16,8 @@ import (
 // findAlert returns the uncleared alert of a type and device, or nil.
 func (c *hubChange) findAlert(eventType api.EventType, deviceID *uuid.UUID) *db.Alert {
 	for _, alert := range c.alerts {
-		if alert.State != api.AlertStateCleared && alert.EventType == eventType && alerting.IsSameDevice(alert.DeviceID, deviceID) {
+		isMatch := alert.EventType == eventType && alerting.IsSameDevice(alert.DeviceID, deviceID)
+		if isMatch && alert.State != api.AlertStateCleared {
 			return alert
 		}
 	}
@@ -52,28 +53,6 @@ func (c *hubChange) openAlert(stored db.Event) (alert *db.Alert, isNew bool) {
 	return alert, true
 }
 
-// applyEvidence updates every uncleared alert with a current message, and clears those that are over.
-func (c *hubChange) applyEvidence(ctx context.Context, message *telemetry.Message) error {
-	for _, alert := range c.getUnclearedAlerts() {
-		progress := alert.Progress.AddEvidence(alerting.Evidence{
-			EventType:      alert.EventType,
-			DeviceID:       alert.DeviceID,
-			IsAcknowledged: alert.State == api.AlertStateAcknowledged,
-			Message:        message,
-			State:          c.hub.ReportedState,
-			HasOpenEpisode: c.hub.AnomalyDetector.HasOpenEpisode(),
-		})
-		if progress == alert.Progress {
-			continue
-		}
-		alert.Progress = progress
-		if err := c.saveAlert(ctx, alert); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
 // raiseConditions raises a warning for each reading that needs one and has none.
 func (c *hubChange) raiseConditions(ctx context.Context) error {
 	for _, event := range alerting.DetectConditions(c.hub.ReportedState.Devices) {
@@ -81,31 +60,6 @@ func (c *hubChange) raiseConditions(ctx context.Context) error {
 			continue
 		}
 		if err := c.recordServerEvent(ctx, event); err != nil {
-			return err
-		}
-	}
-	return nil
-}
-
-// clearHubAlert clears the alert of eventType that has no device, if there is one.
-func (c *hubChange) clearHubAlert(ctx context.Context, eventType api.EventType) error {
-	alert := c.findAlert(eventType, nil)
-	if alert == nil {
-		return nil
-	}
-	alert.Progress.HasConditionEnded = true
-	return c.saveAlert(ctx, alert)
-}
-
-// endAlertsOfRemovedDevice spares a leak that the device reported after it was paired again.
-func (c *hubChange) endAlertsOfRemovedDevice(ctx context.Context, removal telemetry.Event) error {
-	for _, alert := range c.getUnclearedAlerts() {
-		isLaterLeak := alert.EventType == api.EventTypeLeakDetected && alert.Progress.EventAt.After(removal.TS)
-		if !alerting.IsSameDevice(alert.DeviceID, removal.DeviceID) || isLaterLeak {
-			continue
-		}
-		alert.Progress.HasConditionEnded = true
-		if err := c.saveAlert(ctx, alert); err != nil {
 			return err
 		}
 	}

@@ -102,3 +102,33 @@ func TestClaimHistory_IsStoredUnderTheCurrentClaim(t *testing.T) {
 
 	f.expectEvents("leak_detected")
 }
+
+func TestClaimHistory_KeepsTheLimitsButNotAwayModeOrIrrigationAtRelease(t *testing.T) {
+	f := startHome(t)
+	f.report(object{"settings": object{
+		"awayMode":           true,
+		"maxFlowGpm":         5,
+		"maxDurationMin":     30,
+		"nightlyCycleTime":   "03:00",
+		"hardnessGrains":     20,
+		"irrigationSchedule": []object{{"weekdays": []int{1}, "startTime": "06:00", "durationMinutes": 30}},
+	}})
+	expected := f.getState().ReportedState.Settings
+	expected.AwayMode, expected.IrrigationSchedule = false, api.IrrigationSchedule{}
+
+	f.releaseHub()
+	f.claimAsNextOwner()
+
+	servertest.ExpectEqual(t, expected, f.getState().ReportedState.Settings)
+}
+
+func TestClaimHistory_IgnoresTheFlowOfAHubThatSentMinutesWhileUnclaimed(t *testing.T) {
+	f := startHome(t)
+	f.releaseHub()
+	f.report(f.buildHistory())
+	f.claimAsNextOwner()
+
+	f.report(object{"flowGpm": 3})
+
+	servertest.ExpectEqual(t, 0, f.getState().TodayGallons)
+}

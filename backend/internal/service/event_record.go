@@ -9,16 +9,23 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"mainstay/internal/alerting"
 	"mainstay/internal/api"
 	"mainstay/internal/db"
 	"mainstay/internal/telemetry"
 )
 
 // recordReportedEvents stores the events of message that are not duplicates and raises their alerts.
-func (c *hubChange) recordReportedEvents(ctx context.Context, message *telemetry.Message, previousState *api.ReportedState, isCurrent bool) error {
+func (c *hubChange) recordReportedEvents(
+	ctx context.Context, message *telemetry.Message, previousState *api.ReportedState, isCurrent bool,
+) error {
 	for _, event := range message.Events {
+		if isEventOfPreviousOwner(c.hub, event, message) {
+			continue
+		}
 		stored, err := c.insertEvent(ctx, event, previousState)
-		if err == nil && stored == nil && isCurrent && isRecurrenceUnderFrozenClock(event, message, previousState) {
+		isDuplicate := err == nil && stored == nil
+		if isDuplicate && isCurrent && c.isRecurrenceUnderFrozenClock(event, message) {
 			event.ID = uuid.New()
 			stored, err = c.insertEvent(ctx, event, previousState)
 		}
@@ -31,28 +38,33 @@ func (c *hubChange) recordReportedEvents(ctx context.Context, message *telemetry
 		if err := c.raiseAlert(ctx, *stored, event, message.Sequence); err != nil {
 			return err
 		}
-		if event.Type != api.EventTypeDeviceRemoved || event.DeviceID == nil {
-			continue
-		}
-		// telemetry.MergeState has applied the removals of a current message.
-		if !isCurrent {
-			telemetry.RemoveDevice(c.hub.ReportedState, *event.DeviceID)
-		}
-		if err := c.endAlertsOfRemovedDevice(ctx, event); err != nil {
+		if err := c.applyDeviceRemoval(ctx, event, isCurrent); err != nil {
 			return err
 		}
 	}
 	return nil
 }
 
-// isRecurrenceUnderFrozenClock recognizes a leak whose content and ts equal those of an earlier
-// one: its detector had dried, and is wet again.
-func isRecurrenceUnderFrozenClock(event telemetry.Event, message *telemetry.Message, previousState *api.ReportedState) bool {
-	if event.Type != api.EventTypeLeakDetected || !event.HasDerivedID || event.DeviceID == nil {
+// applyDeviceRemoval ignores any event other than device_removed.
+func (c *hubChange) applyDeviceRemoval(ctx context.Context, event telemetry.Event, isCurrent bool) error {
+	if event.Type != api.EventTypeDeviceRemoved || event.DeviceID == nil {
+		return nil
+	}
+	// telemetry.MergeState has applied the removals of a current message.
+	if !isCurrent {
+		telemetry.RemoveDevice(c.hub.ReportedState, *event.DeviceID)
+	}
+	return c.endAlertsOfRemovedDevice(ctx, event)
+}
+
+// isRecurrenceUnderFrozenClock recognizes a critical event whose content and ts equal those of an
+// earlier one: its cause had ended, and message shows it again.
+func (c *hubChange) isRecurrenceUnderFrozenClock(event telemetry.Event, message *telemetry.Message) bool {
+	if !event.HasDerivedID || !alerting.IsOngoing(event, message) {
 		return false
 	}
-	previous, report := telemetry.FindDevice(previousState, *event.DeviceID), message.FindDevice(*event.DeviceID)
-	return previous != nil && previous.Status == api.DeviceStatusOk && report != nil && report.Status == api.DeviceStatusAlarm
+	alert := c.findAlert(event.Type, event.DeviceID)
+	return alert == nil || alert.Progress.HasConditionEnded
 }
 
 // recordServerEvent stores an event that the server detected now, and raises its alert.

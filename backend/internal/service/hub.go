@@ -96,25 +96,6 @@ func saveHub(ctx context.Context, queries *db.Queries, hub db.Hub) error {
 	return nil
 }
 
-// eraseHubHistory deletes everything that was recorded for the claim of a locked hub, and keeps
-// its devices. The next job run deletes the snapshot files, so a rollback loses none.
-func eraseHubHistory(ctx context.Context, queries *db.Queries, hub db.Hub, now time.Time) error {
-	if err := queries.DeleteHubHistory(ctx, hub.ID); err != nil {
-		return fmt.Errorf("delete history: hub_id=%s: %w", hub.ID, err)
-	}
-	if hub.ClaimID != nil {
-		if err := queries.ExpireClaimSnapshots(ctx, now, *hub.ClaimID); err != nil {
-			return fmt.Errorf("expire snapshots: hub_id=%s: %w", hub.ID, err)
-		}
-	}
-	if state := hub.ReportedState; state != nil {
-		hub.ReportedState = &api.ReportedState{TS: state.TS, Valve: state.Valve, Devices: state.Devices, Cycles: []api.Cycle{}}
-	}
-	hub.UsageAcceptedThrough, hub.AnomalyDetector, hub.CycleOverrunAt = nil, nil, nil
-	hub.HasUnclearedAlerts = false
-	return saveHub(ctx, queries, hub)
-}
-
 // hideHubID replaces the client error of requireMember, which names a hub that the caller did not.
 func hideHubID(err, notFoundError error) error {
 	if _, isClientError := errors.AsType[*protocol.Error](err); isClientError {

@@ -53,7 +53,7 @@ func (s *Service) releaseLockedHub(ctx context.Context, queries *db.Queries, hub
 	if err := queries.DeleteHubMemberships(ctx, hub.ID); err != nil {
 		return fmt.Errorf("delete memberships: hub_id=%s: %w", hub.ID, err)
 	}
-	if err := queries.ClearClaim(ctx, hub.ID); err != nil {
+	if err := queries.ClearClaim(ctx, s.Now(), hub.ID); err != nil {
 		return fmt.Errorf("clear claim: hub_id=%s: %w", hub.ID, err)
 	}
 	return bumpSyncVersion(ctx, queries, hub.ID)

@@ -63,7 +63,7 @@ func (s *Service) PutSnapshot(ctx context.Context, hubID, snapshotID uuid.UUID, 
 	if err != nil {
 		return err
 	}
-	if !isOfCurrentClaim(hub, upload.ClaimID) {
+	if !isOfCurrentClaim(hub, upload.ClaimID) || isOfPreviousOwner(hub, upload.ClaimID, upload.TriggeredAt) {
 		return nil
 	}
 	if _, err := s.queries.GetSnapshot(ctx, *hub.ClaimID, snapshotID); !errors.Is(err, pgx.ErrNoRows) {

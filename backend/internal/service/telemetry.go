@@ -52,6 +52,7 @@ func (c *hubChange) applyMessage(ctx context.Context, message *telemetry.Message
 		c.hub.LocalAddress = cmp.Or(message.LocalAddress, c.hub.LocalAddress)
 		c.hub.Firmware = *cmp.Or(message.Firmware, &c.hub.Firmware)
 	}
+	c.hub.HasReportedUsage = c.hub.HasReportedUsage || message.Usage != nil
 	if err := c.recordCommandResults(ctx, message.Commands); err != nil {
 		return err
 	}
@@ -66,7 +67,7 @@ func (c *hubChange) applyMessage(ctx context.Context, message *telemetry.Message
 		return err
 	}
 	if !isCurrent {
-		return nil
+		return c.applyOutdatedEvidence(ctx, message)
 	}
 	if err := c.applyEvidence(ctx, message); err != nil {
 		return err
@@ -75,11 +76,6 @@ func (c *hubChange) applyMessage(ctx context.Context, message *telemetry.Message
 		return err
 	}
 	return c.failOverrunCycles(ctx)
-}
-
-// isOfCurrentClaim reports whether history uploaded under claimID, which may be nil, is stored.
-func isOfCurrentClaim(hub db.Hub, claimID *uuid.UUID) bool {
-	return hub.ClaimID != nil && (claimID == nil || *claimID == *hub.ClaimID)
 }
 
 func (c *hubChange) recordCommandResults(ctx context.Context, results []api.CommandResult) error {

@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,7 +19,6 @@ import (
 // recordUsage counts each minute of message that was not counted before.
 func (c *hubChange) recordUsage(ctx context.Context, message *telemetry.Message) error {
 	minutes := message.Usage
-	c.hub.HasReportedUsage = c.hub.HasReportedUsage || minutes != nil
 	if !c.hub.HasReportedUsage && message.FlowGpm != nil {
 		minutes = []api.UsageMinute{{MinuteStart: message.TS.Truncate(time.Minute), Gallons: *message.FlowGpm, PeakGpm: *message.FlowGpm}}
 	}
@@ -26,7 +26,11 @@ func (c *hubChange) recordUsage(ctx context.Context, message *telemetry.Message)
 	if len(minutes) == 0 {
 		return nil
 	}
-	c.hub.UsageAcceptedThrough = &minutes[len(minutes)-1].MinuteStart
+	c.hub.UsageAcceptedThrough = new(minutes[len(minutes)-1].MinuteStart)
+	minutes = slices.DeleteFunc(minutes, func(minute api.UsageMinute) bool {
+		lastInstant := minute.MinuteStart.Add(time.Minute - time.Nanosecond)
+		return isOfPreviousOwner(c.hub, message.ClaimID, lastInstant)
+	})
 	for _, bucket := range usage.GroupByHour(minutes, getHubLocation(c.hub)) {
 		err := c.queries.AddUsage(ctx, db.AddUsageParams{
 			HubID: c.hub.ID, BucketStart: bucket.BucketStart, Gallons: bucket.Gallons, PeakGpm: bucket.PeakGpm,

@@ -55,7 +55,7 @@ func Decode(body []byte, now time.Time) (*Message, error) {
 		Pairing:      d.decodePairing(raw.Pairing),
 		Devices:      decodeElements(d, "devices", raw.Devices, protocol.MaxDevices, d.decodeDevice),
 		Cycles:       decodeElements(d, "cycles", raw.Cycles, protocol.MaxDevices, d.decodeCycle),
-		Settings:     d.decodeSettings("settings", raw.Settings),
+		Settings:     d.decodeSettings(raw.Settings),
 		FlowLimits:   d.decodeFlowLimits(raw.FlowLimits),
 		LocalAddress: d.filterLocalAddress(raw.LocalAddress),
 		Firmware:     normalizeText(raw.Firmware),

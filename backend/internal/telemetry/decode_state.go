@@ -26,19 +26,21 @@ func (d *decoder) decodeValve(raw json.RawMessage) *ValveReport {
 }
 
 // decodeDevice leaves an invalid status empty: the device is still listed, so it is not offline.
-func (d *decoder) decodeDevice(raw json.RawMessage) *api.DeviceReport {
-	device := decodeObject[api.DeviceReport](d, "devices", raw)
-	if device == nil || device.ID == uuid.Nil {
+func (d *decoder) decodeDevice(raw json.RawMessage) *DeviceReport {
+	entry := decodeObject[struct {
+		api.DeviceReport
+		Battery nullableInt `json:"battery"`
+	}](d, "devices", raw)
+	if entry == nil || entry.ID == uuid.Nil {
 		d.drop("devices", "id is required")
 		return nil
 	}
-	if filterEnum(d, "devices.status", &device.Status) == nil {
-		device.Status = ""
-	}
+	device := &DeviceReport{DeviceReport: entry.DeviceReport, IsBatteryNull: entry.Battery.isNull}
+	device.Status = filterOptionalEnum(d, "devices.status", device.Status)
 	device.Type = filterEnum(d, "devices.type", device.Type)
 	device.Name = normalizeText(device.Name)
 	device.Firmware = normalizeText(device.Firmware)
-	device.Battery = filterRange(d, "devices.battery", device.Battery, 0, 100)
+	device.Battery = filterRange(d, "devices.battery", entry.Battery.value, 0, 100)
 	device.Rssi = filterRange(d, "devices.rssi", device.Rssi, -130, 0)
 	device.TemperatureF = filterRange(d, "devices.temperatureF", device.TemperatureF, -60, 200)
 	device.SaltPercent = filterRange(d, "devices.saltPercent", device.SaltPercent, 0, 100)
@@ -51,10 +53,12 @@ func (d *decoder) decodeDevice(raw json.RawMessage) *api.DeviceReport {
 
 func (d *decoder) decodeCycle(raw json.RawMessage) *api.Cycle {
 	cycle := decodeObject[api.Cycle](d, "cycles", raw)
-	if cycle == nil || cycle.ID == uuid.Nil || cycle.DeviceID == uuid.Nil || !cycle.Kind.Valid() || !cycle.State.Valid() {
-		d.drop("cycles", "id, deviceId, kind and state are required")
+	if cycle == nil || cycle.ID == uuid.Nil {
+		d.drop("cycles", "id is required")
 		return nil
 	}
+	cycle.Kind = filterOptionalEnum(d, "cycles.kind", cycle.Kind)
+	cycle.State = filterOptionalEnum(d, "cycles.state", cycle.State)
 	cycle.Step = normalizeText(cycle.Step)
 	cycle.Steps = cycle.Steps[:min(len(cycle.Steps), protocol.MaxCycleSteps)]
 	for index, step := range cycle.Steps {
@@ -80,21 +84,6 @@ func (d *decoder) decodePairing(raw json.RawMessage) *api.Pairing {
 	}
 	pairing.ExpiresAt = *expiresAt
 	return pairing
-}
-
-func (d *decoder) decodeSettings(field string, raw json.RawMessage) *api.SettingsUpdate {
-	return d.filterSettings(field, decodeObject[api.SettingsUpdate](d, field, raw))
-}
-
-func (d *decoder) filterSettings(field string, settings *api.SettingsUpdate) *api.SettingsUpdate {
-	if settings == nil {
-		return nil
-	}
-	if err := protocol.ValidateSettingsUpdate(*settings); err != nil {
-		d.drop(field, "%v", err)
-		return nil
-	}
-	return settings
 }
 
 func (d *decoder) decodeFlowLimits(raw json.RawMessage) *api.FlowLimits {

@@ -36,7 +36,8 @@ func expectEqual[T any](t *testing.T, expected, actual T) {
 func TestDecode_DropsOnlyTheInvalidReadingsOfADevice(t *testing.T) {
 	message := mustDecode(t, `{"devices":[{"id":"DEVICE","status":"alarm","battery":140,"rssi":"weak","saltPercent":40}]}`)
 
-	expectEqual(t, []api.DeviceReport{{ID: uuid.MustParse(deviceID), Status: "alarm", SaltPercent: new(40)}}, message.Devices)
+	expected := api.DeviceReport{ID: uuid.MustParse(deviceID), Status: "alarm", SaltPercent: new(40)}
+	expectEqual(t, []DeviceReport{{DeviceReport: expected}}, message.Devices)
 }
 
 func TestDecode_DescribesWhatItDropped(t *testing.T) {

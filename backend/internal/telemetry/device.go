@@ -3,6 +3,7 @@ package telemetry
 import (
 	"cmp"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 
@@ -72,18 +73,31 @@ func mergeDevices(state *api.ReportedState, message *Message) {
 	for _, report := range message.Devices {
 		if device := FindDevice(state, report.ID); device != nil {
 			*device = mergeDevice(*device, report)
-		} else if report.Type != nil && len(state.Devices) < protocol.MaxDevices && message.FindRemoval(report.ID) == nil {
-			added := api.Device{ID: report.ID, Name: defaultNamesByType[*report.Type], Status: api.DeviceStatusOk, AddedAt: new(message.TS)}
-			state.Devices = append(state.Devices, mergeDevice(added, report))
+		} else if message.FindRemoval(report.ID) == nil {
+			addDevice(state, report, message.TS)
 		}
 	}
 }
 
-func mergeDevice(device api.Device, report api.DeviceReport) api.Device {
+// addDevice ignores a report without a type, and any past protocol.MaxDevices.
+func addDevice(state *api.ReportedState, report DeviceReport, addedAt time.Time) {
+	if report.Type == nil || len(state.Devices) >= protocol.MaxDevices {
+		return
+	}
+	defaults := api.Device{
+		ID: report.ID, Name: defaultNamesByType[*report.Type], Status: api.DeviceStatusOk, AddedAt: &addedAt,
+	}
+	state.Devices = append(state.Devices, mergeDevice(defaults, report))
+}
+
+func mergeDevice(device api.Device, report DeviceReport) api.Device {
 	assignIfPresent(&device.Type, report.Type)
 	assignIfPresent(&device.Name, report.Name)
 	device.Status = cmp.Or(report.Status, device.Status)
 	device.Battery = cmp.Or(report.Battery, device.Battery)
+	if report.IsBatteryNull {
+		device.Battery = nil
+	}
 	device.Rssi = cmp.Or(report.Rssi, device.Rssi)
 	device.Firmware = cmp.Or(report.Firmware, device.Firmware)
 	device.AddedAt = cmp.Or(report.AddedAt, device.AddedAt)

@@ -39,6 +39,17 @@ func isNull(raw json.RawMessage) bool {
 	return string(raw) == "null"
 }
 
+// nullableInt tells null from an absent property.
+type nullableInt struct {
+	value  *int
+	isNull bool
+}
+
+func (n *nullableInt) UnmarshalJSON(raw []byte) error {
+	n.isNull = isNull(raw)
+	return json.Unmarshal(raw, &n.value)
+}
+
 // decodeObject decodes the properties of raw that have the right type. It returns nil if raw is
 // not an object.
 func decodeObject[T any](d *decoder, field string, raw json.RawMessage) *T {
@@ -103,10 +114,18 @@ func filterRange[T int | int64 | float64](d *decoder, field string, value *T, mi
 	return value
 }
 
-func filterEnum[T interface{ Valid() bool }](d *decoder, field string, value *T) *T {
+func filterEnum[T protocol.Enum](d *decoder, field string, value *T) *T {
 	if value != nil && !(*value).Valid() {
 		d.drop(field, "has the unknown value %v", *value)
 		return nil
+	}
+	return value
+}
+
+// filterOptionalEnum is filterEnum for a value that is empty when absent.
+func filterOptionalEnum[T protocol.Enum](d *decoder, field string, value T) T {
+	if value == "" || filterEnum(d, field, &value) == nil {
+		return ""
 	}
 	return value
 }

@@ -2,23 +2,23 @@ package telemetry
 
 import (
 	"cmp"
-	"slices"
 
 	"mainstay/internal/api"
-	"mainstay/internal/protocol"
 )
 
 // MergeState returns previous, which may be nil, updated with what message reports.
 func MergeState(previous *api.ReportedState, message *Message) *api.ReportedState {
 	state := api.ReportedState{Devices: []api.Device{}, Cycles: []api.Cycle{}}
 	assignIfPresent(&state, previous)
-	state.TS, state.Sequence = message.TS, message.Sequence
+	state.TS = message.TS
+	state.Sequence = cmp.Or(message.Sequence, state.Sequence)
 	assignIfPresent(&state.FlowGpm, message.FlowGpm)
 	state.FlowLimits = cmp.Or(message.FlowLimits, state.FlowLimits)
 	state.Settings = mergeSettings(state.Settings, message.Settings)
 	if message.HasValve {
 		state.Valve = mergeValve(state.Valve, message.Valve)
 	}
+	shareProtectMode(&state, message)
 	if message.HasPairing {
 		state.Pairing = message.Pairing
 	}
@@ -53,36 +53,4 @@ func mergeValve(previous *api.Valve, report *ValveReport) *api.Valve {
 	}
 	assignIfPresent(&valve.ProtectMode, report.ProtectMode)
 	return &valve
-}
-
-// mergeSettings returns nil until the hub has reported valid values for all limits.
-func mergeSettings(previous *api.Settings, update *api.SettingsUpdate) *api.Settings {
-	if update == nil {
-		return previous
-	}
-	settings := api.Settings{IrrigationSchedule: api.IrrigationSchedule{}}
-	assignIfPresent(&settings, previous)
-	assignIfPresent(&settings.ProtectMode, update.ProtectMode)
-	assignIfPresent(&settings.AwayMode, update.AwayMode)
-	assignIfPresent(&settings.MaxFlowGpm, update.MaxFlowGpm)
-	assignIfPresent(&settings.MaxDurationMin, update.MaxDurationMin)
-	assignIfPresent(&settings.NightlyCycleTime, update.NightlyCycleTime)
-	assignIfPresent(&settings.HardnessGrains, update.HardnessGrains)
-	assignIfPresent(&settings.IrrigationSchedule, update.IrrigationSchedule)
-	if protocol.ValidateSettings(settings) != nil {
-		return previous
-	}
-	return &settings
-}
-
-// mergeCycles keeps a failed cycle failed, whatever the hub reports about it later.
-func mergeCycles(previous, reports []api.Cycle) []api.Cycle {
-	cycles := slices.Clone(reports)
-	for _, known := range previous {
-		index := slices.IndexFunc(cycles, func(cycle api.Cycle) bool { return cycle.ID == known.ID })
-		if index >= 0 && known.State == api.CycleStateFailed {
-			cycles[index] = known
-		}
-	}
-	return cycles
 }

@@ -9,10 +9,7 @@ import (
 	"mainstay/internal/protocol"
 )
 
-const (
-	addDetector = `{"devices":[{"id":"DEVICE","type":"leak_detector","status":"ok","battery":80}]}`
-	allSettings = `{"settings":{"protectMode":true,"maxFlowGpm":10,"maxDurationMin":60,"nightlyCycleTime":"02:00","hardnessGrains":15}}`
-)
+const addDetector = `{"devices":[{"id":"DEVICE","type":"leak_detector","status":"ok","battery":80}]}`
 
 func mergeAll(t *testing.T, bodies ...string) (state *api.ReportedState) {
 	t.Helper()
@@ -67,17 +64,20 @@ func TestMergeState_KeepsTheCloseReasonOnlyWhileClosed(t *testing.T) {
 	expectEqual(t, &api.Valve{Position: "moving", ProtectMode: true, CloseCount: new(3)}, mergeAll(t, closed, `{"valve":{"position":"moving"}}`).Valve)
 }
 
-func TestMergeState_AppliesPartialSettings(t *testing.T) {
-	expected := mergeAll(t, allSettings).Settings
-	expected.AwayMode = true
+func TestMergeState_DropsABatteryThatIsReportedAsNull(t *testing.T) {
+	state := mergeAll(t, addDetector, `{"devices":[{"id":"DEVICE","status":"ok","battery":null}]}`)
 
-	expectEqual(t, expected, mergeAll(t, allSettings, `{"settings":{"awayMode":true}}`).Settings)
+	expectEqual(t, nil, state.Devices[0].Battery)
 }
 
-func TestMergeState_IgnoresSettingsOutOfRange(t *testing.T) {
-	expectEqual(t, 10, mergeAll(t, allSettings, `{"settings":{"maxFlowGpm":99}}`).Settings.MaxFlowGpm)
+func TestMergeState_KeepsTheBatteryWhenItsReadingIsInvalid(t *testing.T) {
+	for _, battery := range []string{"101", `"full"`} {
+		state := mergeAll(t, addDetector, `{"devices":[{"id":"DEVICE","status":"ok","battery":`+battery+`}]}`)
+
+		expectEqual(t, new(80), state.Devices[0].Battery)
+	}
 }
 
-func TestMergeState_HasNoSettingsUntilAllLimitsAreKnown(t *testing.T) {
-	expectEqual(t, nil, mergeAll(t, `{"settings":{"awayMode":true}}`).Settings)
+func TestMergeState_KeepsAnOmittedSequence(t *testing.T) {
+	expectEqual(t, new(int64(5)), mergeAll(t, `{"sequence":5}`, `{}`).Sequence)
 }

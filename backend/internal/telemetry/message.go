@@ -5,6 +5,7 @@
 package telemetry
 
 import (
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,11 +23,12 @@ type Message struct {
 
 	FlowGpm *float64
 	// HasValve and HasPairing tell a reported null from an absent field.
-	HasValve     bool
-	Valve        *ValveReport
-	HasPairing   bool
-	Pairing      *api.Pairing
-	Devices      []api.DeviceReport
+	HasValve   bool
+	Valve      *ValveReport
+	HasPairing bool
+	Pairing    *api.Pairing
+	Devices    []DeviceReport
+	// Cycles may lack every field but the id.
 	Cycles       []api.Cycle
 	Settings     *api.SettingsUpdate
 	FlowLimits   *api.FlowLimits
@@ -51,6 +53,12 @@ type ValveReport struct {
 	ProtectMode *bool `json:"protectMode"`
 }
 
+// DeviceReport is an api.DeviceReport that tells `battery: null` from an absent reading.
+type DeviceReport struct {
+	api.DeviceReport
+	IsBatteryNull bool
+}
+
 // Event is one reported event.
 type Event struct {
 	ID uuid.UUID
@@ -64,13 +72,27 @@ type Event struct {
 }
 
 // FindDevice returns the message's entry for id, or nil.
-func (m *Message) FindDevice(id uuid.UUID) *api.DeviceReport {
+func (m *Message) FindDevice(id uuid.UUID) *DeviceReport {
 	for index := range m.Devices {
 		if m.Devices[index].ID == id {
 			return &m.Devices[index]
 		}
 	}
 	return nil
+}
+
+// IsDetectorWet reports whether the message lists the device in an alarm that is not ignored.
+// A nil deviceID stands for any device.
+func (m *Message) IsDetectorWet(deviceID *uuid.UUID) bool {
+	return slices.ContainsFunc(m.Devices, func(report DeviceReport) bool {
+		isSelected := deviceID == nil || report.ID == *deviceID
+		return isSelected && report.Status == api.DeviceStatusAlarm && !report.IsAlarmIgnored(m.TS)
+	})
+}
+
+// IsAlarmIgnored reports whether `ignoreLeakAlarm` applies to the device at hubTime.
+func (r DeviceReport) IsAlarmIgnored(hubTime time.Time) bool {
+	return r.AlarmIgnoredUntil != nil && r.AlarmIgnoredUntil.After(hubTime)
 }
 
 // IsCurrent reports whether the message's state is at least as new as state.

@@ -10,6 +10,8 @@ CREATE TABLE hubs (
     claim_id               uuid,
     claimed_at             timestamptz,
     owner_id               uuid REFERENCES users,
+    -- The end of the previous claim.
+    released_at            timestamptz,
     name                   text NOT NULL DEFAULT '',
     timezone               text NOT NULL DEFAULT 'UTC',
     remote_enabled         boolean NOT NULL DEFAULT false,

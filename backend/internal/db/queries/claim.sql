@@ -29,6 +29,8 @@ RETURNING *;
 
 -- name: ClearClaim :exec
 UPDATE hubs
-SET claim_id = NULL, claimed_at = NULL, owner_id = NULL, name = DEFAULT, timezone = DEFAULT,
-    remote_enabled = false, local_address = NULL, failed_claim_count = 0, claim_locked_until = NULL
+SET claim_id = NULL, claimed_at = NULL, released_at = @now::timestamptz, owner_id = NULL,
+    name = DEFAULT, timezone = DEFAULT,
+    remote_enabled = false, high_rate_until = NULL, local_address = NULL,
+    failed_claim_count = 0, claim_locked_until = NULL
 WHERE id = @id;
