@@ -26,6 +26,86 @@ const RESTRICTED_RELEASE_IMPORTS = {
   ],
 };
 
+const HERMES_MESSAGE =
+  'Node and Chromium have this, but Hermes on a phone cannot be relied on to.';
+
+const HERMES_MISSING_GLOBALS = [
+  'Buffer',
+  'crypto',
+  'document',
+  'FinalizationRegistry',
+  'Iterator',
+  'localStorage',
+  'location',
+  'navigator',
+  'Temporal',
+  'window',
+];
+
+/** Static members by object. */
+const HERMES_MISSING_MEMBERS = {
+  Array: ['fromAsync'],
+  Intl: [
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ],
+  Map: ['groupBy'],
+  Object: ['groupBy'],
+  Promise: ['try', 'withResolvers'],
+  RegExp: ['escape'],
+};
+
+const HERMES_MISSING_METHODS = [
+  'difference',
+  'formatRange',
+  'formatToParts',
+  'intersection',
+  'isSubsetOf',
+  'isWellFormed',
+  'throwIfAborted',
+  'toSorted',
+  'toWellFormed',
+  'union',
+];
+
+const HERMES_RULES = {
+  'no-restricted-globals': [
+    'error',
+    ...HERMES_MISSING_GLOBALS.map((name) => ({
+      name,
+      message: HERMES_MESSAGE,
+    })),
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      ...Object.entries(HERMES_MISSING_MEMBERS).flatMap(
+        ([object, properties]) =>
+          properties.map((property) => ({ object, property })),
+      ),
+      ...HERMES_MISSING_METHODS.map((property) => ({ property })),
+    ].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE })),
+  ],
+  'no-restricted-syntax': [
+    'error',
+    {
+      selector: 'ObjectExpression > Property[key.name="timeZone"]',
+      message:
+        'Hermes mishandles named time zones. Use toHomeDate with an offset.',
+    },
+    {
+      selector: 'JSXAttribute[name.name="aria-live"]',
+      message: 'iOS ignores aria-live. Use useAnnouncement.',
+    },
+  ],
+};
+
 /** Forbids release code in `directories` from importing the `layers` above it. */
 function restrictImports(directories, layers) {
   const layerPattern = {
@@ -80,7 +160,10 @@ export default defineConfig(
     files: ['frontend/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     extends: [reactHooks.configs.flat.recommended],
-    rules: { 'no-restricted-imports': ['error', RESTRICTED_RELEASE_IMPORTS] },
+    rules: {
+      ...HERMES_RULES,
+      'no-restricted-imports': ['error', RESTRICTED_RELEASE_IMPORTS],
+    },
   },
   restrictImports(['components'], ['screens']),
   restrictImports(['hooks'], ['screens']),
