@@ -21,9 +21,18 @@ const COUNTRY_SYNONYMS: Record<string, string> = {
   AE: 'UAE',
 };
 
+/**
+ * Non-ASCII characters and the letter that they may combine with. On Hermes `removeAccents` is
+ * slow enough to delay the launch if it scans the whole list.
+ */
+const ACCENTED_SPAN = /[a-z]?[^ -~]+/gi;
+
 /** Returns lowercase unaccented words, each preceded by one space. */
 function normalizeWords(text: string) {
-  const plainText = removeAccents(text.normalize('NFC')).toLowerCase();
+  const plainText = text
+    .normalize('NFC')
+    .replace(ACCENTED_SPAN, (span) => removeAccents(span))
+    .toLowerCase();
   return ` ${plainText.replace(/['’‘]/g, '')}`.replace(/[\s/_.,()-]+/g, ' ');
 }
 
