@@ -52,6 +52,8 @@ function startExpo(serverUrl) {
       cwd: resolvePath('dev/app'),
       env: {
         EXPO_OFFLINE: '1',
+        // Otherwise Expo picks an interface itself, which may be a VPN's or a container bridge.
+        REACT_NATIVE_PACKAGER_HOSTNAME: process.env.DEV_HOST,
         ...process.env,
         EXPO_PUBLIC_SERVER_URL: serverUrl,
       },
