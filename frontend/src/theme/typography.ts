@@ -48,3 +48,11 @@ export const typography = {
 };
 
 export type TextVariant = keyof typeof typography;
+
+const MAX_SCALED_FONT_SIZE = 40;
+
+/** Large variants grow less than body text, as the systems' own text styles do. */
+export function getMaxFontScale(variant: TextVariant): number {
+  const scale = MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
+  return Math.min(Math.max(scale, 1), MAX_FONT_SCALE);
+}

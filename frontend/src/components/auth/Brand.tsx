@@ -13,7 +13,7 @@ export function Brand() {
         source={appIcon}
         style={isCompact ? styles.smallIcon : styles.icon}
       />
-      <Text role="heading" variant="brand" maxFontSizeMultiplier={1.3}>
+      <Text role="heading" variant="brand">
         Mainstay
       </Text>
       {!isCompact && (

@@ -60,9 +60,7 @@ export function ArcGauge({
         <Arc fraction={Math.min(Math.max(fraction, 0), 1)} color={color} />
       </Svg>
       <View style={styles.reading}>
-        <Text variant="display" maxFontSizeMultiplier={1.1}>
-          {value}
-        </Text>
+        <Text variant="display">{value}</Text>
         <Text
           variant="caption"
           color="muted"

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type PressableProps } from 'react-native';
 
-import { size, spacing, useTheme } from '../../theme';
+import { size, spacing, useLayout, useTheme } from '../../theme';
 import { Icon } from './Icon';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
@@ -30,11 +30,13 @@ export function ListRow({
   ...accessibilityProps
 }: Props) {
   const { colors } = useTheme();
+  const { isLargeText } = useLayout();
   const content = (
     <RowContent
       title={title}
       subtitle={subtitle}
-      icon={icon}
+      // Large text needs the width of the icon.
+      icon={isLargeText ? undefined : icon}
       tone={disabled ? 'neutral' : tone}
       titleColor={disabled ? 'muted' : titleColor}
       value={value}

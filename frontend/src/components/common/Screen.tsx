@@ -1,5 +1,10 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { size, spacing, useLayout } from '../../theme';
 import { usePullToRefresh } from './usePullToRefresh';
@@ -12,12 +17,16 @@ const MAX_WIDTHS = {
 };
 
 const FLOATING_BUTTON_CLEARANCE = 72;
+const MIN_HEIGHT_WITH_PINNED_FOOTER = 500;
 
 type Props = {
   children: ReactNode;
   width?: keyof typeof MAX_WIDTHS;
   onRefresh?: () => Promise<unknown>;
-  /** Stays at the bottom of the screen, above the keyboard. On a tablet it follows a form's content. */
+  /**
+   * Stays at the bottom of the screen, above the keyboard. It follows the content in a tablet's
+   * form, and where it would leave the content too little height.
+   */
   footer?: ReactNode;
   floatingButton?: ReactNode;
 };
@@ -32,7 +41,11 @@ export function Screen({
 }: Props) {
   const padding = useScreenPadding();
   const refreshControl = usePullToRefresh(onRefresh);
-  const isFooterInline = useLayout().isTablet && width === 'form';
+  const { isTablet, textScale } = useLayout();
+  const { height } = useWindowDimensions();
+  const isFooterInline =
+    (isTablet && width === 'form') ||
+    height < MIN_HEIGHT_WITH_PINNED_FOOTER * textScale;
   const isFooterPinned = !!footer && !isFooterInline;
   const columnStyle = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   return (

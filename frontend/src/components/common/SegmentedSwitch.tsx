@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { radius, size, spacing, useTheme } from '../../theme';
+import { radius, size, spacing, useLayout, useTheme } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -21,12 +21,14 @@ export function SegmentedSwitch<Value extends string | number>({
   disabled,
 }: Props<Value>) {
   const { colors } = useTheme();
+  const isStacked = useLayout().isLargeText && options.length > 2;
   return (
     <View
       role="radiogroup"
       aria-label={label}
       style={[
         styles.track,
+        !isStacked && styles.row,
         { backgroundColor: colors.raised },
         disabled && styles.disabled,
       ]}
@@ -42,6 +44,7 @@ export function SegmentedSwitch<Value extends string | number>({
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
+              !isStacked && styles.rowSegment,
               { borderColor: colors.raised },
               isSelected && { backgroundColor: colors.primary },
             ]}
@@ -61,9 +64,10 @@ export function SegmentedSwitch<Value extends string | number>({
 }
 
 const styles = StyleSheet.create({
-  track: { flexDirection: 'row', borderRadius: radius.control },
+  track: { borderRadius: radius.control },
+  row: { flexDirection: 'row' },
+  rowSegment: { flex: 1 },
   segment: {
-    flex: 1,
     minHeight: size.touchTarget,
     justifyContent: 'center',
     padding: spacing.xs,

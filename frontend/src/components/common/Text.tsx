@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import {
-  MAX_FONT_SCALE,
+  getMaxFontScale,
   typography,
   useTheme,
   type ColorName,
@@ -24,7 +24,7 @@ export function Text({
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
       {...textProps}
       style={[
         typography[variant],

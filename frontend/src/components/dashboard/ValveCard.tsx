@@ -4,13 +4,16 @@ import { useIsHubReachable } from '../../hooks/useConnection';
 import { useValvePhase } from '../../hooks/useValvePhase';
 import { spacing } from '../../theme';
 import { VALVE_PHASES, type ValvePhase } from '../../utils/valveText';
-import { Card, StatusPill } from '../common';
+import { Card, StatusPill, useAnnouncement } from '../common';
 import { ConnectionBadge } from './ConnectionBadge';
 import { FlowGauge } from './FlowGauge';
 import { ValveControls } from './ValveControls';
 
 function ValvePill({ phase }: { phase: ValvePhase | null }) {
   const isHubReachable = useIsHubReachable();
+  useAnnouncement(
+    phase && isHubReachable ? VALVE_PHASES[phase].label : undefined,
+  );
   if (!phase) {
     return (
       <StatusPill
@@ -33,7 +36,7 @@ export function ValveCard() {
   return (
     <Card>
       <View style={styles.reading}>
-        <View aria-live="polite" style={styles.pills}>
+        <View style={styles.pills}>
           <ValvePill phase={phase} />
           <ConnectionBadge />
         </View>

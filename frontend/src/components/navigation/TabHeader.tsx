@@ -48,7 +48,13 @@ export function TabHeader({ route, navigation }: BottomTabHeaderProps) {
             {isDashboard && <Icon name="chevron-down" size={20} />}
           </View>
           {!isDashboard && (
-            <Text variant="small" color="muted" numberOfLines={1} centered>
+            <Text
+              variant="small"
+              color="muted"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.4}
+              centered
+            >
               {hub.name}
             </Text>
           )}

@@ -1,6 +1,7 @@
 import type { UsageBucket } from '../../api/types';
 import { useHomeTime } from '../../hooks/useHomeTime';
 import { useUnits } from '../../hooks/useUser';
+import { useLayout } from '../../theme';
 import { formatDay, toHomeDate } from '../../utils/time';
 import { formatFlow, formatVolume } from '../../utils/units';
 import { findHighestBucket } from '../../utils/usage';
@@ -23,19 +24,20 @@ const HIGHLIGHTS = [
 
 export function UsageHighlightsCard({ days }: { days: UsageBucket[] }) {
   const units = useUnits();
+  const { isLargeText } = useLayout();
   const { today } = useHomeTime();
   const rows = HIGHLIGHTS.flatMap(({ field, title, icon, formatValue }) => {
     const day = findHighestBucket(days, field);
     if (!day) return [];
+    const value = formatValue(day[field] ?? 0, units);
     return (
       <ListRow
         key={field}
         icon={icon}
         title={title}
         subtitle={formatDay(toHomeDate(day.bucketStart), today)}
-        trailing={
-          <Text variant="label">{formatValue(day[field] ?? 0, units)}</Text>
-        }
+        value={isLargeText ? value : undefined}
+        trailing={!isLargeText && <Text variant="label">{value}</Text>}
       />
     );
   });
