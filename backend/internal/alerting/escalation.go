@@ -22,11 +22,14 @@ func GetEscalationTime(eventType api.EventType, deviceType *api.DeviceType, now 
 	if protocol.GetSeverity(eventType) == api.SeverityCritical {
 		return new(now.Add(criticalEscalationDelay))
 	}
-	protectsHome := deviceType == nil || *deviceType == api.DeviceTypeValve || *deviceType == api.DeviceTypeLeakDetector
-	if eventType == api.EventTypeDeviceOffline && protectsHome {
+	if eventType == api.EventTypeDeviceOffline && protectsHome(deviceType) {
 		return new(now.Add(offlineEscalationDelay))
 	}
 	return nil
+}
+
+func protectsHome(deviceType *api.DeviceType) bool {
+	return deviceType == nil || *deviceType == api.DeviceTypeValve || *deviceType == api.DeviceTypeLeakDetector
 }
 
 // BuildEscalationMail returns the mail about an alert whose escalation time has come.

@@ -23,6 +23,7 @@ func IsUnavailable(err error) bool {
 			serverError.Code == pgerrcode.ReadOnlySQLTransaction
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
-	return isNetworkError || pgconn.SafeToRetry(err) || errors.Is(err, pgconn.ErrConnClosed) ||
-		errors.Is(err, io.ErrUnexpectedEOF) || errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled)
+	isDisconnected := isNetworkError || errors.Is(err, pgconn.ErrConnClosed) || errors.Is(err, io.ErrUnexpectedEOF)
+	hasContextEnded := errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled)
+	return isDisconnected || hasContextEnded || pgconn.SafeToRetry(err)
 }

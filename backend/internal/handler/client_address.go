@@ -19,7 +19,8 @@ func (h *handler) getClientAddress(r *http.Request) string {
 		return r.RemoteAddr
 	}
 	if slices.ContainsFunc(h.trustedProxies, func(proxies net.IPNet) bool { return proxies.Contains(client.IP) }) {
-		if forwardedClient, err := realclientip.ParseIPAddr(h.forwardedFor.ClientIP(r.Header, r.RemoteAddr)); err == nil {
+		forwardedAddress := h.forwardedFor.ClientIP(r.Header, r.RemoteAddr)
+		if forwardedClient, err := realclientip.ParseIPAddr(forwardedAddress); err == nil {
 			client = forwardedClient
 		}
 	}

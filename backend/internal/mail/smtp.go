@@ -2,6 +2,8 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
 	"fmt"
 	"net"
 	"time"
@@ -19,6 +21,8 @@ type SMTPOptions struct {
 	Username   string
 	Password   string
 	RequireTLS bool
+	// RootCAs verifies the server's certificate. Nil stands for the system's roots.
+	RootCAs *x509.CertPool
 }
 
 // SMTPSender delivers each Message over its own SMTP connection.
@@ -76,6 +80,7 @@ func (s *SMTPSender) getClientOptions(sendCtx context.Context) []gomail.Option {
 		gomail.WithPort(s.options.Port),
 		gomail.WithDialContextFunc(dial),
 		gomail.WithTLSPolicy(tlsPolicy),
+		gomail.WithTLSConfig(&tls.Config{ServerName: s.options.Host, RootCAs: s.options.RootCAs}),
 		gomail.WithSMTPAuth(authType),
 		gomail.WithUsername(s.options.Username),
 		gomail.WithPassword(s.options.Password),

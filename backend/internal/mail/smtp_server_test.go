@@ -2,6 +2,7 @@ package mail_test
 
 import (
 	"bytes"
+	"crypto/tls"
 	"errors"
 	"io"
 	"mime"
@@ -18,9 +19,10 @@ import (
 
 // smtpSession accepts one message and the password "secret".
 type smtpSession struct {
-	username   string
-	recipients []string
-	data       chan []byte
+	isEncrypted bool
+	username    string
+	recipients  []string
+	data        chan []byte
 }
 
 func (*smtpSession) Reset()                               {}
@@ -64,10 +66,18 @@ func listenOnLoopback(t *testing.T) (net.Listener, mail.SMTPOptions) {
 }
 
 func startSMTPServer(t *testing.T) (*smtpSession, mail.SMTPOptions) {
+	return startSMTPServerWithTLS(t, nil)
+}
+
+// startSMTPServerWithTLS offers STARTTLS unless tlsConfig is nil, and then refuses a password sent without it.
+func startSMTPServerWithTLS(t *testing.T, tlsConfig *tls.Config) (*smtpSession, mail.SMTPOptions) {
 	listener, options := listenOnLoopback(t)
 	session := &smtpSession{data: make(chan []byte, 1)}
-	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return session, nil }))
-	server.AllowInsecureAuth = true
+	server := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		_, session.isEncrypted = connection.TLSConnectionState()
+		return session, nil
+	}))
+	server.TLSConfig, server.AllowInsecureAuth = tlsConfig, tlsConfig == nil
 	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { server.Close() })
 	return session, options

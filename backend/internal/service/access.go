@@ -3,10 +3,8 @@ package service
 import (
 	"context"
 	"errors"
-	"fmt"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"mainstay/internal/api"
 	"mainstay/internal/db"
@@ -22,13 +20,7 @@ type Caller struct {
 // requireMember returns `not_found` unless the caller belongs to the hub.
 func requireMember(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Membership, error) {
 	membership, err := queries.GetMembership(ctx, hubID, caller.UserID)
-	if errors.Is(err, pgx.ErrNoRows) {
-		return membership, newHubNotFoundError(hubID)
-	}
-	if err != nil {
-		return membership, fmt.Errorf("get membership: hub_id=%s: %w", hubID, err)
-	}
-	return membership, nil
+	return membership, wrapHubError(err, "get membership of", hubID)
 }
 
 // getMemberHub returns a hub that the caller belongs to, without a lock.
@@ -60,4 +52,12 @@ func requireOwner(membership db.Membership) error {
 
 func newHubNotFoundError(hubID uuid.UUID) error {
 	return protocol.NewError(api.ErrorCodeNotFound, "hub not found: hubId=%s", hubID)
+}
+
+// hideHubID replaces the client error of requireMember, which names a hub that the caller did not.
+func hideHubID(err, notFoundError error) error {
+	if _, isClientError := errors.AsType[*protocol.Error](err); isClientError {
+		return notFoundError
+	}
+	return err
 }

@@ -10,7 +10,6 @@ import (
 	"mainstay/internal/alerting"
 	"mainstay/internal/api"
 	"mainstay/internal/db"
-	"mainstay/internal/mail"
 	"mainstay/internal/protocol"
 )
 
@@ -75,12 +74,9 @@ func (c *hubChange) escalateAlert(ctx context.Context, alert *db.Alert) error {
 	notice := buildNotice(event, c.hub.Name, c.hub.ReportedState, c.hasLeakAlert())
 	for _, membership := range memberships {
 		notice.Units = membership.Units
-		message, err := mail.Compose(membership.Email, notice.BuildEscalationMail())
-		if err != nil {
-			return fmt.Errorf("compose escalation: alert_id=%s: %w", alert.ID, err)
-		}
-		if err := c.queries.EnqueueMail(ctx, db.EnqueueMailParams{MembershipID: &membership.ID, Message: message, Now: c.now}); err != nil {
-			return fmt.Errorf("enqueue escalation: alert_id=%s: %w", alert.ID, err)
+		recipient := mailRecipient{email: membership.Email, membershipID: &membership.ID}
+		if err := enqueueMail(ctx, c.queries, recipient, notice.BuildEscalationMail(), c.now); err != nil {
+			return fmt.Errorf("escalate alert: alert_id=%s: %w", alert.ID, err)
 		}
 	}
 	alert.EscalateAt = nil

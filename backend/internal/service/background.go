@@ -23,7 +23,7 @@ func (s *Service) Run(ctx context.Context) {
 	}
 	loops.Go(func() { s.Listen(ctx) })
 	loops.Go(func() { s.repeatJob(ctx, time.Second, 30*time.Second, s.runDueDeadlines) })
-	loops.Go(func() { s.repeatJob(ctx, 5*time.Second, 5*time.Second, s.measureOutboxAge) })
+	loops.Go(func() { s.repeatJob(ctx, 5*time.Second, 5*time.Second, s.MeasureOutboxAge) })
 	loops.Go(func() { s.repeatJob(ctx, time.Minute, 30*time.Minute, s.deleteExpiredRows) })
 	loops.Wait()
 }

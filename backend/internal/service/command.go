@@ -58,7 +58,9 @@ func getRepeatedCommand(ctx context.Context, queries *db.Queries, hubID uuid.UUI
 	if err != nil {
 		return stored, err
 	}
-	if stored.HubID != hubID || stored.CreatedBy != command.CreatedBy || stored.Kind != command.Kind || !reflect.DeepEqual(stored.Args, command.Args) {
+	isSameOrigin := stored.HubID == hubID && stored.CreatedBy == command.CreatedBy
+	isSameRequest := stored.Kind == command.Kind && reflect.DeepEqual(stored.Args, command.Args)
+	if !isSameOrigin || !isSameRequest {
 		return stored, protocol.NewError(api.ErrorCodeCommandIDConflict, "id belongs to a different command: id=%s", command.ID)
 	}
 	return stored, nil

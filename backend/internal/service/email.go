@@ -1,15 +1,12 @@
 package service
 
 import (
-	"context"
 	netmail "net/mail"
 	"strings"
 	"unicode"
 
 	"golang.org/x/text/unicode/norm"
 
-	"mainstay/internal/db"
-	"mainstay/internal/mail"
 	"mainstay/internal/protocol"
 )
 
@@ -22,8 +19,9 @@ func normalizeEmail(input string) (string, error) {
 		return "", protocol.NewFieldError("email", "must have at most %d bytes, got %d", maxEmailBytes, len(email))
 	}
 	address, err := netmail.ParseAddress(email)
+	isBareAddress := err == nil && address.Address == email && !strings.ContainsFunc(email, isInvisible)
 	_, domain, _ := strings.Cut(email, "@")
-	if err != nil || address.Address != email || !strings.Contains(domain, ".") || strings.ContainsFunc(email, isInvisible) {
+	if !isBareAddress || !strings.Contains(domain, ".") {
 		return "", protocol.NewFieldError("email", "must be one address of the form name@example.com")
 	}
 	return email, nil
@@ -31,13 +29,4 @@ func normalizeEmail(input string) (string, error) {
 
 func isInvisible(character rune) bool {
 	return unicode.In(character, unicode.White_Space, unicode.Cc, unicode.Cf)
-}
-
-// enqueueContent renders content and adds it to the outbox.
-func (s *Service) enqueueContent(ctx context.Context, queries *db.Queries, to string, content mail.Content) error {
-	message, err := mail.Compose(to, content)
-	if err != nil {
-		return err
-	}
-	return enqueueMail(ctx, queries, message, s.Now())
 }

@@ -2,7 +2,6 @@ package service
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"sync"
 	"time"
@@ -94,12 +93,4 @@ func saveHub(ctx context.Context, queries *db.Queries, hub db.Hub) error {
 		return fmt.Errorf("update hub: hub_id=%s: %w", hub.ID, err)
 	}
 	return nil
-}
-
-// hideHubID replaces the client error of requireMember, which names a hub that the caller did not.
-func hideHubID(err, notFoundError error) error {
-	if _, isClientError := errors.AsType[*protocol.Error](err); isClientError {
-		return notFoundError
-	}
-	return err
 }

@@ -2,13 +2,11 @@ package service
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"mainstay/internal/api"
 	"mainstay/internal/db"
@@ -18,10 +16,7 @@ import (
 
 const invitationLifetime = 7 * 24 * time.Hour
 
-var (
-	errAlreadyMember          = protocol.NewError(api.ErrorCodeAlreadyMember, "the user is already a member of the hub")
-	errInvitationCodeRejected = protocol.NewError(api.ErrorCodeInvitationCodeRejected, "code is wrong, used or expired")
-)
+var errAlreadyMember = protocol.NewError(api.ErrorCodeAlreadyMember, "the user is already a member of the hub")
 
 // InviteMember mails a code to request.Email. Inviting a pending address again replaces its code.
 func (s *Service) InviteMember(ctx context.Context, caller Caller, hubID uuid.UUID, request api.InvitationRequest) (member api.Member, err error) {
@@ -81,59 +76,7 @@ func (s *Service) sendInvitation(ctx context.Context, queries *db.Queries, calle
 		return api.Member{}, fmt.Errorf("upsert invitation: hub_id=%s: %w", hub.ID, err)
 	}
 	content := mail.DescribeInvitation(owner.Email, hub.Name, code, invitationLifetime)
-	return buildPendingMember(invitation), s.enqueueContent(ctx, queries, email, content)
-}
-
-// AcceptInvitation makes the caller a member. The code is the credential, whatever the caller's address.
-func (s *Service) AcceptInvitation(ctx context.Context, caller Caller, clientAddress string, acceptance api.InvitationAcceptance) (hub api.Hub, err error) {
-	code, err := normalizeCode("code", acceptance.Code)
-	if err != nil {
-		return hub, err
-	}
-	var invitation db.Invitation
-	err = s.throttleFailures(ctx, getInvitationCodeThrottles(caller, clientAddress), func() error {
-		invitation, err = s.getInvitation(ctx, s.queries, code)
-		return err
-	})
-	if err != nil {
-		return hub, err
-	}
-	err = db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
-		hub, err = s.joinHub(ctx, queries, caller, invitation.HubID, code)
-		return err
-	})
-	return hub, err
-}
-
-func (s *Service) joinHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID, code string) (api.Hub, error) {
-	user, err := lockUser(ctx, queries, caller.UserID)
-	if err != nil {
-		return api.Hub{}, err
-	}
-	hub, err := lockHub(ctx, queries, hubID)
-	if err != nil {
-		return api.Hub{}, err
-	}
-	// The invitation may have been used or revoked before the lock.
-	invitation, err := s.getInvitation(ctx, queries, code)
-	if err != nil {
-		return api.Hub{}, err
-	}
-	if _, err := queries.GetMembership(ctx, hubID, user.ID); err == nil {
-		return api.Hub{}, errAlreadyMember
-	} else if !errors.Is(err, pgx.ErrNoRows) {
-		return api.Hub{}, fmt.Errorf("get membership: hub_id=%s: %w", hubID, err)
-	}
-	// A second code for the user's own address would let them rejoin after a removal.
-	if err := queries.DeleteUsedInvitations(ctx, db.DeleteUsedInvitationsParams{HubID: hubID, ID: invitation.ID, Email: user.Email}); err != nil {
-		return api.Hub{}, fmt.Errorf("delete invitations: hub_id=%s: %w", hubID, err)
-	}
-	return s.addMember(ctx, queries, hub, invitation.ID, user.ID, api.RoleMember)
-}
-
-func (s *Service) getInvitation(ctx context.Context, queries *db.Queries, code string) (db.Invitation, error) {
-	invitation, err := queries.GetInvitationByCode(ctx, s.hashInvitationCode(code), s.Now())
-	return invitation, wrapQueryError(err, "get invitation", errInvitationCodeRejected)
+	return buildPendingMember(invitation), enqueueMail(ctx, queries, mailRecipient{email: email}, content, now)
 }
 
 func (s *Service) hashInvitationCode(code string) []byte {

@@ -5,14 +5,27 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
+
 	"mainstay/internal/db"
 	"mainstay/internal/mail"
 	"mainstay/internal/outbox"
 )
 
-// enqueueMail adds message to the outbox. It is sent after the transaction commits.
-func enqueueMail(ctx context.Context, queries *db.Queries, message mail.Message, now time.Time) error {
-	if err := queries.EnqueueMail(ctx, db.EnqueueMailParams{Message: message, Now: now}); err != nil {
+// mailRecipient has a membershipID for a mail that only a current member may receive.
+type mailRecipient struct {
+	email        string
+	membershipID *uuid.UUID
+}
+
+// enqueueMail renders content and adds it to the outbox. It is sent after the transaction commits.
+func enqueueMail(ctx context.Context, queries *db.Queries, to mailRecipient, content mail.Content, now time.Time) error {
+	message, err := mail.Compose(to.email, content)
+	if err != nil {
+		return fmt.Errorf("compose mail: %w", err)
+	}
+	params := db.EnqueueMailParams{MembershipID: to.membershipID, Message: message, Now: now}
+	if err := queries.EnqueueMail(ctx, params); err != nil {
 		return fmt.Errorf("enqueue mail: %w", err)
 	}
 	return nil

@@ -84,9 +84,9 @@ func deleteMembership(ctx context.Context, queries *db.Queries, hubID, memberID 
 }
 
 func listActiveMembers(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]api.Member, error) {
-	rows, err := queries.ListActiveMembers(ctx, hubID)
+	rows, err := listHubMemberships(ctx, queries, hubID)
 	if err != nil {
-		return nil, fmt.Errorf("list members: hub_id=%s: %w", hubID, err)
+		return nil, err
 	}
 	members := make([]api.Member, len(rows))
 	for index, row := range rows {
@@ -95,4 +95,12 @@ func listActiveMembers(ctx context.Context, queries *db.Queries, hubID uuid.UUID
 		}
 	}
 	return members, nil
+}
+
+func listHubMemberships(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]db.ListHubMembershipsRow, error) {
+	memberships, err := queries.ListHubMemberships(ctx, hubID)
+	if err != nil {
+		return nil, fmt.Errorf("list memberships: hub_id=%s: %w", hubID, err)
+	}
+	return memberships, nil
 }

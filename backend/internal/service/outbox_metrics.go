@@ -29,7 +29,8 @@ func newOutboxMetrics(registerer prometheus.Registerer) outboxMetrics {
 	}
 }
 
-func (s *Service) measureOutboxAge(ctx context.Context, now time.Time) error {
+// MeasureOutboxAge updates mainstay_outbox_oldest_age_seconds. Run calls it periodically.
+func (s *Service) MeasureOutboxAge(ctx context.Context, now time.Time) error {
 	oldest, err := s.queries.GetOldestOutboxTimes(ctx, now)
 	if err != nil {
 		return fmt.Errorf("get oldest outbox times: %w", err)

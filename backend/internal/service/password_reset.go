@@ -41,7 +41,8 @@ func (s *Service) RequestPasswordReset(ctx context.Context, clientAddress string
 		if err := queries.UpsertPasswordReset(ctx, reset); err != nil {
 			return fmt.Errorf("upsert password reset: user_id=%s: %w", user.ID, err)
 		}
-		return s.enqueueContent(ctx, queries, email, mail.DescribePasswordReset(code, resetCodeLifetime))
+		content := mail.DescribePasswordReset(code, resetCodeLifetime)
+		return enqueueMail(ctx, queries, mailRecipient{email: email}, content, s.Now())
 	})
 	<-responseTimer
 	return err

@@ -65,11 +65,12 @@ func (s *Service) mailRelease(ctx context.Context, queries *db.Queries, hub db.H
 	if err != nil {
 		return err
 	}
+	content := mail.DescribeRelease(hub.Name, cause)
 	for _, member := range members {
 		if member.Role == api.RoleOwner && cause != mail.ResetButtonPressed {
 			continue
 		}
-		if err := s.enqueueContent(ctx, queries, member.Email, mail.DescribeRelease(hub.Name, cause)); err != nil {
+		if err := enqueueMail(ctx, queries, mailRecipient{email: member.Email}, content, s.Now()); err != nil {
 			return err
 		}
 	}

@@ -66,8 +66,13 @@ func (s *Service) PutSnapshot(ctx context.Context, hubID, snapshotID uuid.UUID, 
 	if !isOfCurrentClaim(hub, upload.ClaimID) || isOfPreviousOwner(hub, upload.ClaimID, upload.TriggeredAt) {
 		return nil
 	}
-	if _, err := s.queries.GetSnapshot(ctx, *hub.ClaimID, snapshotID); !errors.Is(err, pgx.ErrNoRows) {
-		return err
+	_, err = s.queries.GetSnapshot(ctx, *hub.ClaimID, snapshotID)
+	if err == nil {
+		// A repeated upload changes nothing.
+		return nil
+	}
+	if !errors.Is(err, pgx.ErrNoRows) {
+		return fmt.Errorf("get snapshot: snapshot_id=%s: %w", snapshotID, err)
 	}
 	if err := s.writeSnapshotFile(hub, snapshotID, upload); err != nil {
 		s.Logger.ErrorContext(ctx, "snapshot not written", "hub_id", hubID, "error", err)

@@ -30,7 +30,9 @@ func (s *Service) writeSnapshotFile(hub db.Hub, snapshotID uuid.UUID, upload api
 		ID: snapshotID, HubID: hub.ID, TriggeredAt: upload.TriggeredAt.In(location), Reason: upload.Reason, Samples: []api.FlowSample{},
 	}
 	for _, sample := range upload.Samples {
-		if sample.Gpm >= 0 && sample.Gpm <= protocol.MaxReadingGpm && sample.T.Sub(upload.TriggeredAt).Abs() < 24*time.Hour {
+		isFlowValid := sample.Gpm >= 0 && sample.Gpm <= protocol.MaxReadingGpm
+		isTimeValid := sample.T.Sub(upload.TriggeredAt).Abs() < 24*time.Hour
+		if isFlowValid && isTimeValid {
 			snapshot.Samples = append(snapshot.Samples, api.FlowSample{T: sample.T.In(location), Gpm: sample.Gpm})
 		}
 	}

@@ -23,7 +23,8 @@ func (s *Service) GetHubState(ctx context.Context, caller Caller, hubID uuid.UUI
 		return api.HubState{}, err
 	}
 	now := s.Now()
-	if hub.RemoteEnabled && (hub.HighRateUntil == nil || hub.HighRateUntil.Sub(now) < highRateDuration/2) {
+	isRenewalDue := hub.HighRateUntil == nil || hub.HighRateUntil.Sub(now) < highRateDuration/2
+	if hub.RemoteEnabled && isRenewalDue {
 		if err := s.requestHighRate(ctx, hubID, now); err != nil {
 			return api.HubState{}, err
 		}

@@ -98,11 +98,3 @@ func getHubConfig(ctx context.Context, queries *db.Queries, hubID uuid.UUID) (db
 	}
 	return config, nil
 }
-
-func listHubMemberships(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]db.ListHubMembershipsRow, error) {
-	memberships, err := queries.ListHubMemberships(ctx, hubID)
-	if err != nil {
-		return nil, fmt.Errorf("list memberships: hub_id=%s: %w", hubID, err)
-	}
-	return memberships, nil
-}

@@ -13,9 +13,9 @@ import (
 	"mainstay/internal/api"
 )
 
-// The zones cover whole, half and quarter hour offsets, both ends of the range, a half-hour clock
-// change, and clock changes at midnight.
-var propertyZones = []string{
+// Half of the draws come from these zones, which cover whole, half and quarter hour offsets, both ends
+// of the range, a half-hour clock change, and clock changes at midnight. The rest come from all zones.
+var boundaryZones = []string{
 	"UTC", "America/New_York", "America/St_Johns", "America/Havana", "America/Santiago", "Atlantic/Azores", "Europe/London",
 	"Africa/Cairo", "Asia/Beirut", "Asia/Kolkata", "Asia/Kathmandu", "Australia/Lord_Howe", "Australia/Eucla",
 	"Pacific/Chatham", "Pacific/Kiritimati", "Pacific/Marquesas", "Pacific/Pago_Pago",
@@ -31,9 +31,10 @@ func init() {
 func TestUsage_DailyTotalsEqualTheMinutesSentInAnyZoneWithAnyRepetition(t *testing.T) {
 	server := servertest.Start(t)
 	owner := server.RegisterUser("owner@example.com")
+	zones := rapid.OneOf(rapid.SampledFrom(boundaryZones), rapid.SampledFrom(servertest.ListZoneNames(t)))
 
 	rapid.Check(t, func(rapidT *rapid.T) {
-		location, err := time.LoadLocation(rapid.SampledFrom(propertyZones).Draw(rapidT, "zone"))
+		location, err := time.LoadLocation(zones.Draw(rapidT, "zone"))
 		requireNoError(t, err)
 		// The minutes surround the zone's next clock change, if it has one.
 		start := server.Now().In(location)

@@ -15,6 +15,9 @@ import (
 // maxPayloadBytes is the size past which a payload loses the properties that the API does not define.
 const maxPayloadBytes = 4 << 10
 
+// absentEventIDs holds the JSON that a hub without event ids may send as `id`.
+var absentEventIDs = []string{"", "null", `""`, "0", `"` + uuid.Nil.String() + `"`}
+
 // eventReport is api.EventReport with the fields that may be invalid left undecoded.
 type eventReport struct {
 	ID       json.RawMessage `json:"id"`
@@ -87,7 +90,7 @@ func getEventID(rawID, rawEvent json.RawMessage, identityTS time.Time) (id uuid.
 	}
 	// fmt prints maps sorted by key, so neither the order of properties nor spacing matters.
 	identity := fmt.Appendf(nil, "%#v", content)
-	if !slices.Contains([]string{"", "null", `""`, "0", `"` + uuid.Nil.String() + `"`}, string(rawID)) {
+	if !slices.Contains(absentEventIDs, string(rawID)) {
 		return uuid.NewSHA1(uuid.Nil, identity), false
 	}
 	return uuid.NewSHA1(uuid.Nil, identityTS.AppendFormat(identity, time.RFC3339Nano)), true

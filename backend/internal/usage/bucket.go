@@ -18,7 +18,8 @@ type Bucket struct {
 func SelectNewMinutes(minutes []api.UsageMinute, acceptedThrough *time.Time, now time.Time) []api.UsageMinute {
 	var selected []api.UsageMinute
 	for _, minute := range minutes {
-		if (acceptedThrough == nil || minute.MinuteStart.After(*acceptedThrough)) && !minute.MinuteStart.After(now) {
+		isNew := acceptedThrough == nil || minute.MinuteStart.After(*acceptedThrough)
+		if isNew && !minute.MinuteStart.After(now) {
 			selected = append(selected, minute)
 			acceptedThrough = &minute.MinuteStart
 		}

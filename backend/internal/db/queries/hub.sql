@@ -32,12 +32,6 @@ SELECT sync_version, claim_id, timezone, remote_enabled, high_rate_until,
     ) AS leak_alert_active
 FROM hubs WHERE hubs.id = @id;
 
--- name: ListHubMemberships :many
-SELECT memberships.id, user_id, role, signing_key, email, units
-FROM memberships JOIN users ON users.id = user_id
-WHERE hub_id = @hub_id
-ORDER BY memberships.created_at, memberships.id;
-
 -- name: SetHighRateUntil :exec
 UPDATE hubs SET high_rate_until = @high_rate_until::timestamptz WHERE id = @id;
 

@@ -18,11 +18,11 @@ WHERE id IN (SELECT hub_id FROM memberships WHERE user_id = @user_id)
 ORDER BY id
 FOR NO KEY UPDATE;
 
--- name: ListActiveMembers :many
-SELECT memberships.id, memberships.user_id, memberships.role, memberships.created_at, users.email
-FROM memberships JOIN users ON users.id = memberships.user_id
-WHERE memberships.hub_id = @hub_id
-ORDER BY memberships.role = 'owner' DESC, memberships.created_at, users.email;
+-- name: ListHubMemberships :many
+SELECT memberships.id, user_id, role, signing_key, memberships.created_at, email, units
+FROM memberships JOIN users ON users.id = user_id
+WHERE hub_id = @hub_id
+ORDER BY role = 'owner' DESC, memberships.created_at, email;
 
 -- name: DeleteMembership :execrows
 DELETE FROM memberships WHERE hub_id = @hub_id AND id = @id;
