@@ -6,6 +6,8 @@ import typescriptEslint from 'typescript-eslint';
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', 'frontend/test/**', 'e2e/**'];
 
+const CONTROL_PAGE_FILES = ['backend/dev/server/control/page/*.js'];
+
 const RESTRICTED_RELEASE_IMPORTS = {
   paths: [
     {
@@ -134,11 +136,15 @@ export default defineConfig(
     '**/.expo/',
     '**/coverage/',
     '.local/',
-    'backend/',
     'frontend/src/api/generated/',
   ]),
   eslint.configs.recommended,
-  { files: ['**/*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{js,mjs}'],
+    ignores: CONTROL_PAGE_FILES,
+    languageOptions: { globals: globals.node },
+  },
+  { files: CONTROL_PAGE_FILES, languageOptions: { globals: globals.browser } },
   {
     files: ['**/*.{ts,tsx}'],
     extends: [typescriptEslint.configs.recommendedTypeChecked],

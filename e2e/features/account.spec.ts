@@ -1,12 +1,17 @@
-import { expect, OWNER_EMAIL, PASSWORD, test } from '../support/fixtures';
-import { getField, openSettings, submitField } from '../support/steps/settings';
+import {
+  expect,
+  NEW_PASSWORD,
+  OWNER_EMAIL,
+  PASSWORD,
+  test,
+} from '../support/fixtures';
+import { openSettings } from '../support/steps/settings';
 import {
   pickHub,
   submitClaimCode,
   submitHomeName,
 } from '../support/steps/setup';
 
-const NEW_PASSWORD = 'a new password';
 const NEXT_OWNER_EMAIL = 'next-owner@example.com';
 
 test('signs the other phone out after a password change', async ({
@@ -18,8 +23,8 @@ test('signs the other phone out after a password change', async ({
   await secondPhone.signIn();
   await phone.signIn();
   await openSettings(phone, 'Account', 'Change password');
-  await getField(phone, 'Current password').fill(PASSWORD);
-  await submitField(phone, 'New password', NEW_PASSWORD, 'Change password');
+  await phone.fillField('Current password', PASSWORD);
+  await phone.submitField('New password', NEW_PASSWORD, 'Change password');
   await expect(phone.getText('Password changed')).toBeVisible();
 
   await expect(secondPhone.getButton('Sign in')).toBeVisible();
@@ -38,9 +43,11 @@ test.describe('after signing out', () => {
     await logout;
   });
 
-  test('the phone stores nothing of the home or the user', async ({ page }) => {
+  test('the phone stores nothing of the home or the user', async ({
+    phone,
+  }) => {
     await expect
-      .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+      .poll(() => phone.readStorage())
       .not.toMatch(/Maple Street|owner@example|signingKey/);
   });
 
@@ -58,7 +65,7 @@ test("lets another user claim a deleted owner's hub, without its history", async
   await simulator.createAccount(NEXT_OWNER_EMAIL);
   await phone.signIn();
   await openSettings(phone, 'Account', 'Delete account');
-  await submitField(phone, 'Your password', PASSWORD, 'Delete my account');
+  await phone.submitField('Your password', PASSWORD, 'Delete my account');
   await expect(phone.getText('Your account was deleted')).toBeVisible();
 
   await phone.submitSignIn(NEXT_OWNER_EMAIL);

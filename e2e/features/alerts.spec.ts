@@ -1,12 +1,20 @@
 import { expect, MEMBER_EMAIL, OWNER_EMAIL, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
 import type { Simulator } from '../support/Simulator';
-import {
-  causeLeak,
-  signInWithPushes,
-  tapSheetButton,
-} from '../support/steps/valve';
+import { switchHome } from '../support/steps/settings';
+import { causeLeak, signInWithPushes } from '../support/steps/valve';
 
-const TEN_MINUTE_LIMIT = { settings: { maxDurationMin: 10 }, flow: { gpm: 2 } };
+/** Runs water for 8 minutes of a 10-minute limit and opens the warning. */
+async function openLongFlowWarning(simulator: Simulator, phone: Phone) {
+  const hub = await simulator.createHome({
+    settings: { maxDurationMin: 10 },
+    flow: { gpm: 2 },
+  });
+  await simulator.advanceClock({ minutes: 8, seconds: 10 });
+  await phone.signIn();
+  await phone.tapButton(/^Water is still running/);
+  return hub;
+}
 
 async function countLeakMails(simulator: Simulator) {
   const inboxes = await Promise.all(
@@ -38,6 +46,29 @@ test('tapping a push opens its alert above a more urgent one', async ({
   ]);
 });
 
+test("opens a push's alert in the home that it concerns", async ({
+  simulator,
+  phone,
+}) => {
+  await simulator.createHome({
+    owner: MEMBER_EMAIL,
+    members: [OWNER_EMAIL],
+    name: 'Cabin',
+  });
+  const hub = await simulator.createHome();
+  await phone.signIn();
+  await switchHome(phone, 'Cabin');
+
+  await hub.updateDevice('Laundry room', { wet: true });
+  await expect.poll(() => phone.listPushes()).toHaveLength(1);
+  const [push] = await phone.listPushes();
+  await phone.tapPush(push!.data);
+
+  await expect(phone.getText('Leak in Laundry room')).toBeVisible();
+  await phone.tapButton('Back');
+  await expect(phone.getButton('Maple Street')).toBeVisible();
+});
+
 test('a constant trickle raises an explained warning that clears when it stops', async ({
   simulator,
   phone,
@@ -63,10 +94,7 @@ test('"It\'s me" keeps the water on past the time limit', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome(TEN_MINUTE_LIMIT);
-  await simulator.advanceClock({ minutes: 8, seconds: 10 });
-  await phone.signIn();
-  await phone.tapButton(/^Water is still running/);
+  const hub = await openLongFlowWarning(simulator, phone);
 
   await phone.tapButton("It's me");
   await expect(phone.getText('No active alerts')).toBeVisible();
@@ -79,13 +107,10 @@ test('"Shut off now" closes the valve before the time limit', async ({
   simulator,
   phone,
 }) => {
-  const hub = await simulator.createHome(TEN_MINUTE_LIMIT);
-  await simulator.advanceClock({ minutes: 8, seconds: 10 });
-  await phone.signIn();
-  await phone.tapButton(/^Water is still running/);
+  const hub = await openLongFlowWarning(simulator, phone);
 
   await phone.tapButton('Shut off now');
-  await tapSheetButton(phone, 'Close valve');
+  await phone.tapSheetButton('Close valve');
 
   await expect
     .poll(async () => (await hub.getState()).valve)

@@ -1,13 +1,11 @@
-import { expect, OWNER_EMAIL, PASSWORD, test } from '../support/fixtures';
+import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import { ON_MOBILE_DATA } from '../support/steps/routes';
 import {
   causeLeak,
   closeValve,
   listPushedEventTypes,
   signInWithPushes,
-  tapSheetButton,
 } from '../support/steps/valve';
-
-const ON_MOBILE_DATA = { network: 'cellular' } as const;
 
 test(
   'a hub that is silent for 5 minutes is offline, with one push',
@@ -37,13 +35,9 @@ test('a revoked token opens Sign in and says that the command was not sent', asy
   const hub = await simulator.createHome();
   await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
   await expect(phone.getText('Remote')).toBeVisible();
-  // Revoking as the command leaves keeps a poll from meeting the 401 first.
+  // Revoking during the command's request keeps a poll from receiving the 401 first.
   await page.route('**/commands', async (route) => {
-    const change = {
-      currentPassword: PASSWORD,
-      newPassword: 'another-password',
-    };
-    await simulator.send('PUT', '/me/password', change, hub.accounts[0]?.token);
+    await simulator.revokeOwnerSessions();
     await route.continue();
   });
 
@@ -90,8 +84,8 @@ test('with the server down, a cold start on the home network shows a leak and re
   await expect(phone.getText('Local')).toBeVisible();
   await expect(phone.getText('Leak in Laundry room')).toBeVisible();
   await phone.tapButton('Open valve');
-  await tapSheetButton(phone, 'Open valve');
-  await tapSheetButton(phone, 'Open anyway');
+  await phone.tapSheetButton('Open valve');
+  await phone.tapSheetButton('Open anyway');
   await expect(phone.getText('Valve open')).toBeVisible();
 });
 

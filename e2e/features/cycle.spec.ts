@@ -1,11 +1,11 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
 import { startCycle } from '../support/steps/devices';
-import { ROUTES } from '../support/steps/routes';
+import { ON_MOBILE_DATA, ROUTES } from '../support/steps/routes';
 
 for (const { route, network } of ROUTES) {
   test(
     `runs a regeneration to its end over the ${route} route`,
-    { tag: '@acceptance' },
+    { tag: route === 'local' ? '@acceptance' : [] },
     async ({ simulator, phone, page }) => {
       await simulator.createHome();
       await phone.signIn(OWNER_EMAIL, { network });
@@ -92,7 +92,7 @@ test('fails a cycle that is 30 minutes late on a silent hub', async ({
   phone,
 }) => {
   const hub = await simulator.createHome();
-  await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
+  await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
   await phone.openTab('Cycle');
   await startCycle(phone, 'Backwash');
   await phone.getText('Running').waitFor();

@@ -1,16 +1,5 @@
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
-import {
-  getRow,
-  openSettings,
-  submitField,
-  tapRow,
-} from '../support/steps/settings';
-
-async function switchHome(phone: Phone, name: string) {
-  await phone.tapButton('More options');
-  await tapRow(phone, name, 'radio');
-}
+import { getRow, openSettings, switchHome } from '../support/steps/settings';
 
 test.beforeEach(async ({ simulator, phone }) => {
   await simulator.createHome();
@@ -33,7 +22,7 @@ test('shows the settings of the selected home', async ({ phone }) => {
 test('renames only the selected home', async ({ phone }) => {
   await switchHome(phone, 'Lake cabin');
   await openSettings(phone, 'Home', 'Rename');
-  await submitField(phone, 'Home name', ' Château 🏡 ');
+  await phone.submitField('Home name', ' Château 🏡 ');
   await expect(phone.getText('Home renamed')).toBeVisible();
 
   await phone.launch();

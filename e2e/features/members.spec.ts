@@ -1,10 +1,10 @@
 import { expect, MEMBER_EMAIL, test } from '../support/fixtures';
 import type { Simulator } from '../support/Simulator';
+import { openDevice } from '../support/steps/devices';
 import {
   getRow,
   openSettings,
   startAtSettings,
-  submitField,
   tapRow,
 } from '../support/steps/settings';
 
@@ -27,8 +27,8 @@ test(
     await simulator.createHome({ members: [MEMBER_EMAIL] });
     await phone.signIn(MEMBER_EMAIL);
 
-    await phone.tapButton(/^Laundry room/);
-    await expect(getRow(phone, 'Rename')).toBeVisible();
+    await openDevice(phone, 'Laundry room');
+    await expect(phone.getButton('Rename')).toBeEnabled();
     await expect(phone.getButton(/Remove/)).toHaveCount(0);
 
     await phone.tapButton('Back');
@@ -42,7 +42,7 @@ test(
 test.describe('an invitation', () => {
   test.beforeEach(async ({ simulator, phone }) => {
     await startAtSettings(simulator, phone, ['Members', 'Invite someone']);
-    await submitField(phone, 'E-mail', 'Member@Example.com', 'Send invitation');
+    await phone.submitField('E-mail', 'Member@Example.com', 'Send invitation');
     await expect(getRow(phone, MEMBER_EMAIL)).toContainText('Pending');
   });
 
@@ -79,10 +79,8 @@ test("erases the home from a removed member's phone", async ({
   secondPhone,
 }) => {
   const hub = await simulator.createHome({ members: [MEMBER_EMAIL] });
-  const readStorage = () =>
-    secondPhone.page.evaluate(() => JSON.stringify(localStorage));
   await secondPhone.signIn(MEMBER_EMAIL);
-  await expect.poll(readStorage).toContain(hub.serial);
+  await expect.poll(() => secondPhone.readStorage()).toContain(hub.serial);
 
   await phone.signIn();
   await openSettings(phone, 'Members');
@@ -90,7 +88,7 @@ test("erases the home from a removed member's phone", async ({
   await phone.tapButton('Remove member');
 
   await expect(secondPhone.getButton('Find my hub')).toBeVisible();
-  await expect.poll(readStorage).not.toContain(hub.id);
+  await expect.poll(() => secondPhone.readStorage()).not.toContain(hub.id);
 });
 
 test('lets a member leave', async ({ simulator, phone }) => {

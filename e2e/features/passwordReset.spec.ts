@@ -1,7 +1,5 @@
-import { expect, OWNER_EMAIL, test } from '../support/fixtures';
-import { fillField, waitForMailWithCode } from '../support/steps/setup';
-
-const NEW_PASSWORD = 'battery staple';
+import { expect, NEW_PASSWORD, OWNER_EMAIL, test } from '../support/fixtures';
+import { waitForMailWithCode } from '../support/steps/setup';
 
 test('resets the password with a mailed code and signs out other phones', async ({
   simulator,
@@ -13,12 +11,10 @@ test('resets the password with a mailed code and signs out other phones', async 
   await phone.launch();
 
   await phone.tapButton('Forgot password?');
-  await fillField(phone, 'E-mail', OWNER_EMAIL);
-  await phone.tapButton('Send code');
+  await phone.submitField('E-mail', OWNER_EMAIL, 'Send code');
   const { code } = await waitForMailWithCode(simulator, OWNER_EMAIL);
-  await fillField(phone, 'Reset code', code);
-  await fillField(phone, 'New password', NEW_PASSWORD);
-  await phone.tapButton('Set new password');
+  await phone.fillField('Reset code', code);
+  await phone.submitField('New password', NEW_PASSWORD, 'Set new password');
 
   await expect(phone.getText('Maple Street')).toBeVisible();
   await expect(secondPhone.getText('Your session has ended')).toBeVisible();

@@ -1,10 +1,10 @@
-import { expect, test } from '../support/fixtures';
+import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import { ON_MOBILE_DATA } from '../support/steps/routes';
 import {
   causeLeak,
   closeValve,
   listPushedEventTypes,
   signInWithPushes,
-  tapSheetButton,
 } from '../support/steps/valve';
 
 test(
@@ -57,12 +57,15 @@ test(
     await expect(phone.getText('Local')).toBeVisible();
     await hub.setFaults({ ignoresCommands: true });
 
+    const startedAt = Date.now();
     await closeValve(phone);
 
     await expect(phone.getButton('Waiting for hub…')).toBeVisible();
     await expect(phone.getText("Hub didn't respond")).toBeVisible({
       timeout: 45_000,
     });
+    // The app estimates the hub's clock, which allows an error of up to 1 s.
+    expect(Date.now() - startedAt).toBeGreaterThan(29_000);
     await expect(phone.getText('Valve open')).toBeVisible();
     await hub.setFaults({ ignoresCommands: false });
     await simulator.advanceClock({ minutes: 1 });
@@ -92,7 +95,7 @@ test('a leak alert stays listed until the detector is dry and the valve is reope
 }) => {
   const hub = await simulator.createHome();
   await causeLeak(simulator, hub);
-  await phone.signIn(undefined, { network: 'cellular' });
+  await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
   await phone.tapButton(/^Leak in Laundry room/);
 
   await phone.tapButton('Acknowledge');
@@ -101,7 +104,7 @@ test('a leak alert stays listed until the detector is dry and the valve is reope
   await expect(phone.getText('Acknowledged')).toBeVisible();
   await expect(phone.getText('Valve is closed – reopen?')).toBeVisible();
   await phone.tapButton('Reopen valve');
-  await tapSheetButton(phone, 'Open valve');
+  await phone.tapSheetButton('Open valve');
 
   await expect(phone.getText('No active alerts')).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import { ON_MOBILE_DATA } from '../support/steps/routes';
 import {
-  getField,
   getRow,
   openSettings,
   startAtSettings,
-  submitField,
   tapRow,
 } from '../support/steps/settings';
+import { listPushedEventTypes } from '../support/steps/valve';
 
 test('saves the nightly cycle time and the hardness on the hub', async ({
   simulator,
@@ -16,9 +16,9 @@ test('saves the nightly cycle time and the hardness on the hub', async ({
     'System',
     'Nightly cycle time',
   ]);
-  await submitField(phone, 'Start time', '3:15 am');
+  await phone.submitField('Start time', '3:15 am');
   await tapRow(phone, 'Water hardness');
-  await submitField(phone, 'Hardness', '22');
+  await phone.submitField('Hardness', '22');
 
   await expect(phone.getText('22 grains per gallon')).toBeVisible();
   expect((await hub.getState()).settings).toMatchObject({
@@ -29,7 +29,7 @@ test('saves the nightly cycle time and the hardness on the hub', async ({
 
 test('shows times in a newly selected zone', async ({ simulator, phone }) => {
   await startAtSettings(simulator, phone, ['System', 'Time zone']);
-  await getField(phone, 'Search').fill('MUMBAI');
+  await phone.fillField('Search', 'MUMBAI');
   await tapRow(phone, 'India Time', 'radio');
   await expect(getRow(phone, 'Time zone')).toContainText('India Time');
 
@@ -52,8 +52,7 @@ test('sends no push for a type that is turned off', async ({
   await hub.updateDevice('Laundry room', { battery: 5 });
   await simulator.advanceClock({ minutes: 2 });
 
-  const pushes = await phone.listPushes();
-  expect(pushes.map(({ data }) => data.eventType)).toEqual(['low_battery']);
+  expect(await listPushedEventTypes(phone)).toEqual(['low_battery']);
 });
 
 test('reaches the hub on mobile data once remote access is on', async ({
@@ -61,7 +60,7 @@ test('reaches the hub on mobile data once remote access is on', async ({
   phone,
 }) => {
   await simulator.createHome({ remoteEnabled: false });
-  await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
+  await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
   await expect(phone.getText('Remote access is off')).toBeVisible();
 
   await openSettings(phone, 'Remote access');

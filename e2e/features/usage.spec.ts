@@ -99,7 +99,7 @@ test('exports hours that add up to the daily usage, in liters', async ({
   phone,
 }) => {
   const hub = await simulator.createHome({ usageDays: 100 });
-  await simulator.send('PATCH', '/me', { units: 'L' }, hub.accounts[0]?.token);
+  await simulator.setOwnerUnits('L');
   await phone.signIn();
   await phone.openTab('Usage');
   await phone.tapButton(/Export hourly usage/);

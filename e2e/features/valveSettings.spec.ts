@@ -1,11 +1,9 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
 import { ROUTES } from '../support/steps/routes';
 import {
-  getField,
   getRow,
   openSettings,
   startAtSettings,
-  submitField,
   tapRow,
 } from '../support/steps/settings';
 
@@ -20,8 +18,8 @@ for (const { route, network } of ROUTES) {
     await phone.signIn(OWNER_EMAIL, { network });
 
     await openSettings(phone, 'Valve');
-    await getField(phone, 'Maximum flow rate').fill('2,5');
-    await submitField(phone, 'Maximum continuous flow time', '45');
+    await phone.fillField('Maximum flow rate', '2,5');
+    await phone.submitField('Maximum continuous flow time', '45');
 
     await expect(phone.getText('Limits saved')).toBeVisible();
     expect((await hub.getState()).settings).toMatchObject({
@@ -42,8 +40,8 @@ test('keeps the exact gallons of a rate left unedited in liters', async ({
   await phone.tapButton('Back');
 
   await tapRow(phone, 'Valve');
-  await expect(getField(phone, 'Maximum flow rate')).toHaveValue('18.9');
-  await submitField(phone, 'Maximum continuous flow time', '45');
+  await expect(phone.getField('Maximum flow rate')).toHaveValue('18.9');
+  await phone.submitField('Maximum continuous flow time', '45');
 
   await expect(phone.getText('Limits saved')).toBeVisible();
   expect((await hub.getState()).settings?.maxFlowGpm).toBe(5);
@@ -105,7 +103,7 @@ test("allows sprinklers during a watering time in the home's zone", async ({
   ]);
   await phone.tapButton('Add a watering time');
   await tapRow(phone, 'Mon', 'checkbox');
-  await submitField(phone, 'Start time', '10am');
+  await phone.submitField('Start time', '10am');
   await expect(phone.getText('10:00 AM to 10:30 AM')).toBeVisible();
 
   await simulator.advanceClock({ minutes: 20 });

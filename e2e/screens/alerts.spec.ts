@@ -1,9 +1,10 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import { captureLoadingAndError } from '../support/steps/queryStates';
 import { causeLeak } from '../support/steps/valve';
 
-const BELL = /^Alerts/;
+const ALERTS_BUTTON = /^Alerts/;
 
-test('a leak among warnings, acknowledged and offline', async ({
+test('shows a leak among warnings, then acknowledged and offline', async ({
   simulator,
   phone,
   page,
@@ -25,7 +26,7 @@ test('a leak among warnings, acknowledged and offline', async ({
   await causeLeak(simulator, hub);
   await hub.updateDevice('Laundry room', { wet: false });
   await phone.signIn();
-  await phone.tapButton(BELL);
+  await phone.tapButton(ALERTS_BUTTON);
   await expect(
     page.getByRole('img', { name: /before the shutoff/ }),
   ).toBeVisible();
@@ -40,7 +41,7 @@ test('a leak among warnings, acknowledged and offline', async ({
   await captureScreen('alerts-offline');
 });
 
-test('a long flow and its shutoff', async ({
+test('shows a long flow and its shutoff', async ({
   simulator,
   phone,
   captureScreen,
@@ -49,7 +50,7 @@ test('a long flow and its shutoff', async ({
   await hub.updateDevice('Laundry room', { temperatureF: 35, battery: 14 });
   await simulator.advanceClock({ minutes: 49 });
   await phone.signIn();
-  await phone.tapButton(BELL);
+  await phone.tapButton(ALERTS_BUTTON);
   await expect(phone.getButton("It's me")).toBeEnabled();
   await captureScreen('alerts-long-flow-warning');
 
@@ -59,7 +60,7 @@ test('a long flow and its shutoff', async ({
   await captureScreen('alerts-shutoff-failed');
 });
 
-test('opened by a push, with notifications off', async ({
+test('shows an alert opened by a push, with notifications off', async ({
   simulator,
   phone,
   captureScreen,
@@ -80,23 +81,17 @@ test('opened by a push, with notifications off', async ({
   await captureScreen('alerts-push-denied');
 });
 
-test('loading, failing and empty', async ({
+test('shows the loading, error and empty states', async ({
   simulator,
   phone,
   page,
   captureScreen,
 }) => {
   await simulator.createHome();
-  await page.route('**/alerts', () => undefined);
+  await phone.holdRequests('**/alerts');
   await phone.signIn();
-  await phone.tapButton(BELL);
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading' }),
-  ).toBeVisible();
-  await captureScreen('alerts-loading');
-
-  await expect(phone.getButton('Retry')).toBeVisible();
-  await captureScreen('alerts-error');
+  await phone.tapButton(ALERTS_BUTTON);
+  await captureLoadingAndError(phone, captureScreen, 'alerts');
 
   await page.unroute('**/alerts');
   await expect(phone.getText('No active alerts')).toBeVisible();

@@ -1,14 +1,17 @@
 import { expect, OWNER_EMAIL, PASSWORD, test } from '../support/fixtures';
-import { fillField, WRONG_CODE } from '../support/steps/setup';
+import { WRONG_CODE } from '../support/steps/setup';
 
-test('sign in', async ({ simulator, phone, captureScreen }) => {
+test('shows Sign in and its errors', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await phone.launch();
   await expect(phone.getButton('Sign in')).toBeVisible();
   await captureScreen('auth-sign-in');
 
-  await fillField(phone, 'E-mail', OWNER_EMAIL);
-  await fillField(phone, 'Password', PASSWORD);
-  await phone.tapButton('Sign in');
+  await phone.fillField('E-mail', OWNER_EMAIL);
+  await phone.submitField('Password', PASSWORD, 'Sign in');
   await expect(phone.getText(/don't match/)).toBeVisible();
   await captureScreen('auth-sign-in-rejected');
 
@@ -18,7 +21,10 @@ test('sign in', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('auth-sign-in-retry');
 });
 
-test('create account', async ({ phone, captureScreen }) => {
+test('shows Create account and its errors', async ({
+  phone,
+  captureScreen,
+}) => {
   await phone.launch();
   await phone.openLink('mainstay://join?code=7K4M92QD');
   await phone.page.getByRole('radio', { name: 'Create account' }).click();
@@ -30,20 +36,23 @@ test('create account', async ({ phone, captureScreen }) => {
   await captureScreen('auth-create-account-invalid');
 });
 
-test('revoked session', async ({ simulator, phone, captureScreen }) => {
-  const hub = await simulator.createHome();
+test('shows that the session was revoked', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
+  await simulator.createHome();
   await phone.signIn();
-  await simulator.send(
-    'PUT',
-    '/me/password',
-    { currentPassword: PASSWORD, newPassword: 'battery staple' },
-    hub.accounts[0]?.token,
-  );
+  await simulator.revokeOwnerSessions();
   await expect(phone.getText('Your session has ended')).toBeVisible();
   await captureScreen('auth-session-ended');
 });
 
-test('homes that fail to load', async ({ simulator, phone, captureScreen }) => {
+test('shows homes that fail to load', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await simulator.createAccount(OWNER_EMAIL);
   await phone.page.route('**/hubs', (route) => route.abort());
   await phone.signIn();
@@ -51,16 +60,18 @@ test('homes that fail to load', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('auth-homes-error');
 });
 
-test('forgot password', async ({ phone, captureScreen }) => {
+test('shows the password reset and its error', async ({
+  phone,
+  captureScreen,
+}) => {
   await phone.launch();
   await phone.tapButton('Forgot password?');
-  await fillField(phone, 'E-mail', OWNER_EMAIL);
+  await phone.fillField('E-mail', OWNER_EMAIL);
   await captureScreen('auth-forgot-password');
 
   await phone.tapButton('Send code');
-  await fillField(phone, 'Reset code', WRONG_CODE);
-  await fillField(phone, 'New password', PASSWORD);
-  await phone.tapButton('Set new password');
+  await phone.fillField('Reset code', WRONG_CODE);
+  await phone.submitField('New password', PASSWORD, 'Set new password');
   await expect(phone.getText(/wrong or has expired/)).toBeVisible();
   await captureScreen('auth-reset-rejected');
 });

@@ -1,8 +1,15 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
 import { startCycle } from '../support/steps/devices';
 import { captureLoadingAndError } from '../support/steps/queryStates';
+import { ON_MOBILE_DATA } from '../support/steps/routes';
+import { causeLeak } from '../support/steps/valve';
 
-test('a running cycle', async ({ simulator, phone, page, captureScreen }) => {
+test('shows a running cycle', async ({
+  simulator,
+  phone,
+  page,
+  captureScreen,
+}) => {
   await simulator.createHome({ events: true });
   await phone.signIn();
   await phone.openTab('Cycle');
@@ -30,7 +37,7 @@ test('a running cycle', async ({ simulator, phone, page, captureScreen }) => {
   await captureScreen('cycle-offline');
 });
 
-test('cycles that wait or fail', async ({
+test('shows scheduled, failed and refused cycles', async ({
   simulator,
   phone,
   captureScreen,
@@ -44,8 +51,7 @@ test('cycles that wait or fail', async ({
   await expect(phone.getText('Backwash started')).not.toBeInViewport();
   await captureScreen('cycle-scheduled');
 
-  await hub.updateDevice('Laundry room', { wet: true });
-  await simulator.advanceClock({ seconds: 10 });
+  await causeLeak(simulator, hub);
   await expect(phone.getText('Backwash failed')).toBeVisible();
   await expect(phone.getText('Cycles are on hold')).toBeVisible();
   await captureScreen('cycle-failed');
@@ -55,7 +61,11 @@ test('cycles that wait or fail', async ({
   await captureScreen('cycle-leak');
 });
 
-test('no treatment device', async ({ simulator, phone, captureScreen }) => {
+test('shows a home without a treatment device', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await simulator.createHome({ devices: [{ type: 'valve' }] });
   await phone.signIn();
   await phone.openTab('Cycle');
@@ -63,15 +73,14 @@ test('no treatment device', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('cycle-empty');
 });
 
-test('cycles without a state', async ({
+test('shows the loading and error states', async ({
   simulator,
   phone,
-  page,
   captureScreen,
 }) => {
   await simulator.createHome();
-  await page.route('**/state', () => {});
-  await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
+  await phone.holdRequests('**/state');
+  await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
   await phone.openTab('Cycle');
   await captureLoadingAndError(phone, captureScreen, 'cycle');
 });

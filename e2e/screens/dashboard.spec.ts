@@ -1,9 +1,9 @@
 import { expect, MEMBER_EMAIL, OWNER_EMAIL, test } from '../support/fixtures';
-import { causeLeak, closeValve, tapSheetButton } from '../support/steps/valve';
+import { captureLoadingAndError } from '../support/steps/queryStates';
+import { ON_MOBILE_DATA } from '../support/steps/routes';
+import { causeLeak, closeValve } from '../support/steps/valve';
 
-const ON_MOBILE_DATA = { network: 'cellular' } as const;
-
-test('open, confirming, leaking and reopening', async ({
+test('shows an open valve, a leak and the confirmations', async ({
   simulator,
   phone,
   captureScreen,
@@ -21,7 +21,7 @@ test('open, confirming, leaking and reopening', async ({
   await phone.tapButton('Close valve');
   await expect(phone.getText('Shut off the water?')).toBeVisible();
   await captureScreen('dashboard-confirm-close');
-  await tapSheetButton(phone, 'Cancel');
+  await phone.tapSheetButton('Cancel');
 
   await phone.setNetwork('cellular');
   await causeLeak(simulator, hub);
@@ -31,12 +31,12 @@ test('open, confirming, leaking and reopening', async ({
   await phone.tapButton('Open valve');
   await expect(phone.getText('Turn the water back on?')).toBeVisible();
   await captureScreen('dashboard-confirm-open');
-  await tapSheetButton(phone, 'Open valve');
+  await phone.tapSheetButton('Open valve');
   await expect(phone.getText('Laundry room is still wet')).toBeVisible();
   await captureScreen('dashboard-confirm-wet');
 });
 
-test('a valve that moves and stalls', async ({
+test('shows a valve that moves and stalls', async ({
   simulator,
   phone,
   captureScreen,
@@ -54,7 +54,11 @@ test('a valve that moves and stalls', async ({
   await captureScreen('dashboard-fault');
 });
 
-test('without a route', async ({ simulator, phone, captureScreen }) => {
+test('shows why there is no route to the hub', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   const hub = await simulator.createHome({
     usageDays: 10,
     remoteEnabled: false,
@@ -73,32 +77,29 @@ test('without a route', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('dashboard-phone-offline');
 });
 
-test('loading and failing', async ({
+test('shows the loading and error states', async ({
   simulator,
   phone,
-  page,
   captureScreen,
 }) => {
   await simulator.createHome();
-  await page.route('**/state', () => undefined);
+  await phone.holdRequests('**/state');
   await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
-  await expect(
-    page.getByRole('progressbar', { name: 'Loading' }),
-  ).toBeVisible();
-  await captureScreen('dashboard-loading');
-
-  await expect(phone.getButton('Retry')).toBeVisible();
-  await captureScreen('dashboard-error');
+  await captureLoadingAndError(phone, captureScreen, 'dashboard');
 });
 
-test('with no devices', async ({ simulator, phone, captureScreen }) => {
+test('shows a home with no devices', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await simulator.createHome({ devices: [] });
   await phone.signIn();
   await expect(phone.getButton('Add a valve')).toBeEnabled();
   await captureScreen('dashboard-empty');
 });
 
-test('with no devices, as a member', async ({
+test('shows a member a home with no devices', async ({
   simulator,
   phone,
   captureScreen,
@@ -109,7 +110,7 @@ test('with no devices, as a member', async ({
   await captureScreen('dashboard-empty-member');
 });
 
-test('paused, watering and away', async ({
+test('shows irrigation, a pause and Away Mode', async ({
   simulator,
   phone,
   captureScreen,
@@ -144,7 +145,7 @@ test('paused, watering and away', async ({
   await captureScreen('dashboard-away');
 });
 
-test('64 devices with long names, in liters', async ({
+test('shows 64 devices with long names, in liters', async ({
   simulator,
   phone,
   captureScreen,
@@ -166,7 +167,7 @@ test('64 devices with long names, in liters', async ({
       })),
     ],
   });
-  await simulator.send('PATCH', '/me', { units: 'L' }, hub.accounts[0]?.token);
+  await simulator.setOwnerUnits('L');
   await hub.updateDevice(detectorNames[40]!, { status: 'offline' });
   await hub.updateDevice(detectorNames[50]!, { battery: 9, rssi: -88 });
   await hub.updateDevice(detectorNames[0]!, { battery: 100, rssi: -75 });

@@ -8,7 +8,11 @@ import {
 
 const LONG_NAME = 'Behind the washing machine in the downstairs utility room';
 
-test('devices', async ({ simulator, phone, page, captureScreen }) => {
+test('shows the device list and details', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   const hub = await simulator.createHome();
   await hub.updateDevice('Softener', { saltPercent: 12 });
   await phone.signIn();
@@ -21,7 +25,7 @@ test('devices', async ({ simulator, phone, page, captureScreen }) => {
   await captureScreen('device-softener');
 
   await phone.tapButton('Rename');
-  await expect(page.getByRole('textbox', { name: 'Name' })).toBeVisible();
+  await expect(phone.getField('Name')).toBeVisible();
   await captureScreen('device-rename');
 
   await phone.tapButton('Cancel');
@@ -37,7 +41,7 @@ test('devices', async ({ simulator, phone, page, captureScreen }) => {
   await captureScreen('device-offline');
 });
 
-test('a wet detector with a long name, as a member', async ({
+test('shows a wet detector with a long name, as a member', async ({
   simulator,
   phone,
   captureScreen,
@@ -53,7 +57,7 @@ test('a wet detector with a long name, as a member', async ({
   await captureScreen('device-member');
 });
 
-test('a full hub', async ({ simulator, phone, captureScreen }) => {
+test('shows a full hub', async ({ simulator, phone, captureScreen }) => {
   await simulator.createHome({ devices: buildDeviceSpecs(64) });
   await phone.signIn();
   await openDevices(phone);
@@ -65,7 +69,11 @@ test('a full hub', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('add-device-full');
 });
 
-test('pairing', async ({ simulator, phone, captureScreen }) => {
+test('shows each step of pairing', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   const hub = await simulator.createHome({ devices: [] });
   await phone.signIn();
   await openDevices(phone);

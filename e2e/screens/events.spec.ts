@@ -1,7 +1,12 @@
 import { expect, MEMBER_EMAIL, test } from '../support/fixtures';
 import { captureLoadingAndError } from '../support/steps/queryStates';
 
-test('events', async ({ simulator, phone, page, captureScreen }) => {
+test('shows the event list and details', async ({
+  simulator,
+  phone,
+  page,
+  captureScreen,
+}) => {
   await simulator.createHome({ events: true, members: [MEMBER_EMAIL] });
   await phone.signIn();
   await phone.openTab('Events');
@@ -25,7 +30,11 @@ test('events', async ({ simulator, phone, page, captureScreen }) => {
   await captureScreen('events-offline');
 });
 
-test('a shutoff with readings', async ({ simulator, phone, captureScreen }) => {
+test('shows a shutoff with readings', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   const hub = await simulator.createHome({ settings: { maxFlowGpm: 5 } });
   await simulator.advanceClock({ minutes: 20 });
   await hub.setFlow(6);
@@ -37,14 +46,14 @@ test('a shutoff with readings', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('event-high-flow');
 });
 
-test('events without data', async ({
+test('shows the loading, error and empty states', async ({
   simulator,
   phone,
   page,
   captureScreen,
 }) => {
   await simulator.createHome({ devices: [] });
-  await page.route('**/events', () => {});
+  await phone.holdRequests('**/events');
   await phone.signIn();
   await phone.openTab('Events');
   await captureLoadingAndError(phone, captureScreen, 'events');

@@ -3,13 +3,16 @@ import {
   getRow,
   openSettings,
   startAtSettings,
-  submitField,
   tapRow,
 } from '../support/steps/settings';
 
 const INVITED_EMAIL = 'invited@example.com';
 
-test('members', async ({ simulator, phone, captureScreen }) => {
+test('shows members and invitations', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   const hub = await simulator.createHome({
     members: [MEMBER_EMAIL, 'member.with.a.long.address@subdomain.example.com'],
   });
@@ -34,27 +37,35 @@ test('members', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('members-offline');
 });
 
-test('members while loading', async ({ simulator, phone, captureScreen }) => {
+test('shows the loading state of Members', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await simulator.createHome();
-  await phone.page.route('**/members', () => {});
+  await phone.holdRequests('**/members');
   await phone.signIn();
   await openSettings(phone, 'Members');
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
   await captureScreen('members-loading');
 });
 
-test('no members', async ({ simulator, phone, captureScreen }) => {
+test('shows a home without members', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await startAtSettings(simulator, phone, ['Members']);
   await expect(phone.getText("It's just you so far")).toBeVisible();
   await captureScreen('members-empty');
 
   await phone.tapButton('Invite someone');
-  await submitField(phone, 'E-mail', OWNER_EMAIL, 'Send invitation');
+  await phone.submitField('E-mail', OWNER_EMAIL, 'Send invitation');
   await expect(phone.getText(/^Already a member/)).toBeVisible();
   await captureScreen('members-invite-refused');
 });
 
-test('home settings', async ({ simulator, phone, captureScreen }) => {
+test('shows home settings', async ({ simulator, phone, captureScreen }) => {
   await startAtSettings(simulator, phone, ['Home'], { serial: 'MS-204817' });
   await expect(phone.getText('MS-204817')).toBeVisible();
   await captureScreen('home-settings');
@@ -64,7 +75,7 @@ test('home settings', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('home-settings-remove');
 });
 
-test('account', async ({ simulator, phone, captureScreen }) => {
+test('shows the account pages', async ({ simulator, phone, captureScreen }) => {
   await startAtSettings(simulator, phone, ['Account']);
   await expect(getRow(phone, 'Sign out')).toBeVisible();
   await captureScreen('account');
@@ -75,7 +86,7 @@ test('account', async ({ simulator, phone, captureScreen }) => {
   await phone.tapButton('Back');
 
   await tapRow(phone, 'Delete account');
-  await submitField(phone, 'Your password', 'incorrect', 'Delete my account');
+  await phone.submitField('Your password', 'incorrect', 'Delete my account');
   await expect(phone.getText("That isn't your password.")).toBeVisible();
   await captureScreen('delete-account');
   await phone.tapButton('Back');

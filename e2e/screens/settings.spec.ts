@@ -1,14 +1,17 @@
 import { VIEWPORTS } from '../support/displays';
 import { expect, MEMBER_EMAIL, OWNER_EMAIL, test } from '../support/fixtures';
 import {
-  getField,
   getRow,
   openSettings,
   startAtSettings,
   tapRow,
 } from '../support/steps/settings';
 
-test('settings', async ({ simulator, phone, captureScreen }) => {
+test('shows Settings online and offline', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await startAtSettings(simulator, phone, [], { members: [MEMBER_EMAIL] });
   await expect(getRow(phone, 'Members')).toContainText('2 people');
   await captureScreen('settings');
@@ -18,7 +21,7 @@ test('settings', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('settings-offline');
 });
 
-test('settings pages beside the list', async ({
+test('shows settings pages beside the list', async ({
   simulator,
   phone,
   captureScreen,
@@ -35,7 +38,7 @@ test('settings pages beside the list', async ({
   await captureScreen('settings-remote-access-pane');
 });
 
-test("a member's settings, with long names", async ({
+test("shows a member's settings, with long names", async ({
   simulator,
   phone,
   captureScreen,
@@ -54,13 +57,13 @@ test("a member's settings, with long names", async ({
   await captureScreen('home-settings-leave');
 });
 
-test('system settings', async ({ simulator, phone, captureScreen }) => {
+test('shows system settings', async ({ simulator, phone, captureScreen }) => {
   await startAtSettings(simulator, phone, ['System']);
   await expect(getRow(phone, 'Water hardness')).toBeEnabled();
   await captureScreen('system-settings');
 
   await tapRow(phone, 'Nightly cycle time');
-  await expect(getField(phone, 'Start time')).toHaveValue('2:00 AM');
+  await expect(phone.getField('Start time')).toHaveValue('2:00 AM');
   await captureScreen('system-settings-cycle-time');
   await phone.tapButton('Cancel');
 
@@ -68,7 +71,7 @@ test('system settings', async ({ simulator, phone, captureScreen }) => {
   await expect(phone.page.getByRole('radio').first()).toBeChecked();
   await captureScreen('time-zone');
 
-  await getField(phone, 'Search').fill('Atlantis');
+  await phone.fillField('Search', 'Atlantis');
   await expect(phone.getText('No time zone found')).toBeVisible();
   await captureScreen('time-zone-empty');
 
@@ -78,13 +81,17 @@ test('system settings', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('system-settings-offline');
 });
 
-test('notifications', async ({ simulator, phone, captureScreen }) => {
+test('shows the notification preferences', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await startAtSettings(simulator, phone, ['Notifications']);
   await expect(getRow(phone, 'Salt low', 'switch')).toBeChecked();
   await captureScreen('notifications');
 });
 
-test('notifications that are denied and fail to load', async ({
+test('shows notifications that are denied and fail to load', async ({
   simulator,
   phone,
   captureScreen,
@@ -99,7 +106,7 @@ test('notifications that are denied and fail to load', async ({
   await captureScreen('notifications-denied-error');
 });
 
-test('remote access', async ({ simulator, phone, captureScreen }) => {
+test('shows remote access', async ({ simulator, phone, captureScreen }) => {
   const hub = await startAtSettings(simulator, phone, ['Remote access']);
   await expect(phone.getText('Connected')).toBeVisible();
   await captureScreen('remote-access');

@@ -1,6 +1,5 @@
 import { expect, MEMBER_EMAIL, OWNER_EMAIL, test } from '../support/fixtures';
 import {
-  fillField,
   pickHub,
   submitClaimCode,
   submitHomeName,
@@ -9,7 +8,7 @@ import {
 
 test.beforeEach(({ simulator }) => simulator.createAccount(OWNER_EMAIL));
 
-test('scan results', async ({ simulator, phone, captureScreen }) => {
+test('shows scan results', async ({ simulator, phone, captureScreen }) => {
   await phone.signIn();
   await expect(phone.getButton('Find my hub')).toBeVisible();
   await captureScreen('setup-intro');
@@ -29,7 +28,11 @@ test('scan results', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('setup-already-set-up');
 });
 
-test('scan that cannot work', async ({ simulator, phone, captureScreen }) => {
+test('shows why a scan cannot start', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await simulator.createHub();
   await phone.signIn(OWNER_EMAIL, { localNetworkDenied: true });
   await phone.tapButton('Find my hub');
@@ -42,17 +45,21 @@ test('scan that cannot work', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('setup-no-wifi');
 
   await phone.setNetwork('wifi');
-  await phone.page.route('**/dev/discovery', () => undefined);
+  await phone.holdRequests('**/dev/discovery');
   await phone.tapButton('Try again');
   await expect(phone.getText('Looking for your hub')).toBeVisible();
   await captureScreen('setup-scanning');
 
   await phone.tapButton('Enter the serial number');
-  await fillField(phone, 'Serial number', 'MS-204817');
+  await phone.fillField('Serial number', 'MS-204817');
   await captureScreen('setup-serial');
 });
 
-test('claim and name', async ({ simulator, phone, captureScreen }) => {
+test('shows the claim and naming steps', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   const hub = await simulator.createHub();
   await phone.signIn(OWNER_EMAIL, { pushPermission: 'undetermined' });
   await pickHub(phone, hub);
@@ -76,19 +83,18 @@ test('claim and name', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('setup-notifications');
 });
 
-test('join a home', async ({ phone, captureScreen }) => {
+test('shows Join a home and its error', async ({ phone, captureScreen }) => {
   await phone.signIn();
   await phone.tapButton('Join a home');
   await expect(phone.getButton('Join home')).toBeVisible();
   await captureScreen('setup-join');
 
-  await fillField(phone, 'Invitation code', WRONG_CODE);
-  await phone.tapButton('Join home');
+  await phone.submitField('Invitation code', WRONG_CODE, 'Join home');
   await expect(phone.getText(/wrong or has expired/)).toBeVisible();
   await captureScreen('setup-join-rejected');
 });
 
-test('several homes', async ({ simulator, phone, captureScreen }) => {
+test('shows several homes', async ({ simulator, phone, captureScreen }) => {
   const longName = 'The old farmhouse at the far end of Willow Creek Road 🏡';
   await simulator.createHome();
   await simulator.createHome({

@@ -2,7 +2,11 @@ import { expect, test } from '../support/fixtures';
 import { getHourlyChart, tapBar } from '../support/steps/charts';
 import { captureLoadingAndError } from '../support/steps/queryStates';
 
-test('usage', async ({ simulator, phone, captureScreen }) => {
+test('shows usage online and offline', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await simulator.createHome({ usageDays: 100, events: true });
   await phone.signIn();
   await phone.openTab('Usage');
@@ -17,13 +21,13 @@ test('usage', async ({ simulator, phone, captureScreen }) => {
   await captureScreen('usage-offline');
 });
 
-test('usage in liters, with gaps', async ({
+test('shows usage in liters, with gaps', async ({
   simulator,
   phone,
   captureScreen,
 }) => {
-  const hub = await simulator.createHome({ usageDays: 40 });
-  await simulator.send('PATCH', '/me', { units: 'L' }, hub.accounts[0]?.token);
+  await simulator.createHome({ usageDays: 40 });
+  await simulator.setOwnerUnits('L');
   await phone.signIn();
   await phone.openTab('Usage');
   await tapBar(getHourlyChart(phone), 7);
@@ -31,14 +35,14 @@ test('usage in liters, with gaps', async ({
   await captureScreen('usage-liters');
 });
 
-test('usage without data', async ({
+test('shows the loading, error and empty states', async ({
   simulator,
   phone,
   page,
   captureScreen,
 }) => {
   await simulator.createHome({ devices: [] });
-  await page.route('**/usage?*', () => {});
+  await phone.holdRequests('**/usage?*');
   await phone.signIn();
   await phone.openTab('Usage');
   await captureLoadingAndError(phone, captureScreen, 'usage');

@@ -1,10 +1,9 @@
 import { expect, OWNER_EMAIL, test } from '../support/fixtures';
+import { ON_MOBILE_DATA } from '../support/steps/routes';
 import {
-  getField,
   getRow,
   openSettings,
   startAtSettings,
-  submitField,
   tapRow,
 } from '../support/steps/settings';
 
@@ -14,7 +13,7 @@ const irrigationSchedule = [
   { weekdays: [0, 6], startTime: '23:30', durationMinutes: 60 },
 ];
 
-test('valve settings', async ({ simulator, phone, captureScreen }) => {
+test('shows valve settings', async ({ simulator, phone, captureScreen }) => {
   await startAtSettings(simulator, phone, ['Valve'], {
     settings: { irrigationSchedule },
   });
@@ -32,28 +31,27 @@ test('valve settings', async ({ simulator, phone, captureScreen }) => {
   await phone.tapButton('Keep it on');
 
   await tapRow(phone, '8 hours', 'radio');
-  await submitField(phone, 'Maximum flow rate', '25');
+  await phone.submitField('Maximum flow rate', '25');
   await expect(phone.getButton('Resume now')).toBeVisible();
   await captureScreen('valve-settings-paused-invalid');
 
-  await getField(phone, 'Maximum flow rate').fill('10');
+  await phone.fillField('Maximum flow rate', '10');
   await phone.setNetwork('none');
   await expect(phone.getButton('Resume now')).toBeDisabled();
   await captureScreen('valve-settings-offline');
 });
 
-test('valve settings in liters, without a valve', async ({
+test('shows valve settings in liters, without a valve', async ({
   simulator,
   phone,
   captureScreen,
 }) => {
-  const { token } = await simulator.createAccount(OWNER_EMAIL);
-  await simulator.send('PATCH', '/me', { units: 'L' }, token);
+  await simulator.setOwnerUnits('L');
   await startAtSettings(simulator, phone, ['Valve'], {
     devices: [],
     settings: { protectMode: false },
   });
-  await expect(getField(phone, 'Maximum flow rate')).toHaveValue('37.9');
+  await expect(phone.getField('Maximum flow rate')).toHaveValue('37.9');
   await captureScreen('valve-settings-no-valve-liters');
 
   await tapRow(phone, 'Irrigation schedule');
@@ -61,14 +59,14 @@ test('valve settings in liters, without a valve', async ({
   await captureScreen('irrigation-empty');
 });
 
-test('valve settings before any state', async ({
+test('shows valve settings before any state', async ({
   simulator,
   phone,
   captureScreen,
 }) => {
   await simulator.createHome();
-  await phone.page.route('**/state', () => {});
-  await phone.signIn(OWNER_EMAIL, { network: 'cellular' });
+  await phone.holdRequests('**/state');
+  await phone.signIn(OWNER_EMAIL, ON_MOBILE_DATA);
   await openSettings(phone, 'Valve');
   await expect(phone.page.getByRole('progressbar')).toBeVisible();
   await captureScreen('valve-settings-loading');
@@ -78,7 +76,11 @@ test('valve settings before any state', async ({
   await captureScreen('valve-settings-error');
 });
 
-test('irrigation schedule', async ({ simulator, phone, captureScreen }) => {
+test('shows irrigation schedule', async ({
+  simulator,
+  phone,
+  captureScreen,
+}) => {
   await startAtSettings(simulator, phone, ['Valve', 'Irrigation schedule'], {
     settings: { irrigationSchedule },
   });
@@ -91,7 +93,7 @@ test('irrigation schedule', async ({ simulator, phone, captureScreen }) => {
   await phone.tapButton('Cancel');
 
   await phone.tapButton('Add a watering time');
-  await submitField(phone, 'Start time', 'dawn');
+  await phone.submitField('Start time', 'dawn');
   await expect(phone.getText('Pick at least one day.')).toBeVisible();
   await captureScreen('irrigation-invalid');
 });

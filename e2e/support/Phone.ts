@@ -27,11 +27,9 @@ export class Phone {
 
   /** Completes the Sign in form and waits until the app leaves it. */
   async submitSignIn(email = OWNER_EMAIL, password = PASSWORD) {
-    const submitButton = this.getButton('Sign in');
-    await this.page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-    await this.page.getByLabel('Password', { exact: true }).fill(password);
-    await submitButton.click();
-    await expect(submitButton).toBeHidden();
+    await this.fillField('E-mail', email);
+    await this.submitField('Password', password, 'Sign in');
+    await expect(this.getButton('Sign in')).toBeHidden();
   }
 
   /** Launches the app and signs in. */
@@ -52,6 +50,37 @@ export class Phone {
 
   tapButton(name: string | RegExp) {
     return this.getButton(name).click();
+  }
+
+  /** Taps a button of the open sheet, whose label the screen behind it may share. */
+  tapSheetButton(name: string) {
+    return this.page
+      .getByRole('dialog')
+      .getByRole('button', { name, exact: true })
+      .click();
+  }
+
+  getField(label: string) {
+    return this.page.getByRole('textbox', { name: label, exact: true });
+  }
+
+  fillField(label: string, text: string) {
+    return this.getField(label).fill(text);
+  }
+
+  /** Types `text` into the field with `label`, then taps `buttonName`. */
+  async submitField(label: string, text: string, buttonName = 'Save') {
+    await this.fillField(label, text);
+    await this.tapButton(buttonName);
+  }
+
+  /** Leaves every request that matches `urlPattern` without a response. */
+  holdRequests(urlPattern: string) {
+    return this.page.route(urlPattern, () => undefined);
+  }
+
+  readStorage() {
+    return this.page.evaluate(() => JSON.stringify(localStorage));
   }
 
   openTab(name: TabName) {

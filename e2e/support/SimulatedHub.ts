@@ -1,6 +1,10 @@
 import type { DeviceType, Session } from '../../frontend/src/api/types';
 import type { Simulator } from './Simulator';
-import type { DevicePatch, HubFaults, HubView } from './simulatorTypes';
+import type {
+  DevicePatch,
+  HubFaults,
+  HubView,
+} from '../../backend/dev/server/control/routeTypes';
 
 /** One hub's hardware. Each method returns after the server has the effect. */
 export class SimulatedHub {
@@ -8,7 +12,7 @@ export class SimulatedHub {
   readonly serial: string;
   readonly claimCode: string;
   /** The owner first. */
-  readonly accounts: Session[];
+  private readonly accounts: Session[];
 
   constructor(
     private readonly simulator: Simulator,
@@ -32,7 +36,7 @@ export class SimulatedHub {
     return (await this.send('GET', '')).state;
   }
 
-  async getDeviceId(name: string) {
+  private async getDeviceId(name: string) {
     const { devices } = await this.send('GET', '');
     const device = devices.find((candidate) => candidate.name === name);
     if (!device) throw new Error(`device not found: name=${name}`);

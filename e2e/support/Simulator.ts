@@ -1,15 +1,16 @@
-import type { Session } from '../../frontend/src/api/types';
+import type { Session, Units } from '../../frontend/src/api/types';
 import { SimulatedHub } from './SimulatedHub';
 import type {
   HubSpec,
   HubView,
   RecordedMail,
   RecordedPush,
-} from './simulatorTypes';
+} from '../../backend/dev/server/control/routeTypes';
 
 export const OWNER_EMAIL = 'owner@example.com';
 export const MEMBER_EMAIL = 'member@example.com';
 export const PASSWORD = 'mainstay-dev';
+export const NEW_PASSWORD = 'a new password';
 
 const DEFAULT_HOME: HubSpec = {
   owner: OWNER_EMAIL,
@@ -63,6 +64,24 @@ export class Simulator {
   /** Registers `email` with PASSWORD, or signs it in if it is registered. */
   createAccount(email: string) {
     return this.send<Session>('POST', '/dev/accounts', { email });
+  }
+
+  /** Calls a route of the server's API in a new session of OWNER_EMAIL. */
+  private async sendAsOwner(method: string, path: string, body: object) {
+    const { token } = await this.createAccount(OWNER_EMAIL);
+    await this.send(method, path, body, token);
+  }
+
+  setOwnerUnits(units: Units) {
+    return this.sendAsOwner('PATCH', '/me', { units });
+  }
+
+  /** Changes the owner's password, which revokes the owner's sessions on every phone. */
+  revokeOwnerSessions() {
+    return this.sendAsOwner('PUT', '/me/password', {
+      currentPassword: PASSWORD,
+      newPassword: NEW_PASSWORD,
+    });
   }
 
   async advanceClock({ hours = 0, minutes = 0, seconds = 0 }) {

@@ -14,7 +14,7 @@ import { startAppServer, startDevServer } from './servers';
 import { Simulator } from './Simulator';
 
 export { expect };
-export { MEMBER_EMAIL, OWNER_EMAIL, PASSWORD } from './Simulator';
+export { MEMBER_EMAIL, NEW_PASSWORD, OWNER_EMAIL, PASSWORD } from './Simulator';
 
 export type Options = { screenshotDirectory?: string };
 

@@ -9,7 +9,7 @@ import sirv from 'sirv';
 const ROOT_DIRECTORY = join(__dirname, '../..');
 
 /** Monday, May 24, 2027, 9:41 AM in America/Los_Angeles, the default zone of a test's home. */
-export const START_TIME = '2027-05-24T16:41:00Z';
+const START_TIME = '2027-05-24T16:41:00Z';
 
 type RunningServer = { url: string; stop: () => Promise<unknown> };
 

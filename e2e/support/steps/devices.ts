@@ -1,5 +1,5 @@
 import type { Phone } from '../Phone';
-import type { DeviceSpec } from '../simulatorTypes';
+import type { DeviceSpec } from '../../../backend/dev/server/control/routeTypes';
 
 /** A valve and as many detectors as make `deviceCount` devices. */
 export function buildDeviceSpecs(deviceCount: number): DeviceSpec[] {

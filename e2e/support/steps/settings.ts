@@ -1,6 +1,8 @@
 import type { Phone } from '../Phone';
 import type { Simulator } from '../Simulator';
-import type { HubSpec } from '../simulatorTypes';
+import type { HubSpec } from '../../../backend/dev/server/control/routeTypes';
+
+type RowRole = 'button' | 'checkbox' | 'radio' | 'switch';
 
 /** Opens the Settings tab, then each row whose title is in `titles`. */
 export async function openSettings(phone: Phone, ...titles: string[]) {
@@ -27,23 +29,11 @@ export function getRow(phone: Phone, title: string, role: RowRole = 'button') {
   });
 }
 
-type RowRole = 'button' | 'checkbox' | 'radio' | 'switch';
-
 export function tapRow(phone: Phone, title: string, role?: RowRole) {
   return getRow(phone, title, role).click();
 }
 
-export function getField(phone: Phone, label: string) {
-  return phone.page.getByRole('textbox', { name: label, exact: true });
-}
-
-/** Types `text` into the field with `label`, then taps `buttonName`. */
-export async function submitField(
-  phone: Phone,
-  label: string,
-  text: string,
-  buttonName = 'Save',
-) {
-  await getField(phone, label).fill(text);
-  await phone.tapButton(buttonName);
+export async function switchHome(phone: Phone, name: string) {
+  await phone.tapButton('More options');
+  await tapRow(phone, name, 'radio');
 }

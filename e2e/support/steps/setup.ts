@@ -6,19 +6,11 @@ import { PASSWORD, type Simulator } from '../Simulator';
 
 export const WRONG_CODE = '22222222';
 
-export function fillField(phone: Phone, label: string, text: string) {
-  return phone.page
-    .getByLabel(label, { exact: true })
-    .filter({ visible: true })
-    .fill(text);
-}
-
 /** Completes the Create account form, starting from Sign in. */
 export async function submitRegistration(phone: Phone, email: string) {
   await phone.page.getByRole('radio', { name: 'Create account' }).click();
-  await fillField(phone, 'E-mail', email);
-  await fillField(phone, 'Password', PASSWORD);
-  await phone.tapButton('Create account');
+  await phone.fillField('E-mail', email);
+  await phone.submitField('Password', PASSWORD, 'Create account');
 }
 
 /** Scans for `hub` and picks it, starting from the first step of Hub Setup. */
@@ -28,15 +20,14 @@ export async function pickHub(phone: Phone, hub: SimulatedHub) {
 }
 
 export async function submitClaimCode(phone: Phone, code: string) {
-  await fillField(phone, 'Claim code', code);
+  await phone.fillField('Claim code', code);
   const response = phone.page.waitForResponse('**/hubs/claim');
   await phone.tapButton('Continue');
   await response;
 }
 
 export async function submitHomeName(phone: Phone, name: string) {
-  await fillField(phone, 'Home name', name);
-  await phone.tapButton('Finish');
+  await phone.submitField('Home name', name, 'Finish');
 }
 
 /** Waits for a mail with a code to `email`, and returns the latest one. */

@@ -3,17 +3,9 @@ import type { Phone } from '../Phone';
 import type { SimulatedHub } from '../SimulatedHub';
 import type { Simulator } from '../Simulator';
 
-/** Taps a button of the open sheet, whose label the screen behind it may share. */
-export function tapSheetButton(phone: Phone, name: string) {
-  return phone.page
-    .getByRole('dialog')
-    .getByRole('button', { name, exact: true })
-    .click();
-}
-
 export async function closeValve(phone: Phone) {
   await phone.tapButton('Close valve');
-  await tapSheetButton(phone, 'Close valve');
+  await phone.tapSheetButton('Close valve');
 }
 
 /** Wets the laundry room's detector and gives the valve time to close. */

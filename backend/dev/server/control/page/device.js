@@ -1,3 +1,5 @@
+/** @import { DevicePatch, DeviceView, HubView } from '../routeTypes' */
+/** @import { SendRequest } from './requests.js' */
 import {
   createNumberField,
   createRow,
@@ -6,39 +8,49 @@ import {
   formatLabel,
 } from './elements.js';
 
-const readingLabels = {
-  battery: 'Battery %',
-  saltPercent: 'Salt %',
-  temperatureF: '°F',
-};
+const READINGS = /** @type {const} */ ([
+  ['battery', 'Battery %'],
+  ['saltPercent', 'Salt %'],
+  ['temperatureF', '°F'],
+]);
 
+/**
+ * @param {HubView} hub
+ * @param {DeviceView} device
+ * @param {SendRequest} send
+ */
 export function renderDevice(hub, device, send) {
-  const update = (patch) => send('PATCH', `/devices/${device.id}`, patch);
-  const toggleStatus = (status) =>
+  /** @param {DevicePatch} patch */
+  const updateDevice = (patch) => send('PATCH', `/devices/${device.id}`, patch);
+  /** @param {'offline' | 'fault'} status */
+  const createStatusToggle = (status) =>
     createToggle(formatLabel(status), device.status === status, (isOn) =>
-      update({ status: isOn ? status : 'ok' }),
+      updateDevice({ status: isOn ? status : 'ok' }),
     );
-  const { status } = hub.state.devices.find(({ id }) => id === device.id);
+  const { status } =
+    hub.state.devices.find(({ id }) => id === device.id) ?? device;
   const cycle = hub.state.cycles.find(({ deviceId }) => deviceId === device.id);
 
   return createRow(
     [`${device.name} `, createText(`badge ${status}`, status)],
     device.type === 'leak_detector' &&
-      createToggle('Wet', device.wet, (wet) => update({ wet })),
+      createToggle('Wet', device.wet, (wet) => updateDevice({ wet })),
     ['valve', 'softener', 'filter'].includes(device.type) &&
-      createToggle('Stalled', device.stalled, (stalled) => update({ stalled })),
-    toggleStatus('offline'),
-    toggleStatus('fault'),
-    Object.entries(readingLabels)
-      .filter(([field]) => device[field] !== null)
-      .map(([field, label]) =>
-        createNumberField(label, device[field], (value) =>
-          update({ [field]: value }),
-        ),
+      createToggle('Stalled', device.stalled, (stalled) =>
+        updateDevice({ stalled }),
       ),
+    createStatusToggle('offline'),
+    createStatusToggle('fault'),
+    READINGS.map(
+      ([field, label]) =>
+        device[field] !== null &&
+        createNumberField(label, device[field], (value) =>
+          updateDevice({ [field]: value }),
+        ),
+    ),
     device.type === 'valve' &&
       createNumberField('Travel s', device.travelSeconds, (travelSeconds) =>
-        update({ travelSeconds }),
+        updateDevice({ travelSeconds }),
       ),
     cycle &&
       createText(

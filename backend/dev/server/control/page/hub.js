@@ -1,3 +1,5 @@
+/** @import { HubView } from '../routeTypes' */
+/** @import { SendRequest } from './requests.js' */
 import { renderDevice } from './device.js';
 import {
   createButton,
@@ -9,23 +11,28 @@ import {
   formatLabel,
 } from './elements.js';
 
-const deviceTypes = [
+const DEVICE_TYPES = [
   'valve',
   'leak_detector',
   'softener',
   'filter',
   'pump_controller',
 ];
-const flowPresets = { Off: 0, Drip: 0.05, Shower: 2.1, 'Burst pipe': 14 };
-const faultLabels = {
-  unplugged: 'Unplugged',
-  internetCut: 'No internet',
-  refusesLocal: 'Refuse local',
-  hangsLocal: 'Hang local',
-  ignoresCommands: 'Ignore commands',
-};
+const FLOW_PRESETS_GPM = { Off: 0, Drip: 0.05, Shower: 2.1, 'Burst pipe': 14 };
+const FAULTS = /** @type {const} */ ([
+  ['unplugged', 'Unplugged'],
+  ['internetCut', 'No internet'],
+  ['refusesLocal', 'Refuse local'],
+  ['hangsLocal', 'Hang local'],
+  ['ignoresCommands', 'Ignore commands'],
+]);
 
+/**
+ * @param {HubView} hub
+ * @param {SendRequest} sendRequest
+ */
 export function renderHub(hub, sendRequest) {
+  /** @type {SendRequest} */
   const send = (method, path, body) =>
     sendRequest(method, `hubs/${hub.hubId}${path}`, body);
   return createElement(
@@ -41,12 +48,12 @@ export function renderHub(hub, sendRequest) {
       ),
       createText('muted', `${hub.address} · claim code ${hub.claimCode}`),
     ),
-    renderFigures(hub.state),
+    renderReadings(hub.state),
     renderFlowControls(hub.flow, send),
     renderFaults(hub.faults, send),
     createRow(
       'Press a pairing button',
-      deviceTypes.map((type) =>
+      DEVICE_TYPES.map((type) =>
         createButton(formatLabel(type), () =>
           send('POST', '/pairing-button', { type }),
         ),
@@ -66,10 +73,12 @@ export function renderHub(hub, sendRequest) {
   );
 }
 
-function renderFigures({ flowGpm, valve, settings, pairing }) {
-  const limits = `${settings.maxFlowGpm} gpm, ${settings.maxDurationMin} min`;
-  const figures = [
-    ['Flow', `${flowGpm.toFixed(2)} gpm`],
+/** @param {HubView['state']} state */
+function renderReadings({ flowGpm, valve, settings, pairing }) {
+  const limits = `${settings?.maxFlowGpm} gpm, ${settings?.maxDurationMin} min`;
+  /** @type {[label: string, value: string, className?: string][]} */
+  const readings = [
+    ['Flow', `${flowGpm?.toFixed(2)} gpm`],
     [
       valve?.closeReason
         ? `Valve · ${formatLabel(valve.closeReason)}`
@@ -78,15 +87,15 @@ function renderFigures({ flowGpm, valve, settings, pairing }) {
       valve?.position,
     ],
     [
-      settings.awayMode ? 'Protect Mode · Away' : 'Protect Mode',
-      settings.protectMode ? limits : 'Off',
+      settings?.awayMode ? 'Protect Mode · Away' : 'Protect Mode',
+      settings?.protectMode ? limits : 'Off',
     ],
     ['Pairing', formatLabel(pairing?.state ?? 'idle')],
   ];
   return createElement(
     'div',
     { className: 'figures' },
-    figures.map(([label, value, className = '']) =>
+    readings.map(([label, value, className = '']) =>
       createElement(
         'div',
         {},
@@ -97,8 +106,13 @@ function renderFigures({ flowGpm, valve, settings, pairing }) {
   );
 }
 
+/**
+ * @param {HubView['flow']} flow
+ * @param {SendRequest} send
+ */
 function renderFlowControls(flow, send) {
   const isFixed = flow.kind !== 'household' && flow.kind !== 'trace';
+  /** @param {number} gpm */
   const setRate = (gpm) => send('PUT', '/flow', { gpm });
   const replayTrace = () => {
     const path = prompt('Path of a trace (timestamp,gallons; .csv or .csv.gz)');
@@ -109,18 +123,22 @@ function renderFlowControls(flow, send) {
     createToggle('Household', flow.kind === 'household', () =>
       send('PUT', '/flow', { kind: 'household', seed: 1 }),
     ),
-    Object.entries(flowPresets).map(([label, gpm]) =>
+    Object.entries(FLOW_PRESETS_GPM).map(([label, gpm]) =>
       createToggle(label, isFixed && flow.gpm === gpm, () => setRate(gpm)),
     ),
     createToggle('Replay trace…', flow.kind === 'trace', replayTrace),
-    createNumberField('gpm', isFixed ? flow.gpm : '', setRate),
+    createNumberField('gpm', isFixed ? (flow.gpm ?? 0) : '', setRate),
   );
 }
 
+/**
+ * @param {HubView['faults']} faults
+ * @param {SendRequest} send
+ */
 function renderFaults(faults, send) {
   return createRow(
     'Faults',
-    Object.entries(faultLabels).map(([field, label]) =>
+    FAULTS.map(([field, label]) =>
       createToggle(label, faults[field], (isOn) =>
         send('PATCH', '/faults', { [field]: isOn }),
       ),

@@ -1,7 +1,12 @@
+/** @import { RecordedMail, RecordedPush } from '../routeTypes' */
 import { createElement, createText, formatTime } from './elements.js';
 
-const maxMessageCount = 20;
+const MAX_MESSAGE_COUNT = 20;
 
+/**
+ * @param {RecordedPush[]} pushes
+ * @param {RecordedMail[]} mails
+ */
 export function renderInbox(pushes, mails) {
   return [
     renderMessages(
@@ -19,6 +24,13 @@ export function renderInbox(pushes, mails) {
   ];
 }
 
+/**
+ * @template Message
+ * @param {string} title
+ * @param {Message[]} messages
+ * @param {(message: Message) => HTMLElement} renderMessage
+ * @param {string} emptyText
+ */
 function renderMessages(title, messages, renderMessage, emptyText) {
   return createElement(
     'section',
@@ -30,10 +42,11 @@ function renderMessages(title, messages, renderMessage, emptyText) {
       createText('muted', String(messages.length)),
     ),
     messages.length === 0 && createText('muted', emptyText),
-    messages.slice(-maxMessageCount).toReversed().map(renderMessage),
+    messages.slice(-MAX_MESSAGE_COUNT).toReversed().map(renderMessage),
   );
 }
 
+/** @param {RecordedPush} push */
 function renderPush(push) {
   return createElement(
     'div',
@@ -48,6 +61,7 @@ function renderPush(push) {
   );
 }
 
+/** @param {RecordedMail} mail */
 function renderMail(mail) {
   return createElement(
     'div',

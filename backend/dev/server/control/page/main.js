@@ -1,35 +1,35 @@
+/** @import { HubView } from '../routeTypes' */
+/** @import { SendRequest } from './requests.js' */
 import {
   createButton,
   createElement,
   createToggle,
   formatTime,
+  getElement,
 } from './elements.js';
 import { renderHub } from './hub.js';
 import { renderInbox } from './inbox.js';
+import { fetchJson } from './requests.js';
 
-const refreshIntervalMs = 1000;
-const advanceSeconds = {
+const REFRESH_INTERVAL_MS = 1000;
+const ADVANCE_SECONDS = {
   '+30 s': 30,
   '+5 min': 300,
   '+1 h': 3600,
   '+1 day': 86400,
 };
-const errorElement = document.getElementById('error');
+const errorElement = getElement('error');
 const clockElement = createElement('strong', {});
+/** @type {Map<string, string>} */
 const renderedHtmlById = new Map();
 
-async function fetchJson(path, options) {
-  const response = await fetch(path, options);
-  const body = await response.json();
-  if (!response.ok) throw new Error(body.message);
-  return body;
-}
-
+/** @param {Error} error */
 function showError(error) {
   errorElement.textContent = error.message;
   errorElement.hidden = false;
 }
 
+/** @type {SendRequest} */
 async function sendRequest(method, path, body) {
   errorElement.hidden = true;
   document.body.ariaBusy = 'true';
@@ -40,9 +40,14 @@ async function sendRequest(method, path, body) {
   await refreshPage(true);
 }
 
-/** A periodic refresh leaves a region alone if it is unchanged or one of its fields has the focus. */
+/**
+ * A periodic refresh skips a region that is unchanged or contains the focused input.
+ * @param {string} id
+ * @param {HTMLElement[]} children
+ * @param {boolean} isForced
+ */
 function updateRegion(id, children, isForced) {
-  const region = document.getElementById(id);
+  const region = getElement(id);
   const html = children.map((child) => child.outerHTML).join('');
   if (
     isForced ||
@@ -53,9 +58,10 @@ function updateRegion(id, children, isForced) {
   }
 }
 
+/** @param {{ running: boolean }} server */
 function renderToolbar(server) {
   return [
-    ...Object.entries(advanceSeconds).map(([label, seconds]) =>
+    ...Object.entries(ADVANCE_SECONDS).map(([label, seconds]) =>
       createButton(label, () =>
         sendRequest('POST', 'clock/advance', { seconds }),
       ),
@@ -67,6 +73,7 @@ function renderToolbar(server) {
   ];
 }
 
+/** @param {boolean} isForced */
 async function refreshPage(isForced) {
   const [{ now }, server, { hubs }, { pushes }, { mails }] = await Promise.all(
     ['clock', 'server', 'hubs', 'pushes', 'mails'].map((path) =>
@@ -77,12 +84,12 @@ async function refreshPage(isForced) {
   updateRegion('toolbar', renderToolbar(server), isForced);
   updateRegion(
     'hubs',
-    hubs.map((hub) => renderHub(hub, sendRequest)),
+    hubs.map((/** @type {HubView} */ hub) => renderHub(hub, sendRequest)),
     isForced,
   );
   updateRegion('inbox', renderInbox(pushes, mails), isForced);
 }
 
-document.getElementById('toolbar').before(clockElement);
+getElement('toolbar').before(clockElement);
 await refreshPage(true).catch(showError);
-setInterval(() => refreshPage(false).catch(showError), refreshIntervalMs);
+setInterval(() => refreshPage(false).catch(showError), REFRESH_INTERVAL_MS);

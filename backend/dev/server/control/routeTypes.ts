@@ -1,10 +1,17 @@
+// The JSON of the control routes, for the control page and the browser tests.
 import type {
   DeviceType,
   ReportedState,
   Session,
   Settings,
-} from '../../frontend/src/api/types';
-import type { PushData } from '../../frontend/src/services/types';
+} from '../../../../frontend/src/api/types';
+import type { PushData } from '../../../../frontend/src/services/types';
+
+export type FlowConfig = {
+  kind?: 'fixed' | 'household' | 'trace';
+  gpm?: number;
+  seed?: number;
+};
 
 export type DeviceSpec = { type: DeviceType; name?: string };
 
@@ -17,7 +24,7 @@ export type HubSpec = {
   remoteEnabled?: boolean;
   devices?: DeviceSpec[];
   settings?: Partial<Settings>;
-  flow?: { kind?: 'fixed' | 'household'; gpm?: number; seed?: number };
+  flow?: FlowConfig;
   usageDays?: number;
   events?: boolean;
 };
@@ -27,7 +34,10 @@ export type HubView = {
   serial: string;
   claimCode: string;
   address: string;
-  devices: { id: string; name: string }[];
+  claimed: boolean;
+  faults: Required<HubFaults>;
+  flow: FlowConfig;
+  devices: DeviceView[];
   state: ReportedState;
   /** The owner first. Present only in the response that creates the hub. */
   accounts?: Session[];
@@ -52,12 +62,15 @@ export type DevicePatch = {
   travelSeconds?: number;
 };
 
+export type DeviceView = Required<DevicePatch & DeviceSpec> & { id: string };
+
 export type RecordedPush = {
   token: string;
   title: string;
   body: string;
   critical: boolean;
   data: PushData;
+  sentAt: string;
 };
 
 export type RecordedMail = {
@@ -66,4 +79,5 @@ export type RecordedMail = {
   text: string;
   html: string;
   code?: string;
+  sentAt: string;
 };
