@@ -14,8 +14,8 @@ type Client struct {
 	header http.Header
 }
 
-// Anonymous returns a Client without a token.
-func (s *Server) Anonymous() Client {
+// NewAnonymousClient returns a Client without a token.
+func (s *Server) NewAnonymousClient() Client {
 	return s.NewClient("")
 }
 
@@ -24,8 +24,8 @@ func (s *Server) NewClient(token string) Client {
 	return Client{Token: token, server: s, header: http.Header{}}
 }
 
-// Via returns a Client that sends the same token to another replica.
-func (c Client) Via(replica *Server) Client {
+// WithReplica returns a Client that sends the same token to another replica.
+func (c Client) WithReplica(replica *Server) Client {
 	c.server = replica
 	return c
 }
@@ -66,13 +66,13 @@ func (c Client) Delete(path string) Response {
 // not conform to the OpenAPI file.
 func (c Client) Send(method, path string, body any) Response {
 	response := Response{t: c.server.t, request: method + " " + path}
-	if err := c.exchange(method, path, body, &response); err != nil {
+	if err := c.sendRequest(method, path, body, &response); err != nil {
 		c.server.t.Errorf("%s: %v", response.request, err)
 	}
 	return response
 }
 
-func (c Client) exchange(method, path string, body any, response *Response) error {
+func (c Client) sendRequest(method, path string, body any, response *Response) error {
 	encodedBody, err := encodeBody(body)
 	if err != nil {
 		return err

@@ -48,7 +48,7 @@ func (s *Server) Login(email string) *User {
 
 func (s *Server) createSession(path, email string) *User {
 	s.t.Helper()
-	session := Decode[api.Session](s.Anonymous().Post(path, api.Credentials{Email: email, Password: Password}))
+	session := Decode[api.Session](s.NewAnonymousClient().Post(path, api.Credentials{Email: email, Password: Password}))
 	return &User{Client: s.NewClient(session.Token), ID: session.User.ID, Email: session.User.Email}
 }
 
@@ -71,7 +71,7 @@ func (s *Server) CreateHome() *Home {
 // GetMailedCode returns the invitation or reset code in the latest mail to email.
 func (s *Server) GetMailedCode(email string) string {
 	s.t.Helper()
-	mails := s.MailsTo(email)
+	mails := s.ListMailsTo(email)
 	if len(mails) == 0 {
 		s.t.Fatalf("expected a mail to %s, actual none", email)
 	}
@@ -91,15 +91,15 @@ func (u *User) RegisterPushToken(token string) {
 	u.Post("/me/push-tokens", api.PushTokenRegistration{Token: token, Platform: api.PlatformIos}).ExpectStatus(http.StatusNoContent)
 }
 
-// Path returns `/hubs/{id}` followed by suffix.
-func (h *Home) Path(suffix string) string {
+// GetPath returns `/hubs/{id}` followed by suffix.
+func (h *Home) GetPath(suffix string) string {
 	return "/hubs/" + h.Hub.ID.String() + suffix
 }
 
-// Invite invites email and returns the mailed code.
-func (h *Home) Invite(email string) string {
+// InviteUser invites email and returns the mailed code.
+func (h *Home) InviteUser(email string) string {
 	h.Owner.server.t.Helper()
-	h.Owner.Post(h.Path("/members"), api.InvitationRequest{Email: email}).ExpectStatus(http.StatusCreated)
+	h.Owner.Post(h.GetPath("/members"), api.InvitationRequest{Email: email}).ExpectStatus(http.StatusCreated)
 	return h.Owner.server.GetMailedCode(email)
 }
 
@@ -107,12 +107,12 @@ func (h *Home) Invite(email string) string {
 func (h *Home) AddMember(email string) *User {
 	h.Owner.server.t.Helper()
 	member := h.Owner.server.RegisterUser(email)
-	member.Post("/invitations/accept", api.InvitationAcceptance{Code: h.Invite(email)}).ExpectStatus(http.StatusOK)
+	member.Post("/invitations/accept", api.InvitationAcceptance{Code: h.InviteUser(email)}).ExpectStatus(http.StatusOK)
 	return member
 }
 
 // GetMemberPath returns the path of user's membership.
 func (h *Home) GetMemberPath(user *User) string {
 	h.Owner.server.t.Helper()
-	return h.Path("/members/" + Decode[api.LocalAccess](user.Get(h.Path("/local-access"))).MemberID.String())
+	return h.GetPath("/members/" + Decode[api.LocalAccess](user.Get(h.GetPath("/local-access"))).MemberID.String())
 }

@@ -70,17 +70,17 @@ func Start(t *testing.T, options ...Option) *Server {
 // StartReplica runs another server on the same database, clock and senders.
 func (d *deployment) StartReplica() *Server {
 	server := &Server{deployment: d}
-	server.start()
+	server.startServing()
 	return server
 }
 
 // Restart discards everything that the replica holds in memory. Its clients follow it to its new URL.
 func (s *Server) Restart() {
 	s.stop()
-	s.start()
+	s.startServing()
 }
 
-func (s *Server) start() {
+func (s *Server) startServing() {
 	s.Pool = dbtest.CreatePool(s.t, s.DatabaseURL)
 	s.Metrics = metrics.NewRegistry(s.Pool)
 	dependencies := service.Dependencies{
@@ -119,17 +119,17 @@ func (d *deployment) Now() time.Time {
 	return StartTime.Add(time.Duration(d.elapsed.Load()))
 }
 
-// Jump moves the clock and runs no job, as if the server had been down.
-func (d *deployment) Jump(duration time.Duration) {
+// JumpClock moves the clock and runs no job, as if the server had been down.
+func (d *deployment) JumpClock(duration time.Duration) {
 	d.elapsed.Add(int64(duration))
 }
 
-// Advance moves the clock, running the due jobs at the start, every minute and at the end.
-func (s *Server) Advance(duration time.Duration) {
+// AdvanceClock moves the clock, running the due jobs at the start, every minute and at the end.
+func (s *Server) AdvanceClock(duration time.Duration) {
 	s.t.Helper()
 	s.DrainOutbox()
 	for remaining := duration; remaining > 0; remaining -= jobInterval {
-		s.Jump(min(remaining, jobInterval))
+		s.JumpClock(min(remaining, jobInterval))
 		s.DrainOutbox()
 	}
 }
@@ -142,21 +142,21 @@ func (s *Server) DrainOutbox() {
 	}
 }
 
-// Pushes drains the outbox and returns every push sent so far, oldest first.
-func (s *Server) Pushes() []devpush.Record {
+// ListPushes drains the outbox and returns every push sent so far, oldest first.
+func (s *Server) ListPushes() []devpush.Record {
 	s.t.Helper()
 	s.DrainOutbox()
 	return s.pushes.List("")
 }
 
-// Mails drains the outbox and returns every mail sent so far, oldest first.
-func (s *Server) Mails() []devmail.Record {
+// ListMails drains the outbox and returns every mail sent so far, oldest first.
+func (s *Server) ListMails() []devmail.Record {
 	s.t.Helper()
-	return s.MailsTo("")
+	return s.ListMailsTo("")
 }
 
-// MailsTo is Mails for one recipient.
-func (s *Server) MailsTo(email string) []devmail.Record {
+// ListMailsTo is ListMails for one recipient.
+func (s *Server) ListMailsTo(email string) []devmail.Record {
 	s.t.Helper()
 	s.DrainOutbox()
 	return s.mails.List(email)

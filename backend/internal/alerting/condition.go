@@ -6,7 +6,7 @@ import (
 )
 
 // Each reading raises its alert at or below the first value and clears it at or above the second,
-// so a reading that wavers around the limit raises one alert.
+// so a reading that oscillates around the limit raises one alert.
 const (
 	lowBatteryPercent, normalBatteryPercent = 20, 25
 	lowSaltPercent, normalSaltPercent       = 20, 30

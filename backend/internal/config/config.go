@@ -44,15 +44,15 @@ type Server struct {
 
 // LoadDatabase reads a Database from environment. Its error names the variable.
 func LoadDatabase(environment map[string]string) (Database, error) {
-	return load[Database](environment)
+	return loadSettings[Database](environment)
 }
 
 // LoadServer reads a Server from environment. Its error names every missing or invalid variable.
 func LoadServer(environment map[string]string) (Server, error) {
-	return load[Server](environment)
+	return loadSettings[Server](environment)
 }
 
-func load[T interface{ validate() error }](environment map[string]string) (T, error) {
+func loadSettings[T interface{ validate() error }](environment map[string]string) (T, error) {
 	config, err := env.ParseAsWithOptions[T](env.Options{Environment: environment})
 	aggregate, hasErrors := errors.AsType[env.AggregateError](err)
 	if !hasErrors {

@@ -21,7 +21,7 @@ func createEnvironment() map[string]string {
 	}
 }
 
-func loadWith(name, value string) (config.Server, error) {
+func loadWithVariable(name, value string) (config.Server, error) {
 	environment := createEnvironment()
 	environment[name] = value
 	return config.LoadServer(environment)
@@ -54,7 +54,7 @@ func TestLoadServer_NamesAnInvalidVariable(t *testing.T) {
 	} {
 		name, value, _ := strings.Cut(assignment, "=")
 
-		if _, err := loadWith(name, value); !strings.Contains(fmt.Sprint(err), name) {
+		if _, err := loadWithVariable(name, value); !strings.Contains(fmt.Sprint(err), name) {
 			t.Errorf("%s: expected the name in the error, actual %v", assignment, err)
 		}
 	}
@@ -62,7 +62,7 @@ func TestLoadServer_NamesAnInvalidVariable(t *testing.T) {
 
 func TestLoadServer_DoesNotQuoteASecret(t *testing.T) {
 	for name, value := range map[string]string{"JWT_SECRET": "hunter2", "DATABASE_URL": "postgres://mainstay:hunter2@127.0.0.1:port"} {
-		if _, err := loadWith(name, value); err == nil || strings.Contains(err.Error(), "hunter2") {
+		if _, err := loadWithVariable(name, value); err == nil || strings.Contains(err.Error(), "hunter2") {
 			t.Errorf("%s: expected an error without the value, actual %v", name, err)
 		}
 	}
@@ -74,7 +74,7 @@ func TestLoadServer_ParsesTrustedProxies(t *testing.T) {
 		"none":                  "",
 		"10.0.0.0/8, 192.0.2.7": "10.0.0.0/8 192.0.2.7/32",
 	} {
-		settings, err := loadWith("TRUSTED_PROXIES", value)
+		settings, err := loadWithVariable("TRUSTED_PROXIES", value)
 
 		var ranges []string
 		for _, addressRange := range settings.TrustedProxies.Ranges {

@@ -31,26 +31,26 @@ func (list *AddressList) UnmarshalText(text []byte) (err error) {
 // The errors of validate never quote a value, which may hold a secret.
 func (config Database) validate() error {
 	_, err := pgxpool.ParseConfig(config.DatabaseURL)
-	return require(err == nil, "DATABASE_URL", "a PostgreSQL connection string")
+	return requireSetting(err == nil, "DATABASE_URL", "a PostgreSQL connection string")
 }
 
 func (config Server) validate() error {
 	_, mailFromErr := mail.ParseAddress(config.MailFrom)
 	return errors.Join(
 		config.Database.validate(),
-		require(len(config.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET", fmt.Sprintf("%d bytes or more", minJWTSecretBytes)),
-		require(isHTTPURL(config.PushGatewayURL), "PUSH_GATEWAY_URL", "an http or https URL"),
-		require(config.SMTPPort > 0, "SMTP_PORT", "between 1 and 65535"),
-		require(config.SMTPTLS == TLSRequired || config.SMTPTLS == TLSNone, "SMTP_TLS", "required or none"),
-		require((config.SMTPUsername == "") == (config.SMTPPassword == ""), "SMTP_USERNAME", "set together with SMTP_PASSWORD"),
-		require(mailFromErr == nil, "MAIL_FROM", "an e-mail address"),
-		require(isListenAddress(config.ListenAddress), "LISTEN_ADDRESS", "host:port"),
-		require(config.MetricsAddress == "" || isListenAddress(config.MetricsAddress), "METRICS_ADDRESS", "host:port"),
-		require(config.MaxLongPolls > 0, "MAX_LONG_POLLS", "positive"),
+		requireSetting(len(config.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET", fmt.Sprintf("%d bytes or more", minJWTSecretBytes)),
+		requireSetting(isHTTPURL(config.PushGatewayURL), "PUSH_GATEWAY_URL", "an http or https URL"),
+		requireSetting(config.SMTPPort > 0, "SMTP_PORT", "between 1 and 65535"),
+		requireSetting(config.SMTPTLS == TLSRequired || config.SMTPTLS == TLSNone, "SMTP_TLS", "required or none"),
+		requireSetting((config.SMTPUsername == "") == (config.SMTPPassword == ""), "SMTP_USERNAME", "set together with SMTP_PASSWORD"),
+		requireSetting(mailFromErr == nil, "MAIL_FROM", "an e-mail address"),
+		requireSetting(isListenAddress(config.ListenAddress), "LISTEN_ADDRESS", "host:port"),
+		requireSetting(config.MetricsAddress == "" || isListenAddress(config.MetricsAddress), "METRICS_ADDRESS", "host:port"),
+		requireSetting(config.MaxLongPolls > 0, "MAX_LONG_POLLS", "positive"),
 	)
 }
 
-func require(isValid bool, name, requirement string) error {
+func requireSetting(isValid bool, name, requirement string) error {
 	if isValid {
 		return nil
 	}

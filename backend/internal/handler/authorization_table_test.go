@@ -2,7 +2,7 @@ package handler_test
 
 // statusByCaller holds the status that each kind of caller gets from one operation.
 type statusByCaller struct {
-	Anonymous, Stranger, Invitee, RemovedMember, Member, Owner, Hub, OtherHub int
+	Anonymous, NonMember, Invitee, RemovedMember, Member, Owner, Hub, OtherHub int
 }
 
 func allowEveryone(status int) statusByCaller {

@@ -14,28 +14,28 @@ import (
 
 // authorizationFixture is a home with one resource of each kind, and a caller of each kind.
 type authorizationFixture struct {
-	server                                   *servertest.Server
-	home, otherHome                          *servertest.Home
-	invitee, removedMember, member, stranger *servertest.User
-	placeholders                             *strings.Replacer
+	server                                    *servertest.Server
+	home, otherHome                           *servertest.Home
+	invitee, removedMember, member, nonMember *servertest.User
+	placeholders                              *strings.Replacer
 }
 
 func startAuthorizationFixture(t *testing.T) authorizationFixture {
 	server := servertest.Start(t)
-	home, stranger := server.CreateHome(), server.RegisterUser(strangerEmail)
+	home, nonMember := server.CreateHome(), server.RegisterUser(otherUserEmail)
 	fixture := authorizationFixture{
 		server:        server,
 		home:          home,
-		otherHome:     stranger.ClaimHub(server.ProvisionHub()),
-		stranger:      stranger,
+		otherHome:     nonMember.ClaimHub(server.ProvisionHub()),
+		nonMember:     nonMember,
 		invitee:       server.RegisterUser("invitee@example.com"),
 		removedMember: home.AddMember("removed@example.com"),
 		member:        home.AddMember(memberEmail),
 	}
-	home.Owner.Patch(home.Path(""), `{"remoteEnabled":true}`).ExpectStatus(http.StatusOK)
+	home.Owner.Patch(home.GetPath(""), `{"remoteEnabled":true}`).ExpectStatus(http.StatusOK)
 	reportLeak(server, home.Hub, nil)
 	command := api.CommandRequest{ID: uuid.New(), Kind: api.CommandKindCloseValve}
-	fixture.removedMember.Post(home.Path("/commands"), command).ExpectStatus(http.StatusAccepted)
+	fixture.removedMember.Post(home.GetPath("/commands"), command).ExpectStatus(http.StatusAccepted)
 	home.Owner.Delete(home.GetMemberPath(fixture.removedMember)).ExpectStatus(http.StatusNoContent)
 	fixture.placeholders = strings.NewReplacer(
 		"{hubId}", home.Hub.ID.String(),
@@ -45,7 +45,7 @@ func startAuthorizationFixture(t *testing.T) authorizationFixture {
 		"{commandId}", command.ID.String(),
 		"{snapshotId}", storeSnapshot(server, home.Hub),
 		"{memberId}", servertest.Decode[api.Member](postInvitation(home, fixture.invitee.Email)).ID.String(),
-		"{alertId}", servertest.Decode[api.AlertList](home.Owner.Get(home.Path("/alerts"))).Alerts[0].ID.String(),
+		"{alertId}", servertest.Decode[api.AlertList](home.Owner.Get(home.GetPath("/alerts"))).Alerts[0].ID.String(),
 	)
 	return fixture
 }
@@ -57,9 +57,9 @@ func (f authorizationFixture) sendAsEveryCaller(method, path, body string) statu
 		return client.Send(method, f.placeholders.Replace(path), f.placeholders.Replace(uniqueBody)).StatusCode
 	}
 	return statusByCaller{
-		Anonymous:     send(f.server.Anonymous()),
+		Anonymous:     send(f.server.NewAnonymousClient()),
 		OtherHub:      send(f.otherHome.Hub.Client),
-		Stranger:      send(f.stranger.Client),
+		NonMember:     send(f.nonMember.Client),
 		Invitee:       send(f.invitee.Client),
 		RemovedMember: send(f.removedMember.Client),
 		Member:        send(f.member.Client),
@@ -110,9 +110,9 @@ func TestAuthorization_TableMatchesTheSecuritySchemes(t *testing.T) {
 func TestAuthorization_AnotherHubCannotReplaceASnapshot(t *testing.T) {
 	fixture := startAuthorizationFixture(t)
 	snapshotPath := fixture.placeholders.Replace("/snapshots/{snapshotId}")
-	expected := servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.Path(snapshotPath)))
+	expected := servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.GetPath(snapshotPath)))
 
 	fixture.otherHome.Hub.Put("/hub"+snapshotPath, authorizationTable["putSnapshot"].body).ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, expected, servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.Path(snapshotPath))))
+	servertest.ExpectEqual(t, expected, servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.GetPath(snapshotPath))))
 }

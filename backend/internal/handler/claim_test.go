@@ -61,7 +61,7 @@ func TestClaimHub_CountsDownTheRemainingAttempts(t *testing.T) {
 
 func TestClaimHub_LocksForEveryoneAfterFiveWrongCodes(t *testing.T) {
 	server, user, hub := startClaim(t)
-	lockClaim(server.RegisterUser(strangerEmail), hub)
+	lockClaim(server.RegisterUser(otherUserEmail), hub)
 
 	response := postClaim(user.Client, hub.Serial, hub.ClaimCode)
 
@@ -73,9 +73,9 @@ func TestClaimHub_UnlocksAfterFifteenMinutes(t *testing.T) {
 	server, user, hub := startClaim(t)
 	lockClaim(user, hub)
 
-	server.Jump(15*time.Minute - time.Second)
+	server.JumpClock(15*time.Minute - time.Second)
 	postClaim(user.Client, hub.Serial, wrongCode).ExpectError(api.ErrorCodeClaimLocked)
-	server.Jump(time.Second)
+	server.JumpClock(time.Second)
 
 	postClaim(user.Client, hub.Serial, hub.ClaimCode).ExpectStatus(http.StatusOK)
 }
@@ -84,7 +84,7 @@ func createClaimants(server *servertest.Server, userCount int) []servertest.Clie
 	replicas := []*servertest.Server{server, server.StartReplica()}
 	clients := make([]servertest.Client, userCount)
 	for index := range clients {
-		clients[index] = server.RegisterUser(fmt.Sprintf("user%d@example.com", index)).Via(replicas[index%2])
+		clients[index] = server.RegisterUser(fmt.Sprintf("user%d@example.com", index)).WithReplica(replicas[index%2])
 	}
 	return clients
 }
@@ -111,7 +111,7 @@ func TestClaimHub_DoesNotCheckTheCodeOfAClaimedHub(t *testing.T) {
 	server := servertest.Start(t)
 	hub := server.CreateHome().Hub
 
-	postClaim(server.RegisterUser(strangerEmail).Client, hub.Serial, wrongCode).ExpectError(api.ErrorCodeHubAlreadyClaimed)
+	postClaim(server.RegisterUser(otherUserEmail).Client, hub.Serial, wrongCode).ExpectError(api.ErrorCodeHubAlreadyClaimed)
 }
 
 func TestClaimHub_ThrottlesASearchAcrossSerials(t *testing.T) {

@@ -24,10 +24,10 @@ func TestListHubs_GivesTheCallersRoleInEachHome(t *testing.T) {
 
 func TestUpdateHub_KeepsTheFieldsThatAreLeftOut(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
-	expected := servertest.Decode[api.Hub](home.Owner.Patch(home.Path(""), `{"remoteEnabled":true,"timezone":"Europe/Paris"}`))
+	expected := servertest.Decode[api.Hub](home.Owner.Patch(home.GetPath(""), `{"remoteEnabled":true,"timezone":"Europe/Paris"}`))
 	expected.Name = `O'Neil's <b>"cabin"</b>; 山`
 
-	home.Owner.Patch(home.Path(""), api.HubUpdate{Name: &expected.Name}).ExpectStatus(http.StatusOK)
+	home.Owner.Patch(home.GetPath(""), api.HubUpdate{Name: &expected.Name}).ExpectStatus(http.StatusOK)
 
 	servertest.ExpectEqual(t, []api.Hub{expected}, listUserHubs(home.Owner))
 }
@@ -35,7 +35,7 @@ func TestUpdateHub_KeepsTheFieldsThatAreLeftOut(t *testing.T) {
 func TestUpdateHub_SendsTheZoneToTheHub(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 
-	home.Owner.Patch(home.Path(""), `{"timezone":"America/St_Johns"}`).ExpectStatus(http.StatusOK)
+	home.Owner.Patch(home.GetPath(""), `{"timezone":"America/St_Johns"}`).ExpectStatus(http.StatusOK)
 
 	servertest.ExpectEqual(t, "America/St_Johns", getSyncConfig(home.Hub).Timezone)
 }
@@ -44,7 +44,7 @@ func TestUpdateHub_RefusesAMembersWholeRequestWithRemoteEnabled(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 	expected := listUserHubs(home.Owner)
 
-	home.AddMember(memberEmail).Patch(home.Path(""), `{"name":"Cabin","remoteEnabled":true}`).ExpectError(api.ErrorCodePermissionDenied)
+	home.AddMember(memberEmail).Patch(home.GetPath(""), `{"name":"Cabin","remoteEnabled":true}`).ExpectError(api.ErrorCodePermissionDenied)
 
 	servertest.ExpectEqual(t, expected, listUserHubs(home.Owner))
 }
@@ -52,14 +52,14 @@ func TestUpdateHub_RefusesAMembersWholeRequestWithRemoteEnabled(t *testing.T) {
 func TestUpdateHub_RefusesAnInvalidZone(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 	for _, zone := range []string{"", "Local", "localtime", "Mars/Olympus", "America", "+05:30", "UTC\x00"} {
-		expectInvalidField(t, home.Owner.Patch(home.Path(""), api.HubUpdate{Timezone: &zone}), "timezone")
+		expectInvalidField(t, home.Owner.Patch(home.GetPath(""), api.HubUpdate{Timezone: &zone}), "timezone")
 	}
 }
 
 func TestUpdateHub_RefusesAnInvalidName(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 	for _, name := range []string{"", "  ", "a\x00b", strings.Repeat("é", 61)} {
-		expectInvalidField(t, home.Owner.Patch(home.Path(""), api.HubUpdate{Name: &name}), "name")
+		expectInvalidField(t, home.Owner.Patch(home.GetPath(""), api.HubUpdate{Name: &name}), "name")
 	}
 }
 
@@ -67,7 +67,7 @@ func TestGetLocalAccess_ReturnsTheKeyThatTheHubHoldsForTheCaller(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 	member := home.AddMember(memberEmail)
 
-	access := servertest.Decode[api.LocalAccess](member.Get(home.Path("/local-access")))
+	access := servertest.Decode[api.LocalAccess](member.Get(home.GetPath("/local-access")))
 
 	var actual []api.HubMember
 	for _, hubMember := range getSyncConfig(home.Hub).Members {

@@ -14,7 +14,7 @@ import (
 const invitationLifetime = 7 * 24 * time.Hour
 
 func postInvitation(home *servertest.Home, email string) servertest.Response {
-	return home.Owner.Post(home.Path("/members"), api.InvitationRequest{Email: email})
+	return home.Owner.Post(home.GetPath("/members"), api.InvitationRequest{Email: email})
 }
 
 func acceptInvitation(client servertest.Client, code string) servertest.Response {
@@ -24,13 +24,13 @@ func acceptInvitation(client servertest.Client, code string) servertest.Response
 func startInvitation(t *testing.T) (server *servertest.Server, home *servertest.Home, invitee *servertest.User, code string) {
 	server = servertest.Start(t)
 	home = server.CreateHome()
-	return server, home, server.RegisterUser(memberEmail), home.Invite(memberEmail)
+	return server, home, server.RegisterUser(memberEmail), home.InviteUser(memberEmail)
 }
 
 func TestInviteMember_MailsALinkWithTheCodeInTextAndHTML(t *testing.T) {
 	server, _, _, code := startInvitation(t)
 
-	message := server.MailsTo(memberEmail)[0]
+	message := server.ListMailsTo(memberEmail)[0]
 
 	for _, body := range []string{message.Text, message.HTML} {
 		if expected := "mainstay://join?code=" + code; !strings.Contains(body, expected) {
@@ -42,7 +42,7 @@ func TestInviteMember_MailsALinkWithTheCodeInTextAndHTML(t *testing.T) {
 func TestInviteMember_ResendingReplacesTheCode(t *testing.T) {
 	_, home, invitee, firstCode := startInvitation(t)
 
-	secondCode := home.Invite(memberEmail)
+	secondCode := home.InviteUser(memberEmail)
 
 	acceptInvitation(invitee.Client, firstCode).ExpectError(api.ErrorCodeInvitationCodeRejected)
 	acceptInvitation(invitee.Client, secondCode).ExpectStatus(http.StatusOK)
@@ -79,7 +79,7 @@ func TestInviteMember_DoesNotCountExpiredInvitations(t *testing.T) {
 	fillHousehold(home)
 	postInvitation(home, memberEmail).ExpectError(api.ErrorCodeMemberLimitReached)
 
-	server.Jump(invitationLifetime)
+	server.JumpClock(invitationLifetime)
 
 	postInvitation(home, memberEmail).ExpectStatus(http.StatusCreated)
 }
@@ -112,7 +112,7 @@ func TestAcceptInvitation_CodeWorksOnceUnderConcurrency(t *testing.T) {
 func TestAcceptInvitation_CodeExpiresAfterSevenDays(t *testing.T) {
 	server, _, invitee, code := startInvitation(t)
 
-	server.Jump(invitationLifetime)
+	server.JumpClock(invitationLifetime)
 
 	acceptInvitation(invitee.Client, code).ExpectError(api.ErrorCodeInvitationCodeRejected)
 }

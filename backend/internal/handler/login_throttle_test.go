@@ -21,9 +21,9 @@ func exhaustLoginAttempts(client servertest.Client) {
 func TestLogin_RefusesTheRightPasswordAfterRepeatedFailures(t *testing.T) {
 	server := servertest.Start(t)
 	server.RegisterUser(ownerEmail)
-	exhaustLoginAttempts(server.Anonymous())
+	exhaustLoginAttempts(server.NewAnonymousClient())
 
-	response := postLogin(server.Anonymous(), ownerEmail, servertest.Password)
+	response := postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password)
 
 	response.ExpectError(api.ErrorCodeRateLimited)
 	servertest.ExpectEqual(t, "300", response.Header.Get("Retry-After"))
@@ -32,13 +32,13 @@ func TestLogin_RefusesTheRightPasswordAfterRepeatedFailures(t *testing.T) {
 func TestLogin_RefusedAttemptsDoNotExtendTheThrottle(t *testing.T) {
 	server := servertest.Start(t)
 	server.RegisterUser(ownerEmail)
-	exhaustLoginAttempts(server.Anonymous())
+	exhaustLoginAttempts(server.NewAnonymousClient())
 
-	server.Jump(4 * time.Minute)
-	postLogin(server.Anonymous(), ownerEmail, wrongPassword).ExpectError(api.ErrorCodeRateLimited)
-	server.Jump(time.Minute)
+	server.JumpClock(4 * time.Minute)
+	postLogin(server.NewAnonymousClient(), ownerEmail, wrongPassword).ExpectError(api.ErrorCodeRateLimited)
+	server.JumpClock(time.Minute)
 
-	postLogin(server.Anonymous(), ownerEmail, servertest.Password).ExpectStatus(http.StatusOK)
+	postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password).ExpectStatus(http.StatusOK)
 }
 
 func TestLogin_ThrottleHoldsForConcurrentGuessesOnTwoReplicas(t *testing.T) {
@@ -47,7 +47,7 @@ func TestLogin_ThrottleHoldsForConcurrentGuessesOnTwoReplicas(t *testing.T) {
 	replicas := []*servertest.Server{server, server.StartReplica()}
 
 	actual := countConcurrentStatuses(30, func(index int) servertest.Response {
-		return postLogin(replicas[index%2].Anonymous(), ownerEmail, wrongPassword)
+		return postLogin(replicas[index%2].NewAnonymousClient(), ownerEmail, wrongPassword)
 	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusBadRequest: maxLoginFailures, http.StatusTooManyRequests: 23}, actual)
@@ -58,7 +58,7 @@ func TestLogin_DoesNotThrottleConcurrentSuccesses(t *testing.T) {
 	server.RegisterUser(ownerEmail)
 
 	actual := countConcurrentStatuses(40, func(int) servertest.Response {
-		return postLogin(server.Anonymous(), ownerEmail, servertest.Password)
+		return postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password)
 	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusOK: 40}, actual)
@@ -67,7 +67,7 @@ func TestLogin_DoesNotThrottleConcurrentSuccesses(t *testing.T) {
 func TestLogin_ThrottleDoesNotAffectASignedInPhone(t *testing.T) {
 	server := servertest.Start(t)
 	user := server.RegisterUser(ownerEmail)
-	exhaustLoginAttempts(server.Anonymous())
+	exhaustLoginAttempts(server.NewAnonymousClient())
 
 	user.Post("/auth/refresh", nil).ExpectStatus(http.StatusOK)
 	putPassword(user, servertest.Password).ExpectStatus(http.StatusNoContent)

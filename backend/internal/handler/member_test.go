@@ -11,7 +11,7 @@ import (
 
 func describeMembers(home *servertest.Home) []string {
 	var descriptions []string
-	for _, member := range servertest.Decode[api.MemberList](home.Owner.Get(home.Path("/members"))).Members {
+	for _, member := range servertest.Decode[api.MemberList](home.Owner.Get(home.GetPath("/members"))).Members {
 		descriptions = append(descriptions, member.Email+" "+string(member.Status))
 	}
 	return descriptions
@@ -19,7 +19,7 @@ func describeMembers(home *servertest.Home) []string {
 
 func TestListMembers_ListsTheOwnerThenActiveThenPendingMembers(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
-	home.Invite("invitee@example.com")
+	home.InviteUser("invitee@example.com")
 	home.AddMember(memberEmail)
 
 	expected := []string{"owner@example.com active", "member@example.com active", "invitee@example.com pending"}
@@ -31,7 +31,7 @@ func TestRemoveMember_RevokesAnInvitation(t *testing.T) {
 	home := server.CreateHome()
 	invitation := servertest.Decode[api.Member](postInvitation(home, memberEmail))
 
-	home.Owner.Delete(home.Path("/members/" + invitation.ID.String())).ExpectStatus(http.StatusNoContent)
+	home.Owner.Delete(home.GetPath("/members/" + invitation.ID.String())).ExpectStatus(http.StatusNoContent)
 
 	acceptInvitation(server.RegisterUser(memberEmail).Client, server.GetMailedCode(memberEmail)).ExpectError(api.ErrorCodeInvitationCodeRejected)
 }
@@ -68,7 +68,7 @@ func TestRemoveMember_DoesNotFindAMemberOfAnotherHome(t *testing.T) {
 	server := servertest.Start(t)
 	home := server.CreateHome()
 	memberID := listUserHubs(home.AddMember(memberEmail))[0].MemberID
-	otherHome := server.RegisterUser(strangerEmail).ClaimHub(server.ProvisionHub())
+	otherHome := server.RegisterUser(otherUserEmail).ClaimHub(server.ProvisionHub())
 
-	otherHome.Owner.Delete(otherHome.Path("/members/" + memberID.String())).ExpectError(api.ErrorCodeNotFound)
+	otherHome.Owner.Delete(otherHome.GetPath("/members/" + memberID.String())).ExpectError(api.ErrorCodeNotFound)
 }

@@ -64,7 +64,7 @@ func TestDatabaseOutage_IsUnavailableAndNotUnauthenticated(t *testing.T) {
 	setDatabaseReachable(t, server, false)
 
 	for _, response := range []servertest.Response{
-		home.Owner.Get("/me"), home.Hub.Get("/hub/sync"), postLogin(server.Anonymous(), ownerEmail, servertest.Password),
+		home.Owner.Get("/me"), home.Hub.Get("/hub/sync"), postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password),
 	} {
 		response.ExpectError(api.ErrorCodeUnavailable)
 		servertest.ExpectEqual(t, "2", response.Header.Get("Retry-After"))
@@ -75,11 +75,11 @@ func TestDatabaseOutage_FailsReadinessButNotLiveness(t *testing.T) {
 	server := servertest.Start(t)
 
 	setDatabaseReachable(t, server, false)
-	server.Anonymous().Get("/readyz").ExpectError(api.ErrorCodeUnavailable)
-	server.Anonymous().Get("/healthz").ExpectStatus(http.StatusOK)
+	server.NewAnonymousClient().Get("/readyz").ExpectError(api.ErrorCodeUnavailable)
+	server.NewAnonymousClient().Get("/healthz").ExpectStatus(http.StatusOK)
 
 	setDatabaseReachable(t, server, true)
-	server.Anonymous().Get("/readyz").ExpectStatus(http.StatusOK)
+	server.NewAnonymousClient().Get("/readyz").ExpectStatus(http.StatusOK)
 }
 
 func TestOverload_RefusesALongPollPastTheLimitAndServesOtherRoutes(t *testing.T) {
@@ -93,7 +93,7 @@ func TestOverload_RefusesALongPollPastTheLimitAndServesOtherRoutes(t *testing.T)
 
 	(<-responses).ExpectError(api.ErrorCodeUnavailable)
 
-	home.Owner.Patch(home.Path(""), `{"timezone":"Asia/Tokyo"}`).ExpectStatus(http.StatusOK)
+	home.Owner.Patch(home.GetPath(""), `{"timezone":"Asia/Tokyo"}`).ExpectStatus(http.StatusOK)
 	(<-responses).ExpectStatus(http.StatusOK)
 }
 
@@ -118,7 +118,7 @@ func TestPanic_IsHiddenBehindAnInternalError(t *testing.T) {
 func TestLog_CarriesTheRequestIDOfTheResponse(t *testing.T) {
 	server, readLog := startWithLog(t)
 
-	requestID := server.Anonymous().Get("/me").Header.Get("X-Request-Id")
+	requestID := server.NewAnonymousClient().Get("/me").Header.Get("X-Request-Id")
 
 	if actual := readLog(); !strings.Contains(actual, fmt.Sprintf(`"request_id":%q`, requestID)) {
 		t.Errorf("expected request_id %q in the log, actual %s", requestID, actual)
@@ -128,10 +128,10 @@ func TestLog_CarriesTheRequestIDOfTheResponse(t *testing.T) {
 func TestLog_HoldsNoSecretOrAddress(t *testing.T) {
 	server, readLog := startWithLog(t)
 	home := server.CreateHome()
-	postLogin(server.Anonymous(), ownerEmail, wrongPassword).ExpectError(api.ErrorCodeInvalidCredentials)
+	postLogin(server.NewAnonymousClient(), ownerEmail, wrongPassword).ExpectError(api.ErrorCodeInvalidCredentials)
 
 	secrets := []string{
-		home.Owner.Token, home.Hub.Token, home.Hub.ClaimCode, home.Invite(memberEmail), requestResetCode(server),
+		home.Owner.Token, home.Hub.Token, home.Hub.ClaimCode, home.InviteUser(memberEmail), requestResetCode(server),
 		servertest.Password, wrongPassword, "example.com",
 	}
 

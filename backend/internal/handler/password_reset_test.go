@@ -11,7 +11,7 @@ import (
 )
 
 func postResetRequest(server *servertest.Server, email string) servertest.Response {
-	return server.Anonymous().Post("/auth/password-reset", api.PasswordResetRequest{Email: email})
+	return server.NewAnonymousClient().Post("/auth/password-reset", api.PasswordResetRequest{Email: email})
 }
 
 func requestResetCode(server *servertest.Server) string {
@@ -32,17 +32,17 @@ func startReset(t *testing.T, options ...servertest.Option) (server *servertest.
 func TestPasswordReset_ReplacesThePassword(t *testing.T) {
 	server, code := startReset(t)
 
-	confirmReset(server.Anonymous(), ownerEmail, strings.ToLower(code[:4]+"-"+code[4:])).ExpectStatus(http.StatusOK)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, strings.ToLower(code[:4]+"-"+code[4:])).ExpectStatus(http.StatusOK)
 
-	postLogin(server.Anonymous(), ownerEmail, newPassword).ExpectStatus(http.StatusOK)
-	postLogin(server.Anonymous(), ownerEmail, servertest.Password).ExpectError(api.ErrorCodeInvalidCredentials)
+	postLogin(server.NewAnonymousClient(), ownerEmail, newPassword).ExpectStatus(http.StatusOK)
+	postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password).ExpectError(api.ErrorCodeInvalidCredentials)
 }
 
 func TestPasswordReset_ReplacesEverySessionWithANewOne(t *testing.T) {
 	server, code := startReset(t)
 	phone := server.Login(ownerEmail)
 
-	session := servertest.Decode[api.Session](confirmReset(server.Anonymous(), ownerEmail, code))
+	session := servertest.Decode[api.Session](confirmReset(server.NewAnonymousClient(), ownerEmail, code))
 
 	phone.Get("/me").ExpectError(api.ErrorCodeUnauthenticated)
 	server.NewClient(session.Token).Get("/me").ExpectStatus(http.StatusOK)
@@ -51,15 +51,15 @@ func TestPasswordReset_ReplacesEverySessionWithANewOne(t *testing.T) {
 func TestPasswordReset_SendsNothingToAnUnknownAddress(t *testing.T) {
 	server := servertest.Start(t)
 
-	postResetRequest(server, strangerEmail).ExpectStatus(http.StatusNoContent)
+	postResetRequest(server, otherUserEmail).ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, 0, len(server.Mails()))
+	servertest.ExpectEqual(t, 0, len(server.ListMails()))
 }
 
 func TestPasswordReset_CodeWorksOnceUnderConcurrency(t *testing.T) {
 	server, code := startReset(t)
 
-	actual := countConcurrentStatuses(4, func(int) servertest.Response { return confirmReset(server.Anonymous(), ownerEmail, code) })
+	actual := countConcurrentStatuses(4, func(int) servertest.Response { return confirmReset(server.NewAnonymousClient(), ownerEmail, code) })
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusForbidden: 3}, actual)
 }
@@ -67,9 +67,9 @@ func TestPasswordReset_CodeWorksOnceUnderConcurrency(t *testing.T) {
 func TestPasswordReset_CodeExpiresAfterThirtyMinutes(t *testing.T) {
 	server, code := startReset(t)
 
-	server.Jump(30 * time.Minute)
+	server.JumpClock(30 * time.Minute)
 
-	confirmReset(server.Anonymous(), ownerEmail, code).ExpectError(api.ErrorCodeResetCodeRejected)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, code).ExpectError(api.ErrorCodeResetCodeRejected)
 }
 
 func TestPasswordReset_NewCodeReplacesTheEarlierOne(t *testing.T) {
@@ -77,33 +77,33 @@ func TestPasswordReset_NewCodeReplacesTheEarlierOne(t *testing.T) {
 
 	secondCode := requestResetCode(server)
 
-	confirmReset(server.Anonymous(), ownerEmail, firstCode).ExpectError(api.ErrorCodeResetCodeRejected)
-	confirmReset(server.Anonymous(), ownerEmail, secondCode).ExpectStatus(http.StatusOK)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, firstCode).ExpectError(api.ErrorCodeResetCodeRejected)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, secondCode).ExpectStatus(http.StatusOK)
 }
 
 func TestPasswordReset_CodeIsValidForItsOwnAccountOnly(t *testing.T) {
 	server, code := startReset(t)
 	server.RegisterUser(memberEmail)
 
-	confirmReset(server.Anonymous(), memberEmail, code).ExpectError(api.ErrorCodeResetCodeRejected)
+	confirmReset(server.NewAnonymousClient(), memberEmail, code).ExpectError(api.ErrorCodeResetCodeRejected)
 }
 
 func TestPasswordReset_InvalidPasswordDoesNotUseTheCode(t *testing.T) {
 	server, code := startReset(t)
 	confirmation := api.PasswordResetConfirmation{Email: ownerEmail, Code: code, Password: "short"}
 
-	expectInvalidField(t, server.Anonymous().Post("/auth/password-reset/confirm", confirmation), "password")
+	expectInvalidField(t, server.NewAnonymousClient().Post("/auth/password-reset/confirm", confirmation), "password")
 
-	confirmReset(server.Anonymous(), ownerEmail, code).ExpectStatus(http.StatusOK)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, code).ExpectStatus(http.StatusOK)
 }
 
 func TestPasswordReset_ThrottlesConcurrentGuesses(t *testing.T) {
 	server, code := startReset(t)
 
-	actual := countConcurrentStatuses(20, func(int) servertest.Response { return confirmReset(server.Anonymous(), ownerEmail, wrongCode) })
+	actual := countConcurrentStatuses(20, func(int) servertest.Response { return confirmReset(server.NewAnonymousClient(), ownerEmail, wrongCode) })
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusForbidden: 5, http.StatusTooManyRequests: 15}, actual)
-	confirmReset(server.Anonymous(), ownerEmail, code).ExpectError(api.ErrorCodeRateLimited)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, code).ExpectError(api.ErrorCodeRateLimited)
 }
 
 func TestPasswordReset_AnotherClientsGuessesDoNotInvalidateTheCode(t *testing.T) {
@@ -118,7 +118,7 @@ func TestPasswordReset_AnotherClientsGuessesDoNotInvalidateTheCode(t *testing.T)
 func TestPasswordReset_ThrottlesKnownAndUnknownAddressesAlike(t *testing.T) {
 	server := servertest.Start(t)
 	server.RegisterUser(ownerEmail)
-	for _, email := range []string{ownerEmail, strangerEmail} {
+	for _, email := range []string{ownerEmail, otherUserEmail} {
 		actual := countConcurrentStatuses(7, func(int) servertest.Response { return postResetRequest(server, email) })
 
 		servertest.ExpectEqual(t, map[int]int{http.StatusNoContent: 5, http.StatusTooManyRequests: 2}, actual)

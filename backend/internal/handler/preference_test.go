@@ -13,11 +13,11 @@ func disableNotifications(home *servertest.Home, user *servertest.User, eventTyp
 	for _, eventType := range eventTypes {
 		update.Preferences = append(update.Preferences, api.NotificationPreference{EventType: eventType})
 	}
-	return user.Put(home.Path("/notification-preferences"), update)
+	return user.Put(home.GetPath("/notification-preferences"), update)
 }
 
 func listDisabledNotifications(home *servertest.Home, user *servertest.User) (eventTypes []api.EventType) {
-	for _, preference := range servertest.Decode[api.NotificationPreferences](user.Get(home.Path("/notification-preferences"))).Preferences {
+	for _, preference := range servertest.Decode[api.NotificationPreferences](user.Get(home.GetPath("/notification-preferences"))).Preferences {
 		if !preference.Enabled {
 			eventTypes = append(eventTypes, preference.EventType)
 		}
@@ -29,7 +29,7 @@ func TestGetNotificationPreferences_MarksTheLockedTypes(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 
 	var actual []api.EventType
-	for _, preference := range servertest.Decode[api.NotificationPreferences](home.Owner.Get(home.Path("/notification-preferences"))).Preferences {
+	for _, preference := range servertest.Decode[api.NotificationPreferences](home.Owner.Get(home.GetPath("/notification-preferences"))).Preferences {
 		if *preference.Locked {
 			actual = append(actual, preference.EventType)
 		}
@@ -65,5 +65,5 @@ func TestUpdateNotificationPreferences_RefusesATypeWithoutAnAlert(t *testing.T) 
 func TestUpdateNotificationPreferences_RequiresEnabled(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 
-	expectInvalidField(t, home.Owner.Put(home.Path("/notification-preferences"), `{"preferences":[{"eventType":"high_flow"}]}`), "enabled")
+	expectInvalidField(t, home.Owner.Put(home.GetPath("/notification-preferences"), `{"preferences":[{"eventType":"high_flow"}]}`), "enabled")
 }

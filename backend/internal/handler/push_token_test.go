@@ -23,7 +23,7 @@ func startTwoDevices(t *testing.T) (*servertest.Server, *servertest.Home) {
 func TestPushToken_BelongsToItsLatestUser(t *testing.T) {
 	server, home := startTwoDevices(t)
 
-	server.RegisterUser(strangerEmail).RegisterPushToken("tablet")
+	server.RegisterUser(otherUserEmail).RegisterPushToken("tablet")
 	reportLeak(server, home.Hub, nil)
 
 	servertest.ExpectEqual(t, []string{"phone"}, listPushedTokens(server))
@@ -50,7 +50,7 @@ func TestPushToken_OfAnotherSessionIsRevokedByAPasswordChange(t *testing.T) {
 func TestPushToken_OutlivesTheExpiryOfItsSession(t *testing.T) {
 	server, home := startTwoDevices(t)
 
-	server.Jump(sessionLifetime + time.Hour)
+	server.JumpClock(sessionLifetime + time.Hour)
 	server.DrainOutbox()
 	reportLeak(server, home.Hub, nil)
 
@@ -61,7 +61,7 @@ func TestPushToken_OldestAreDroppedPastTwenty(t *testing.T) {
 	server, home := startTwoDevices(t)
 	var expected []string
 	for index := range 20 {
-		server.Jump(time.Second)
+		server.JumpClock(time.Second)
 		expected = append(expected, fmt.Sprintf("token-%02d", index))
 		home.Owner.RegisterPushToken(expected[index])
 	}

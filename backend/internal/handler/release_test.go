@@ -13,7 +13,7 @@ import (
 )
 
 func removeHome(home *servertest.Home) {
-	home.Owner.Delete(home.Path("")).ExpectStatus(http.StatusNoContent)
+	home.Owner.Delete(home.GetPath("")).ExpectStatus(http.StatusNoContent)
 }
 
 func deleteOwner(home *servertest.Home) {
@@ -47,12 +47,12 @@ func runForEachRelease(t *testing.T, check func(t *testing.T, server *servertest
 
 func TestRelease_MailsTheMembersWhoDidNotAskForIt(t *testing.T) {
 	runForEachRelease(t, func(t *testing.T, server *servertest.Server, home *servertest.Home, name string) {
-		earlierMailCount := len(server.Mails())
+		earlierMailCount := len(server.ListMails())
 
 		releases[name].release(home)
 
 		var actual []string
-		for _, message := range server.Mails()[earlierMailCount:] {
+		for _, message := range server.ListMails()[earlierMailCount:] {
 			actual = append(actual, message.To)
 		}
 		slices.Sort(actual)
@@ -62,7 +62,7 @@ func TestRelease_MailsTheMembersWhoDidNotAskForIt(t *testing.T) {
 
 func TestRelease_SendsTheHubAnUnclaimedConfig(t *testing.T) {
 	runForEachRelease(t, func(t *testing.T, server *servertest.Server, home *servertest.Home, name string) {
-		home.Owner.Patch(home.Path(""), `{"timezone":"Asia/Tokyo"}`).ExpectStatus(http.StatusOK)
+		home.Owner.Patch(home.GetPath(""), `{"timezone":"Asia/Tokyo"}`).ExpectStatus(http.StatusOK)
 		reportLeak(server, home.Hub, nil)
 
 		releases[name].release(home)
@@ -73,41 +73,41 @@ func TestRelease_SendsTheHubAnUnclaimedConfig(t *testing.T) {
 
 func TestRelease_LeavesTheNextOwnerNoHistory(t *testing.T) {
 	runForEachRelease(t, func(t *testing.T, server *servertest.Server, home *servertest.Home, name string) {
-		server.Jump(time.Hour)
+		server.JumpClock(time.Hour)
 		reportLeak(server, home.Hub, nil)
 		snapshotID := storeSnapshot(server, home.Hub)
 
 		releases[name].release(home)
 
-		nextHome := server.RegisterUser(strangerEmail).ClaimHub(home.Hub)
+		nextHome := server.RegisterUser(otherUserEmail).ClaimHub(home.Hub)
 		expectNoHistory(t, nextHome)
-		nextHome.Owner.Get(home.Path("/snapshots/" + snapshotID)).ExpectError(api.ErrorCodeNotFound)
+		nextHome.Owner.Get(home.GetPath("/snapshots/" + snapshotID)).ExpectError(api.ErrorCodeNotFound)
 	})
 }
 
 func expectNoHistory(t *testing.T, home *servertest.Home) {
 	t.Helper()
-	servertest.ExpectEqual(t, []api.Event{}, servertest.Decode[api.EventPage](home.Owner.Get(home.Path("/events"))).Events)
-	servertest.ExpectEqual(t, []api.Alert{}, servertest.Decode[api.AlertList](home.Owner.Get(home.Path("/alerts"))).Alerts)
-	servertest.ExpectEqual(t, api.UsageTotals{}, servertest.Decode[api.Usage](home.Owner.Get(home.Path("/usage"))).Totals)
-	home.Owner.Get(home.Path("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
+	servertest.ExpectEqual(t, []api.Event{}, servertest.Decode[api.EventPage](home.Owner.Get(home.GetPath("/events"))).Events)
+	servertest.ExpectEqual(t, []api.Alert{}, servertest.Decode[api.AlertList](home.Owner.Get(home.GetPath("/alerts"))).Alerts)
+	servertest.ExpectEqual(t, api.UsageTotals{}, servertest.Decode[api.Usage](home.Owner.Get(home.GetPath("/usage"))).Totals)
+	home.Owner.Get(home.GetPath("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
 }
 
 func TestRelease_LeavesTheNextOwnerNoHousehold(t *testing.T) {
 	runForEachRelease(t, func(t *testing.T, server *servertest.Server, home *servertest.Home, name string) {
-		home.Invite("invitee@example.com")
+		home.InviteUser("invitee@example.com")
 
 		releases[name].release(home)
 
-		nextHome := server.RegisterUser(strangerEmail).ClaimHub(home.Hub)
-		servertest.ExpectEqual(t, []string{"stranger@example.com active"}, describeMembers(nextHome))
+		nextHome := server.RegisterUser(otherUserEmail).ClaimHub(home.Hub)
+		servertest.ExpectEqual(t, []string{"other-user@example.com active"}, describeMembers(nextHome))
 	})
 }
 
 func TestRelease_ResetsTheNameAndRemoteAccess(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 	expected := listUserHubs(home.Owner)
-	home.Owner.Patch(home.Path(""), `{"name":"Cabin","remoteEnabled":true}`).ExpectStatus(http.StatusOK)
+	home.Owner.Patch(home.GetPath(""), `{"name":"Cabin","remoteEnabled":true}`).ExpectStatus(http.StatusOK)
 
 	removeHome(home)
 	home.Owner.ClaimHub(home.Hub)
@@ -120,12 +120,12 @@ func TestRelease_DiscardsHistoryThatTheHubQueuedUnderTheEarlierClaim(t *testing.
 	home := server.CreateHome()
 	earlierClaimID := getSyncConfig(home.Hub).ClaimID
 	removeHome(home)
-	nextHome := server.RegisterUser(strangerEmail).ClaimHub(home.Hub)
+	nextHome := server.RegisterUser(otherUserEmail).ClaimHub(home.Hub)
 
-	server.Jump(time.Hour)
+	server.JumpClock(time.Hour)
 	reportLeak(server, home.Hub, earlierClaimID)
 
-	events := servertest.Decode[api.EventPage](nextHome.Owner.Get(home.Path("/events"))).Events
+	events := servertest.Decode[api.EventPage](nextHome.Owner.Get(home.GetPath("/events"))).Events
 	servertest.ExpectEqual(t, []api.Event{}, events)
 }
 
@@ -134,7 +134,7 @@ func TestReleaseHub_RetryDoesNotReleaseTheNextOwner(t *testing.T) {
 	home := server.CreateHome()
 	path := "/hub/release?claimId=" + getSyncConfig(home.Hub).ClaimID.String()
 	home.Hub.Post(path, nil).ExpectStatus(http.StatusNoContent)
-	nextHome := server.RegisterUser(strangerEmail).ClaimHub(home.Hub)
+	nextHome := server.RegisterUser(otherUserEmail).ClaimHub(home.Hub)
 
 	home.Hub.Post(path, nil).ExpectStatus(http.StatusNoContent)
 

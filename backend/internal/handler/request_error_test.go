@@ -11,11 +11,11 @@ import (
 )
 
 func TestRouter_RespondsToAnUnknownPathWithJSON(t *testing.T) {
-	servertest.Start(t).Anonymous().Get("/unknown").ExpectError(api.ErrorCodeNotFound)
+	servertest.Start(t).NewAnonymousClient().Get("/unknown").ExpectError(api.ErrorCodeNotFound)
 }
 
 func TestRouter_RespondsToAWrongMethodWithTheAllowedOnes(t *testing.T) {
-	response := servertest.Start(t).Anonymous().Post("/me", nil)
+	response := servertest.Start(t).NewAnonymousClient().Post("/me", nil)
 
 	response.ExpectError(api.ErrorCodeMethodNotAllowed)
 	servertest.ExpectEqual(t, "GET, PATCH, DELETE", response.Header.Get("Allow"))
@@ -28,7 +28,7 @@ func TestRouter_NamesAMalformedParameter(t *testing.T) {
 }
 
 func TestRouter_AuthenticatesBeforeParsingParameters(t *testing.T) {
-	servertest.Start(t).Anonymous().Get("/hubs/42/members").ExpectError(api.ErrorCodeUnauthenticated)
+	servertest.Start(t).NewAnonymousClient().Get("/hubs/42/members").ExpectError(api.ErrorCodeUnauthenticated)
 }
 
 func TestBody_MustBeOneJSONObject(t *testing.T) {
@@ -39,7 +39,7 @@ func TestBody_MustBeOneJSONObject(t *testing.T) {
 }
 
 func TestBody_ErrorNamesAFieldOfTheWrongType(t *testing.T) {
-	expectInvalidField(t, servertest.Start(t).Anonymous().Post("/auth/login", `{"email":7}`), "email")
+	expectInvalidField(t, servertest.Start(t).NewAnonymousClient().Post("/auth/login", `{"email":7}`), "email")
 }
 
 func TestBody_IsRefusedPastTheLimit(t *testing.T) {

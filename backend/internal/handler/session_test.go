@@ -18,9 +18,9 @@ func TestSession_ExpiresAfterAYear(t *testing.T) {
 	server := servertest.Start(t)
 	user := server.RegisterUser(ownerEmail)
 
-	server.Jump(sessionLifetime - time.Second)
+	server.JumpClock(sessionLifetime - time.Second)
 	user.Get("/me").ExpectStatus(http.StatusOK)
-	server.Jump(time.Second)
+	server.JumpClock(time.Second)
 
 	user.Get("/me").ExpectError(api.ErrorCodeUnauthenticated)
 }
@@ -47,10 +47,10 @@ func TestSession_RefusesATokenThatTheServerDidNotSign(t *testing.T) {
 func TestRefreshSession_IssuesATokenForAnotherYear(t *testing.T) {
 	server := servertest.Start(t)
 	user := server.RegisterUser(ownerEmail)
-	server.Jump(sessionLifetime / 2)
+	server.JumpClock(sessionLifetime / 2)
 
 	session := servertest.Decode[api.Session](user.Post("/auth/refresh", nil))
-	server.Jump(sessionLifetime - time.Hour)
+	server.JumpClock(sessionLifetime - time.Hour)
 	server.DrainOutbox()
 
 	server.NewClient(session.Token).Get("/me").ExpectStatus(http.StatusOK)
@@ -59,7 +59,7 @@ func TestRefreshSession_IssuesATokenForAnotherYear(t *testing.T) {
 func TestLogout_RevokesEveryTokenOfTheSession(t *testing.T) {
 	server := servertest.Start(t)
 	user := server.RegisterUser(ownerEmail)
-	server.Jump(time.Hour)
+	server.JumpClock(time.Hour)
 	refreshed := server.NewClient(servertest.Decode[api.Session](user.Post("/auth/refresh", nil)).Token)
 
 	refreshed.Post("/auth/logout", nil).ExpectStatus(http.StatusNoContent)
@@ -79,10 +79,10 @@ func TestLogout_KeepsOtherSessions(t *testing.T) {
 
 func TestRetention_DeletesExpiredAccountRows(t *testing.T) {
 	server := servertest.Start(t)
-	server.CreateHome().Invite(memberEmail)
+	server.CreateHome().InviteUser(memberEmail)
 	requestResetCode(server)
 
-	server.Jump(sessionLifetime)
+	server.JumpClock(sessionLifetime)
 	server.DrainOutbox()
 
 	for _, table := range []string{"sessions", "password_resets", "invitations", "throttles"} {

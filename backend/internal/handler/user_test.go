@@ -35,8 +35,8 @@ func TestChangePassword_ReplacesThePassword(t *testing.T) {
 
 	putPassword(server.RegisterUser(ownerEmail), servertest.Password).ExpectStatus(http.StatusNoContent)
 
-	postLogin(server.Anonymous(), ownerEmail, newPassword).ExpectStatus(http.StatusOK)
-	postLogin(server.Anonymous(), ownerEmail, servertest.Password).ExpectError(api.ErrorCodeInvalidCredentials)
+	postLogin(server.NewAnonymousClient(), ownerEmail, newPassword).ExpectStatus(http.StatusOK)
+	postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password).ExpectError(api.ErrorCodeInvalidCredentials)
 }
 
 func TestChangePassword_RevokesOnlyTheOtherSessions(t *testing.T) {
@@ -54,7 +54,7 @@ func TestChangePassword_RevokesAPendingResetCode(t *testing.T) {
 
 	putPassword(server.Login(ownerEmail), servertest.Password).ExpectStatus(http.StatusNoContent)
 
-	confirmReset(server.Anonymous(), ownerEmail, code).ExpectError(api.ErrorCodeResetCodeRejected)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, code).ExpectError(api.ErrorCodeResetCodeRejected)
 }
 
 func TestPasswordChecks_ShareOneThrottle(t *testing.T) {

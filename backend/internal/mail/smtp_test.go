@@ -14,7 +14,7 @@ import (
 	"mainstay/internal/mail"
 )
 
-const homeNameWithMarkup = "<b>Café</b>\r\nBcc: stranger@example.com\r\n.\r\n"
+const homeNameWithMarkup = "<b>Café</b>\r\nBcc: other-user@example.com\r\n.\r\n"
 
 func composeInvitation(homeName string) mail.Message {
 	return requireValue(mail.Compose("member@example.com", mail.DescribeInvitation("owner@example.com", homeName, "7KQ2M9XA", 7*24*time.Hour)))
@@ -44,7 +44,7 @@ func TestSMTPSender_KeepsLineBreaksOfAHomeNameOutOfTheHeaders(t *testing.T) {
 	sendInvitation(t, options, homeNameWithMarkup)
 
 	actual, header := parseMessage(<-session.data)
-	if expected := "You’re invited to <b>Café</b> Bcc: stranger@example.com . on Mainstay"; actual.Subject != expected {
+	if expected := "You’re invited to <b>Café</b> Bcc: other-user@example.com . on Mainstay"; actual.Subject != expected {
 		t.Errorf("expected subject %q, actual %q", expected, actual.Subject)
 	}
 	if header.Get("Bcc") != "" || !slices.Equal(session.recipients, []string{"member@example.com"}) {
@@ -61,7 +61,7 @@ func TestSMTPSender_DeliversMarkupInAHomeNameAsText(t *testing.T) {
 	if strings.Contains(actual.HTML, "<b>") || !strings.Contains(actual.HTML, "&lt;b&gt;Café&lt;/b&gt;") {
 		t.Errorf("expected the escaped name, actual %s", actual.HTML)
 	}
-	if !strings.HasPrefix(actual.Text, "Join <b>Café</b> Bcc: stranger@example.com .\n") {
+	if !strings.HasPrefix(actual.Text, "Join <b>Café</b> Bcc: other-user@example.com .\n") {
 		t.Errorf("expected the name on one line, actual %s", actual.Text)
 	}
 }

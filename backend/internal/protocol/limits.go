@@ -26,7 +26,7 @@ const LocalPort = 8470
 const (
 	// CommandLifetime is the longest time from the receipt of a command to its expiry.
 	CommandLifetime = 30 * time.Second
-	// TelemetryInterval is the time between the reports of a hub without news.
+	// TelemetryInterval is the time between the reports of a hub without changes.
 	TelemetryInterval = time.Minute
 	// HighRateTelemetryInterval replaces TelemetryInterval while a member polls the state.
 	HighRateTelemetryInterval = 5 * time.Second

@@ -54,8 +54,8 @@ func newHubNotFoundError(hubID uuid.UUID) error {
 	return protocol.NewError(api.ErrorCodeNotFound, "hub not found: hubId=%s", hubID)
 }
 
-// hideHubID replaces the client error of requireMember, which names a hub that the caller did not.
-func hideHubID(err, notFoundError error) error {
+// replaceClientError replaces the client error of requireMember, which names a hub that the caller did not.
+func replaceClientError(err, notFoundError error) error {
 	if _, isClientError := errors.AsType[*protocol.Error](err); isClientError {
 		return notFoundError
 	}

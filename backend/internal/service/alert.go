@@ -50,7 +50,7 @@ func (s *Service) AcknowledgeAlert(ctx context.Context, caller Caller, alertID u
 	var result api.Alert
 	err = s.changeHub(ctx, alert.HubID, s.Now(), func(change *hubChange) error {
 		if _, err := requireMember(ctx, change.queries, caller, alert.HubID); err != nil {
-			return hideHubID(err, newAlertNotFoundError(alertID))
+			return replaceClientError(err, newAlertNotFoundError(alertID))
 		}
 		if err := change.acknowledgeAlert(ctx, alertID, caller.UserID); err != nil {
 			return err

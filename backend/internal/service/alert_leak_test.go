@@ -9,27 +9,27 @@ import (
 )
 
 func TestLeakAlert_ClearsOnlyAfterDryingAndReopening(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(buildLeak(kitchenID))
-	f.expectAlerts("leak_detected active")
-	f.acknowledgeFirstAlert()
-	f.expectAlerts("leak_detected acknowledged")
-	f.reportDry("closed")
-	f.expectAlerts("leak_detected acknowledged")
-	f.reportDry("open")
-	f.expectAlerts()
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.expectAlerts("leak_detected active")
+	home.acknowledgeFirstAlert()
+	home.expectAlerts("leak_detected acknowledged")
+	home.reportDry("closed")
+	home.expectAlerts("leak_detected acknowledged")
+	home.reportDry("open")
+	home.expectAlerts()
 }
 
 func TestLeakAlert_ThatClosedNoValveNeedsAnAcknowledgement(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	leak := buildLeak(kitchenID)
 	leak["valve"] = object{"position": "open", "protectMode": false}
-	f.report(leak)
-	f.reportDevice(kitchenID, object{"status": "ok"})
-	f.expectAlerts("leak_detected active")
+	home.reportTelemetry(leak)
+	home.reportDevice(kitchenID, object{"status": "ok"})
+	home.expectAlerts("leak_detected active")
 
-	actual := f.acknowledgeFirstAlert()
+	actual := home.acknowledgeFirstAlert()
 
 	servertest.ExpectEqual(t, api.AlertStateCleared, actual.State)
 }
@@ -50,69 +50,69 @@ func TestLeakAlert_AfterReopeningDependsOnTheDetector(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			f := startHome(t)
-			f.report(buildLeak(kitchenID))
-			f.Advance(time.Minute)
+			home := startHome(t)
+			home.reportTelemetry(buildLeak(kitchenID))
+			home.AdvanceClock(time.Minute)
 
 			testCase.fields["valve"] = buildValve("open")
-			f.report(testCase.fields)
+			home.reportTelemetry(testCase.fields)
 
-			f.expectAlerts(testCase.expected...)
+			home.expectAlerts(testCase.expected...)
 		})
 	}
 }
 
 func TestLeakAlert_IsNotClearedByAMessageFromBeforeTheLeak(t *testing.T) {
-	f := startHome(t)
-	delayedMessage := object{"ts": f.Now(), "valve": buildValve("open"), "devices": buildDevices(kitchenID, nil)}
-	f.Advance(time.Second)
-	f.report(buildLeak(kitchenID))
+	home := startHome(t)
+	delayedMessage := object{"ts": home.Now(), "valve": buildValve("open"), "devices": buildDevices(kitchenID, nil)}
+	home.AdvanceClock(time.Second)
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.report(delayedMessage)
+	home.reportTelemetry(delayedMessage)
 
-	f.expectAlerts("leak_detected active")
+	home.expectAlerts("leak_detected active")
 }
 
 func TestLeakAlert_IsNotClearedByTheStateThatArrivesWithIt(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{
+	home.reportTelemetry(object{
 		"valve":   buildValve("open"),
 		"devices": buildDevices(kitchenID, nil),
 		"events":  []object{{"type": "leak_detected", "deviceId": kitchenID, "payload": object{"closesValve": true}}},
 	})
 
-	f.expectAlerts("leak_detected active")
+	home.expectAlerts("leak_detected active")
 }
 
 func TestLeakAlert_ThatEndedWhileTheHubWasOfflineIsPushedAndCleared(t *testing.T) {
-	f := startHome(t)
-	leak := object{"type": "leak_detected", "deviceId": kitchenID, "ts": f.Now(), "payload": object{"closesValve": true}}
-	f.Advance(3 * time.Minute)
+	home := startHome(t)
+	leak := object{"type": "leak_detected", "deviceId": kitchenID, "ts": home.Now(), "payload": object{"closesValve": true}}
+	home.AdvanceClock(3 * time.Minute)
 
-	f.report(object{"valve": buildValve("open"), "devices": buildDevices(kitchenID, nil), "events": []object{leak}})
+	home.reportTelemetry(object{"valve": buildValve("open"), "devices": buildDevices(kitchenID, nil), "events": []object{leak}})
 
-	f.expectAlerts()
-	servertest.ExpectEqual(t, "Kitchen detected water. This alert has since cleared. The water is still on.", f.Pushes()[0].Body)
+	home.expectAlerts()
+	servertest.ExpectEqual(t, "Kitchen detected water. This alert has since cleared. The water is still on.", home.ListPushes()[0].Body)
 }
 
 func TestLeakAlert_IsJoinedByARepeat(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
-	f.acknowledgeFirstAlert()
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.acknowledgeFirstAlert()
 
-	f.report(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.expectAlerts("leak_detected acknowledged")
+	home.expectAlerts("leak_detected acknowledged")
 }
 
 func TestLeakAlert_BecomesActiveAgainWhenTheDetectorGetsWetAgain(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
-	f.acknowledgeFirstAlert()
-	f.reportDry("closed")
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.acknowledgeFirstAlert()
+	home.reportDry("closed")
 
-	f.report(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.expectAlerts("leak_detected active")
+	home.expectAlerts("leak_detected active")
 }

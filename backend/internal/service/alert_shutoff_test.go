@@ -8,52 +8,52 @@ import (
 )
 
 func TestShutoffAlert_ClearsAfterReopeningWhenItsMessageArrivedLate(t *testing.T) {
-	f := startHome(t)
-	delayedMessage := object{"ts": f.Now(), "valve": buildValve("closed"), "events": []object{{"type": "high_flow"}}}
-	f.Advance(time.Minute)
-	f.reportDry("open")
-	f.report(delayedMessage)
+	home := startHome(t)
+	delayedMessage := object{"ts": home.Now(), "valve": buildValve("closed"), "events": []object{{"type": "high_flow"}}}
+	home.AdvanceClock(time.Minute)
+	home.reportDry("open")
+	home.reportTelemetry(delayedMessage)
 
-	f.reportDry("open")
+	home.reportDry("open")
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestShutoffAlert_WhoseCloseWasNeverReportedClearsOnceAcknowledgedAndIdle(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"valve": buildValve("open"), "events": []object{{"type": "high_flow"}}})
-	f.acknowledgeFirstAlert()
+	home := startHome(t)
+	home.reportTelemetry(object{"valve": buildValve("open"), "events": []object{{"type": "high_flow"}}})
+	home.acknowledgeFirstAlert()
 
-	f.report(object{"valve": buildValve("open"), "flowGpm": 12})
-	f.expectAlerts("high_flow acknowledged")
-	f.report(object{"valve": buildValve("open"), "flowGpm": 0})
-	f.expectAlerts()
+	home.reportTelemetry(object{"valve": buildValve("open"), "flowGpm": 12})
+	home.expectAlerts("high_flow acknowledged")
+	home.reportTelemetry(object{"valve": buildValve("open"), "flowGpm": 0})
+	home.expectAlerts()
 }
 
 func TestShutoffAlert_StaysWhileAcknowledgedBehindAClosedValve(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"valve": buildValve("closed"), "events": []object{{"type": "high_flow"}}})
-	f.acknowledgeFirstAlert()
+	home := startHome(t)
+	home.reportTelemetry(object{"valve": buildValve("closed"), "events": []object{{"type": "high_flow"}}})
+	home.acknowledgeFirstAlert()
 
-	f.report(object{"valve": buildValve("closed"), "flowGpm": 0})
+	home.reportTelemetry(object{"valve": buildValve("closed"), "flowGpm": 0})
 
-	f.expectAlerts("high_flow acknowledged")
+	home.expectAlerts("high_flow acknowledged")
 }
 
 func TestShutoffAlert_IsNotClearedByAValveThatHasNotMovedYet(t *testing.T) {
 	for _, eventType := range []string{"high_flow", "leak_detected"} {
 		t.Run(eventType, func(t *testing.T) {
-			f := startHome(t)
-			event := object{"type": eventType, "ts": f.Now(), "payload": object{"closesValve": true}}
-			f.Advance(time.Second)
+			home := startHome(t)
+			event := object{"type": eventType, "ts": home.Now(), "payload": object{"closesValve": true}}
+			home.AdvanceClock(time.Second)
 
-			f.report(object{
+			home.reportTelemetry(object{
 				"valve":   object{"position": "open", "protectMode": true, "closeCount": 1},
 				"devices": buildDevices(uuid.Nil, nil),
 				"events":  []object{event},
 			})
 
-			f.expectAlerts(eventType + " active")
+			home.expectAlerts(eventType + " active")
 		})
 	}
 }
@@ -62,7 +62,7 @@ func TestShutoffAlert_RecursWithAnIdenticalMessageUnderAFrozenClock(t *testing.T
 	untypedID := uuid.New()
 	for eventType, status := range map[string]string{"leak_detected": "alarm", "high_flow": "ok"} {
 		t.Run(eventType, func(t *testing.T) {
-			f := startHome(t)
+			home := startHome(t)
 			listDevices := func(status string) []object {
 				return append(buildDevices(uuid.Nil, nil), object{"id": untypedID, "status": status})
 			}
@@ -71,23 +71,23 @@ func TestShutoffAlert_RecursWithAnIdenticalMessageUnderAFrozenClock(t *testing.T
 				"devices": listDevices(status),
 				"events":  []object{{"type": eventType, "deviceId": untypedID}},
 			}
-			f.report(shutoff)
-			f.report(object{"valve": buildValve("open"), "devices": listDevices("ok")})
-			f.expectAlerts()
+			home.reportTelemetry(shutoff)
+			home.reportTelemetry(object{"valve": buildValve("open"), "devices": listDevices("ok")})
+			home.expectAlerts()
 
-			f.report(shutoff)
+			home.reportTelemetry(shutoff)
 
-			f.expectAlerts(eventType + " active")
+			home.expectAlerts(eventType + " active")
 		})
 	}
 }
 
 func TestShutoffAlert_DoesNotRecurWithARetriedMessage(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	shutoff := object{"valve": buildValve("closed"), "events": []object{{"type": "high_flow"}}}
 
-	f.report(shutoff)
-	f.report(shutoff)
+	home.reportTelemetry(shutoff)
+	home.reportTelemetry(shutoff)
 
-	f.expectEvents("high_flow")
+	home.expectEvents("high_flow")
 }

@@ -34,14 +34,14 @@ func TestAlert_OfAHubEventClearsOnItsEvidence(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			f := startHome(t)
-			f.reportEvent(object{"type": testCase.eventType})
-			f.Advance(time.Minute)
+			home := startHome(t)
+			home.reportEvent(object{"type": testCase.eventType})
+			home.AdvanceClock(time.Minute)
 
-			f.report(testCase.keeping)
-			f.expectAlerts(testCase.eventType + " active")
-			f.report(testCase.clearing)
-			f.expectAlerts()
+			home.reportTelemetry(testCase.keeping)
+			home.expectAlerts(testCase.eventType + " active")
+			home.reportTelemetry(testCase.clearing)
+			home.expectAlerts()
 		})
 	}
 }
@@ -56,99 +56,99 @@ func TestAlert_FromAReadingClearsWithHysteresis(t *testing.T) {
 	}
 	for eventType, testCase := range cases {
 		t.Run(eventType, func(t *testing.T) {
-			f := startHome(t)
+			home := startHome(t)
 
 			for _, fields := range []object{testCase.raising, testCase.keeping, testCase.raising} {
-				f.reportDevice(softenerID, fields)
-				f.expectAlerts(eventType + " active")
+				home.reportDevice(softenerID, fields)
+				home.expectAlerts(eventType + " active")
 			}
-			f.reportDevice(softenerID, testCase.clearing)
+			home.reportDevice(softenerID, testCase.clearing)
 
-			f.expectAlerts()
-			f.expectEvents(api.EventType(eventType))
+			home.expectAlerts()
+			home.expectEvents(api.EventType(eventType))
 		})
 	}
 }
 
 func TestAlert_IsNotRaisedJustAboveTheLimits(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.reportDevice(softenerID, object{"battery": 21, "saltPercent": 21, "temperatureF": 38.1})
+	home.reportDevice(softenerID, object{"battery": 21, "saltPercent": 21, "temperatureF": 38.1})
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestAlert_IsRaisedOnceWhenHubAndReadingAgree(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"devices": buildDevices(kitchenID, object{"battery": 5}), "events": []object{{"type": "low_battery", "deviceId": kitchenID}}})
+	home.reportTelemetry(object{"devices": buildDevices(kitchenID, object{"battery": 5}), "events": []object{{"type": "low_battery", "deviceId": kitchenID}}})
 
-	f.expectEvents("low_battery")
+	home.expectEvents("low_battery")
 }
 
 func TestAlert_ClearsWhenItsDeviceIsRemoved(t *testing.T) {
-	f := startHome(t)
-	f.reportDevice(kitchenID, object{"battery": 5})
+	home := startHome(t)
+	home.reportDevice(kitchenID, object{"battery": 5})
 
-	f.reportEvent(object{"type": "device_removed", "deviceId": kitchenID})
+	home.reportEvent(object{"type": "device_removed", "deviceId": kitchenID})
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestAlert_ClearsWhenTheRemovalOfItsDeviceArrivesLate(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"sequence": 9, "devices": buildDevices(uuid.Nil, nil)[1:]})
-	f.expectAlerts("device_offline active")
+	home := startHome(t)
+	home.reportTelemetry(object{"sequence": 9, "devices": buildDevices(uuid.Nil, nil)[1:]})
+	home.expectAlerts("device_offline active")
 
-	f.report(object{"sequence": 8, "ts": f.Now().Add(-time.Second), "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
+	home.reportTelemetry(object{"sequence": 8, "ts": home.Now().Add(-time.Second), "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestAlert_WithoutAReadingClearsAfterAnAcknowledgement(t *testing.T) {
-	f := startHome(t)
-	f.reportEvent(object{"type": "salt_low", "deviceId": softenerID})
-	f.reportDevice(softenerID, nil)
-	f.acknowledgeFirstAlert()
+	home := startHome(t)
+	home.reportEvent(object{"type": "salt_low", "deviceId": softenerID})
+	home.reportDevice(softenerID, nil)
+	home.acknowledgeFirstAlert()
 
-	f.reportDevice(softenerID, nil)
+	home.reportDevice(softenerID, nil)
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestAlert_IsNotRaisedByAnInfoEventWhateverItsSeverity(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.reportEvent(object{"type": "valve_closed", "severity": "critical"})
+	home.reportEvent(object{"type": "valve_closed", "severity": "critical"})
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestAlerts_ListActiveFirstThenCritical(t *testing.T) {
-	f := startHome(t)
-	f.reportEvent(object{"type": "shutoff_failed"})
-	f.acknowledgeFirstAlert()
-	f.reportEvent(object{"type": "leak_detected", "deviceId": kitchenID})
-	f.reportEvent(object{"type": "cycle_failed", "deviceId": softenerID})
+	home := startHome(t)
+	home.reportEvent(object{"type": "shutoff_failed"})
+	home.acknowledgeFirstAlert()
+	home.reportEvent(object{"type": "leak_detected", "deviceId": kitchenID})
+	home.reportEvent(object{"type": "cycle_failed", "deviceId": softenerID})
 
-	f.expectAlerts("leak_detected active", "cycle_failed active", "shutoff_failed acknowledged")
+	home.expectAlerts("leak_detected active", "cycle_failed active", "shutoff_failed acknowledged")
 }
 
 func TestAcknowledgeAlert_KeepsTheFirstAcknowledgement(t *testing.T) {
-	f := startHome(t)
-	member := f.AddMember("member@example.com")
-	f.report(buildLeak(kitchenID))
-	alert, acknowledgedAt := f.acknowledgeFirstAlert(), f.Now()
-	f.Advance(time.Minute)
+	home := startHome(t)
+	member := home.AddMember("member@example.com")
+	home.reportTelemetry(buildLeak(kitchenID))
+	alert, acknowledgedAt := home.acknowledgeFirstAlert(), home.Now()
+	home.AdvanceClock(time.Minute)
 
 	actual := servertest.Decode[api.Alert](member.Post("/alerts/"+alert.ID.String()+"/ack", nil))
 
-	servertest.ExpectEqual(t, &f.Owner.ID, actual.AckBy)
+	servertest.ExpectEqual(t, &home.Owner.ID, actual.AckBy)
 	servertest.ExpectEqual(t, &acknowledgedAt, actual.AckAt)
 }
 
 func TestAcknowledgeAlert_RefusesAnUnknownID(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.Owner.Post("/alerts/"+uuid.NewString()+"/ack", nil).ExpectError(api.ErrorCodeNotFound)
+	home.Owner.Post("/alerts/"+uuid.NewString()+"/ack", nil).ExpectError(api.ErrorCodeNotFound)
 }

@@ -20,7 +20,7 @@ func (f *fixture) buildHistory() object {
 
 func (f *fixture) releaseHub() {
 	f.t.Helper()
-	f.Owner.Delete(f.Path("")).ExpectStatus(http.StatusNoContent)
+	f.Owner.Delete(f.GetPath("")).ExpectStatus(http.StatusNoContent)
 }
 
 func (f *fixture) claimAsNextOwner() {
@@ -33,79 +33,79 @@ func (f *fixture) expectNoHistory() {
 	f.expectEvents()
 	f.expectAlerts()
 	servertest.ExpectEqual(f.t, 0, f.getState().TodayGallons)
-	f.Owner.Get(f.Path("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
+	f.Owner.Get(f.GetPath("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
 }
 
 func TestClaimHistory_IsErasedAtRelease(t *testing.T) {
-	f := startHome(t)
-	f.report(f.buildHistory())
-	f.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
+	home := startHome(t)
+	home.reportTelemetry(home.buildHistory())
+	home.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
 
-	f.releaseHub()
-	f.claimAsNextOwner()
+	home.releaseHub()
+	home.claimAsNextOwner()
 
-	f.expectNoHistory()
+	home.expectNoHistory()
 }
 
 func TestClaimHistory_LosesItsSnapshotFilesAtRelease(t *testing.T) {
-	f := startHome(t)
-	f.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
+	home := startHome(t)
+	home.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
 
-	f.releaseHub()
-	f.DrainOutbox()
+	home.releaseHub()
+	home.DrainOutbox()
 
-	files, err := os.ReadDir(f.SnapshotDirectory)
+	files, err := os.ReadDir(home.SnapshotDirectory)
 	if err != nil || len(files) > 0 {
 		t.Errorf("expected no files, actual %v, error %v", files, err)
 	}
 }
 
 func TestClaimHistory_KeepsTheDevicesAtRelease(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.releaseHub()
-	f.claimAsNextOwner()
+	home.releaseHub()
+	home.claimAsNextOwner()
 
-	servertest.ExpectEqual(t, 3, len(f.getState().ReportedState.Devices))
+	servertest.ExpectEqual(t, 3, len(home.getState().ReportedState.Devices))
 }
 
 func TestClaimHistory_IsNotStoredWhileUnclaimed(t *testing.T) {
-	f := startHome(t)
-	f.releaseHub()
+	home := startHome(t)
+	home.releaseHub()
 
-	f.report(f.buildHistory())
-	f.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
-	f.claimAsNextOwner()
+	home.reportTelemetry(home.buildHistory())
+	home.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
+	home.claimAsNextOwner()
 
-	f.expectNoHistory()
+	home.expectNoHistory()
 }
 
 func TestClaimHistory_IsDiscardedWhenQueuedUnderAnEarlierClaim(t *testing.T) {
-	f := startHome(t)
-	history := f.buildHistory()
-	history["claimId"] = f.syncHub().Config.ClaimID
-	f.releaseHub()
-	f.claimAsNextOwner()
+	home := startHome(t)
+	history := home.buildHistory()
+	history["claimId"] = home.syncHub().Config.ClaimID
+	home.releaseHub()
+	home.claimAsNextOwner()
 
-	f.report(history)
-	f.putSnapshot(uuid.New(), object{"claimId": history["claimId"]}).ExpectStatus(http.StatusNoContent)
+	home.reportTelemetry(history)
+	home.putSnapshot(uuid.New(), object{"claimId": history["claimId"]}).ExpectStatus(http.StatusNoContent)
 
-	f.expectNoHistory()
+	home.expectNoHistory()
 }
 
 func TestClaimHistory_IsStoredUnderTheCurrentClaim(t *testing.T) {
-	f := startHome(t)
-	history := f.buildHistory()
-	history["claimId"] = f.syncHub().Config.ClaimID
+	home := startHome(t)
+	history := home.buildHistory()
+	history["claimId"] = home.syncHub().Config.ClaimID
 
-	f.report(history)
+	home.reportTelemetry(history)
 
-	f.expectEvents("leak_detected")
+	home.expectEvents("leak_detected")
 }
 
 func TestClaimHistory_KeepsTheLimitsButNotAwayModeOrIrrigationAtRelease(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"settings": object{
+	home := startHome(t)
+	home.reportTelemetry(object{"settings": object{
 		"awayMode":           true,
 		"maxFlowGpm":         5,
 		"maxDurationMin":     30,
@@ -113,22 +113,22 @@ func TestClaimHistory_KeepsTheLimitsButNotAwayModeOrIrrigationAtRelease(t *testi
 		"hardnessGrains":     20,
 		"irrigationSchedule": []object{{"weekdays": []int{1}, "startTime": "06:00", "durationMinutes": 30}},
 	}})
-	expected := f.getState().ReportedState.Settings
+	expected := home.getState().ReportedState.Settings
 	expected.AwayMode, expected.IrrigationSchedule = false, api.IrrigationSchedule{}
 
-	f.releaseHub()
-	f.claimAsNextOwner()
+	home.releaseHub()
+	home.claimAsNextOwner()
 
-	servertest.ExpectEqual(t, expected, f.getState().ReportedState.Settings)
+	servertest.ExpectEqual(t, expected, home.getState().ReportedState.Settings)
 }
 
 func TestClaimHistory_IgnoresTheFlowOfAHubThatSentMinutesWhileUnclaimed(t *testing.T) {
-	f := startHome(t)
-	f.releaseHub()
-	f.report(f.buildHistory())
-	f.claimAsNextOwner()
+	home := startHome(t)
+	home.releaseHub()
+	home.reportTelemetry(home.buildHistory())
+	home.claimAsNextOwner()
 
-	f.report(object{"flowGpm": 3})
+	home.reportTelemetry(object{"flowGpm": 3})
 
-	servertest.ExpectEqual(t, 0, f.getState().TodayGallons)
+	servertest.ExpectEqual(t, 0, home.getState().TodayGallons)
 }

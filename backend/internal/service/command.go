@@ -45,7 +45,7 @@ func (s *Service) CreateCommand(ctx context.Context, caller Caller, hubID uuid.U
 		if err := requireRelayable(ctx, queries, hub, command.Kind, now); err != nil {
 			return err
 		}
-		return bumpSyncVersion(ctx, queries, hubID)
+		return incrementSyncVersion(ctx, queries, hubID)
 	})
 	if err != nil {
 		return api.Command{}, err
@@ -90,7 +90,7 @@ func (s *Service) GetCommand(ctx context.Context, caller Caller, commandID uuid.
 		return api.Command{}, err
 	}
 	if _, err := requireMember(ctx, s.queries, caller, command.HubID); err != nil {
-		return api.Command{}, hideHubID(err, newCommandNotFoundError(commandID))
+		return api.Command{}, replaceClientError(err, newCommandNotFoundError(commandID))
 	}
 	return s.expireIfDue(ctx, command)
 }

@@ -15,7 +15,7 @@ var cycleID = uuid.MustParse("00000000-0000-4000-8000-0000000000c1")
 // reportCycle reports a cycle that overruns 31 minutes after the test's start.
 func (f *fixture) reportCycle(state string) {
 	f.t.Helper()
-	f.report(object{"cycles": []object{
+	f.reportTelemetry(object{"cycles": []object{
 		{"id": cycleID, "deviceId": softenerID, "kind": "regeneration", "state": state, "estEndAt": servertest.StartTime.Add(time.Minute)},
 	}})
 }
@@ -26,51 +26,51 @@ func (f *fixture) expectCycleState(expected api.CycleState) {
 }
 
 func TestCycle_OfASilentHubFailsThirtyMinutesPastItsEnd(t *testing.T) {
-	f := startHome(t)
-	f.reportCycle("running")
+	home := startHome(t)
+	home.reportCycle("running")
 
-	f.Advance(31*time.Minute - time.Second)
-	f.expectCycleState("running")
-	f.Advance(time.Second)
-	f.expectCycleState("failed")
-	f.expectAlerts("cycle_failed active", "device_offline active")
+	home.AdvanceClock(31*time.Minute - time.Second)
+	home.expectCycleState("running")
+	home.AdvanceClock(time.Second)
+	home.expectCycleState("failed")
+	home.expectAlerts("cycle_failed active", "device_offline active")
 }
 
 func TestCycle_StaysFailed(t *testing.T) {
-	f := startHome(t)
-	f.reportCycle("running")
-	f.Advance(31 * time.Minute)
+	home := startHome(t)
+	home.reportCycle("running")
+	home.AdvanceClock(31 * time.Minute)
 
-	f.reportCycle("done")
+	home.reportCycle("done")
 
-	f.expectCycleState("failed")
+	home.expectCycleState("failed")
 }
 
 func TestCycle_ThatFinishesDoesNotOverrun(t *testing.T) {
-	f := startHome(t)
-	f.reportCycle("running")
+	home := startHome(t)
+	home.reportCycle("running")
 
-	f.reportCycle("done")
-	f.advanceOnline(32 * time.Minute)
+	home.reportCycle("done")
+	home.advanceOnline(32 * time.Minute)
 
-	f.expectEvents()
+	home.expectEvents()
 }
 
 func TestCycle_FailsOnceWhenTheHubAlsoReportsTheOverrun(t *testing.T) {
-	f := startHome(t)
-	f.reportCycle("running")
-	f.advanceOnline(31 * time.Minute)
+	home := startHome(t)
+	home.reportCycle("running")
+	home.advanceOnline(31 * time.Minute)
 
-	f.reportEvent(object{"id": uuid.New(), "type": "cycle_failed", "deviceId": softenerID, "payload": object{"cycleId": cycleID}})
+	home.reportEvent(object{"id": uuid.New(), "type": "cycle_failed", "deviceId": softenerID, "payload": object{"cycleId": cycleID}})
 
-	f.expectEvents("cycle_failed")
+	home.expectEvents("cycle_failed")
 }
 
 func TestCycle_FailureClearsOnAcknowledgement(t *testing.T) {
-	f := startHome(t)
-	f.reportEvent(object{"type": "cycle_failed", "deviceId": softenerID})
+	home := startHome(t)
+	home.reportEvent(object{"type": "cycle_failed", "deviceId": softenerID})
 
-	f.acknowledgeFirstAlert()
+	home.acknowledgeFirstAlert()
 
-	f.expectAlerts()
+	home.expectAlerts()
 }

@@ -12,72 +12,72 @@ import (
 
 func (f *fixture) expectOwnerMails(expectedSubjects ...string) {
 	f.t.Helper()
-	servertest.ExpectEqual(f.t, expectedSubjects, mapSlice(f.MailsTo(f.Owner.Email), func(record devmail.Record) string { return record.Subject }))
+	servertest.ExpectEqual(f.t, expectedSubjects, mapSlice(f.ListMailsTo(f.Owner.Email), func(record devmail.Record) string { return record.Subject }))
 }
 
 func TestEscalation_MailsAnUnacknowledgedCriticalAlertAfterFiveMinutes(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.advanceOnline(5*time.Minute - time.Second)
-	f.expectOwnerMails()
-	f.advanceOnline(time.Second)
-	f.expectOwnerMails("Leak detected at Maple Street")
+	home.advanceOnline(5*time.Minute - time.Second)
+	home.expectOwnerMails()
+	home.advanceOnline(time.Second)
+	home.expectOwnerMails("Leak detected at Maple Street")
 }
 
 func TestEscalation_MailsEveryMemberOnce(t *testing.T) {
-	f := startHome(t)
-	f.AddMember("member@example.com")
-	invitationCount := len(f.Mails())
+	home := startHome(t)
+	home.AddMember("member@example.com")
+	invitationCount := len(home.ListMails())
 
 	for range 5 {
-		f.report(buildLeak(kitchenID))
-		f.Advance(4 * time.Minute)
+		home.reportTelemetry(buildLeak(kitchenID))
+		home.AdvanceClock(4 * time.Minute)
 	}
 
-	servertest.ExpectEqual(t, 2, len(f.Mails())-invitationCount)
+	servertest.ExpectEqual(t, 2, len(home.ListMails())-invitationCount)
 }
 
 func TestEscalation_SkipsAnAcknowledgedAlert(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.acknowledgeFirstAlert()
-	f.advanceOnline(6 * time.Minute)
+	home.acknowledgeFirstAlert()
+	home.advanceOnline(6 * time.Minute)
 
-	f.expectOwnerMails()
+	home.expectOwnerMails()
 }
 
 func TestEscalation_SkipsAClearedAlert(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.reportDry("open")
-	f.advanceOnline(6 * time.Minute)
+	home.reportDry("open")
+	home.advanceOnline(6 * time.Minute)
 
-	f.expectOwnerMails()
+	home.expectOwnerMails()
 }
 
 func TestEscalation_MailsAHubOfflineForADayEvenIfAcknowledged(t *testing.T) {
-	f := startHome(t)
-	f.Advance(5 * time.Minute)
-	f.acknowledgeFirstAlert()
+	home := startHome(t)
+	home.AdvanceClock(5 * time.Minute)
+	home.acknowledgeFirstAlert()
 
-	f.Jump(24*time.Hour - 5*time.Minute - time.Second)
-	f.expectOwnerMails()
-	f.Jump(time.Second)
-	f.expectOwnerMails("Hub offline at Maple Street")
+	home.JumpClock(24*time.Hour - 5*time.Minute - time.Second)
+	home.expectOwnerMails()
+	home.JumpClock(time.Second)
+	home.expectOwnerMails("Hub offline at Maple Street")
 }
 
 func TestEscalation_MailsOnlyAProtectiveDeviceOfflineForADay(t *testing.T) {
 	for deviceID, expectedSubjects := range map[uuid.UUID][]string{kitchenID: {"Device offline at Maple Street"}, softenerID: nil} {
 		t.Run(deviceID.String(), func(t *testing.T) {
-			f := startHome(t)
-			f.reportDevice(deviceID, object{"status": "offline"})
+			home := startHome(t)
+			home.reportDevice(deviceID, object{"status": "offline"})
 
-			f.Jump(24 * time.Hour)
+			home.JumpClock(24 * time.Hour)
 
-			f.expectOwnerMails(expectedSubjects...)
+			home.expectOwnerMails(expectedSubjects...)
 		})
 	}
 }

@@ -34,15 +34,15 @@ type fixture struct {
 func startHome(t *testing.T, options ...servertest.Option) *fixture {
 	t.Helper()
 	server := servertest.Start(t, options...)
-	f := &fixture{Server: server, Home: server.CreateHome(), t: t}
-	f.Owner.RegisterPushToken(ownerToken)
-	f.updateHub(object{"name": "Maple Street"})
-	f.report(object{"valve": buildValve("open"), "devices": []object{
+	home := &fixture{Server: server, Home: server.CreateHome(), t: t}
+	home.Owner.RegisterPushToken(ownerToken)
+	home.updateHub(object{"name": "Maple Street"})
+	home.reportTelemetry(object{"valve": buildValve("open"), "devices": []object{
 		{"id": kitchenID, "type": "leak_detector", "name": "Kitchen", "status": "ok"},
 		{"id": laundryID, "type": "leak_detector", "name": "Laundry", "status": "ok"},
 		{"id": softenerID, "type": "softener", "name": "Softener", "status": "ok"},
 	}})
-	return f
+	return home
 }
 
 func buildValve(position string) object {
@@ -73,7 +73,7 @@ func buildLeak(deviceID uuid.UUID) object {
 
 func (f *fixture) updateHub(update object) {
 	f.t.Helper()
-	f.Owner.Patch(f.Path(""), update).ExpectStatus(http.StatusOK)
+	f.Owner.Patch(f.GetPath(""), update).ExpectStatus(http.StatusOK)
 }
 
 func (f *fixture) buildMessage(fields object) object {
@@ -82,25 +82,25 @@ func (f *fixture) buildMessage(fields object) object {
 	return message
 }
 
-// report posts a message that has the hub's id, the current time and fields.
-func (f *fixture) report(fields object) api.TelemetryReceipt {
+// reportTelemetry posts a message that has the hub's id, the current time and fields.
+func (f *fixture) reportTelemetry(fields object) api.TelemetryReceipt {
 	f.t.Helper()
 	return servertest.Decode[api.TelemetryReceipt](f.Hub.Post("/telemetry", f.buildMessage(fields)))
 }
 
 func (f *fixture) reportEvent(event object) {
 	f.t.Helper()
-	f.report(object{"events": []object{event}})
+	f.reportTelemetry(object{"events": []object{event}})
 }
 
 func (f *fixture) reportDevice(deviceID uuid.UUID, fields object) {
 	f.t.Helper()
-	f.report(object{"devices": buildDevices(deviceID, fields)})
+	f.reportTelemetry(object{"devices": buildDevices(deviceID, fields)})
 }
 
 func (f *fixture) reportDry(valvePosition string) {
 	f.t.Helper()
-	f.report(object{"valve": buildValve(valvePosition), "devices": buildDevices(uuid.Nil, nil)})
+	f.reportTelemetry(object{"valve": buildValve(valvePosition), "devices": buildDevices(uuid.Nil, nil)})
 }
 
 // advanceOnline advances the clock while the hub reports often enough to stay online.
@@ -108,19 +108,19 @@ func (f *fixture) advanceOnline(duration time.Duration) {
 	f.t.Helper()
 	const step = 4 * time.Minute
 	for ; duration > 0; duration -= step {
-		f.Advance(min(duration, step))
-		f.report(nil)
+		f.AdvanceClock(min(duration, step))
+		f.reportTelemetry(nil)
 	}
 }
 
 func (f *fixture) getState() api.HubState {
 	f.t.Helper()
-	return servertest.Decode[api.HubState](f.Owner.Get(f.Path("/state")))
+	return servertest.Decode[api.HubState](f.Owner.Get(f.GetPath("/state")))
 }
 
 func (f *fixture) getEventPage(query string) api.EventPage {
 	f.t.Helper()
-	return servertest.Decode[api.EventPage](f.Owner.Get(f.Path("/events?" + query)))
+	return servertest.Decode[api.EventPage](f.Owner.Get(f.GetPath("/events?" + query)))
 }
 
 func (f *fixture) listEvents() []api.Event {
@@ -130,7 +130,7 @@ func (f *fixture) listEvents() []api.Event {
 
 func (f *fixture) listAlerts() []api.Alert {
 	f.t.Helper()
-	return servertest.Decode[api.AlertList](f.Owner.Get(f.Path("/alerts"))).Alerts
+	return servertest.Decode[api.AlertList](f.Owner.Get(f.GetPath("/alerts"))).Alerts
 }
 
 func (f *fixture) acknowledgeFirstAlert() api.Alert {
@@ -154,7 +154,7 @@ func (f *fixture) expectEvents(expected ...api.EventType) {
 
 func (f *fixture) expectPushCount(expected int) {
 	f.t.Helper()
-	if actual := f.Pushes(); len(actual) != expected {
+	if actual := f.ListPushes(); len(actual) != expected {
 		f.t.Fatalf("expected %d pushes, actual %+v", expected, actual)
 	}
 }
@@ -174,8 +174,8 @@ func mapSlice[T, R any](values []T, convert func(T) R) (results []R) {
 	return results
 }
 
-// receive returns the next value of channel. The timeout only ends a test that would hang.
-func receive[T any](t *testing.T, channel <-chan T) T {
+// receiveValue returns the next value of channel. The timeout only ends a test that would hang.
+func receiveValue[T any](t *testing.T, channel <-chan T) T {
 	t.Helper()
 	select {
 	case value := <-channel:

@@ -52,7 +52,7 @@ func (s *Service) UpdateHub(ctx context.Context, caller Caller, hubID uuid.UUID,
 			return fmt.Errorf("update home: hub_id=%s: %w", hubID, err)
 		}
 		updatedHub = buildHub(hub, membership, s.Now())
-		return bumpSyncVersion(ctx, queries, hubID)
+		return incrementSyncVersion(ctx, queries, hubID)
 	})
 	return updatedHub, err
 }

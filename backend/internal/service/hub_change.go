@@ -41,7 +41,7 @@ func (s *Service) changeHub(ctx context.Context, hubID uuid.UUID, now time.Time,
 			return err
 		}
 		if change.hasLeakAlert() != hadLeakAlert {
-			return bumpSyncVersion(ctx, queries, hubID)
+			return incrementSyncVersion(ctx, queries, hubID)
 		}
 		return nil
 	})

@@ -68,7 +68,7 @@ func (s *Service) addMember(ctx context.Context, queries *db.Queries, hub db.Hub
 	if err != nil {
 		return api.Hub{}, fmt.Errorf("create membership: hub_id=%s: %w", hub.ID, err)
 	}
-	return buildHub(hub, membership, s.Now()), bumpSyncVersion(ctx, queries, hub.ID)
+	return buildHub(hub, membership, s.Now()), incrementSyncVersion(ctx, queries, hub.ID)
 }
 
 // deleteMembership cascades to the member's preferences and queued notifications, and makes the hub drop the key.
@@ -80,7 +80,7 @@ func deleteMembership(ctx context.Context, queries *db.Queries, hubID, memberID 
 	if rowCount == 0 {
 		return protocol.NewError(api.ErrorCodeNotFound, "member not found: memberId=%s", memberID)
 	}
-	return bumpSyncVersion(ctx, queries, hubID)
+	return incrementSyncVersion(ctx, queries, hubID)
 }
 
 func listActiveMembers(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]api.Member, error) {

@@ -9,93 +9,93 @@ import (
 )
 
 func TestOffline_IgnoresAGapOfTwoMinutes(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
 	for range 6 {
-		f.Advance(2 * time.Minute)
-		f.report(nil)
+		home.AdvanceClock(2 * time.Minute)
+		home.reportTelemetry(nil)
 	}
 
-	f.expectEvents()
+	home.expectEvents()
 }
 
 func TestOffline_IsRaisedFiveMinutesAfterTheLastMessage(t *testing.T) {
-	f := startHome(t)
-	f.advanceOnline(2 * time.Minute)
+	home := startHome(t)
+	home.advanceOnline(2 * time.Minute)
 
-	f.Advance(5*time.Minute - time.Second)
-	f.expectAlerts()
-	f.Advance(time.Second)
-	f.expectAlerts("device_offline active")
+	home.AdvanceClock(5*time.Minute - time.Second)
+	home.expectAlerts()
+	home.AdvanceClock(time.Second)
+	home.expectAlerts("device_offline active")
 }
 
 func TestOffline_IsPushedOnce(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.Advance(time.Hour)
+	home.AdvanceClock(time.Hour)
 
-	f.expectPushCount(1)
-	servertest.ExpectEqual(t, "Hub offline at Maple Street", f.Pushes()[0].Title)
+	home.expectPushCount(1)
+	servertest.ExpectEqual(t, "Hub offline at Maple Street", home.ListPushes()[0].Title)
 }
 
 func TestOffline_ClearsWithTheNextMessage(t *testing.T) {
-	f := startHome(t)
-	f.Advance(6 * time.Minute)
+	home := startHome(t)
+	home.AdvanceClock(6 * time.Minute)
 
-	f.report(object{"ts": servertest.StartTime.Add(-time.Hour)})
+	home.reportTelemetry(object{"ts": servertest.StartTime.Add(-time.Hour)})
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestOffline_IsRaisedAgainAfterARecovery(t *testing.T) {
-	f := startHome(t)
-	f.Advance(6 * time.Minute)
-	f.report(nil)
+	home := startHome(t)
+	home.AdvanceClock(6 * time.Minute)
+	home.reportTelemetry(nil)
 
-	f.Advance(6 * time.Minute)
+	home.AdvanceClock(6 * time.Minute)
 
-	f.expectEvents("device_offline", "device_offline")
+	home.expectEvents("device_offline", "device_offline")
 }
 
 func TestOffline_IsNotRaisedByAnOutageOfTheServer(t *testing.T) {
-	f := startHome(t)
-	f.advanceOnline(8 * time.Minute)
+	home := startHome(t)
+	home.advanceOnline(8 * time.Minute)
 
-	f.Jump(10 * time.Minute)
-	f.advanceOnline(8 * time.Minute)
+	home.JumpClock(10 * time.Minute)
+	home.advanceOnline(8 * time.Minute)
 
-	f.expectEvents()
+	home.expectEvents()
 }
 
 func TestOffline_IsRaisedFiveMinutesAfterAnOutageOfTheServer(t *testing.T) {
-	f := startHome(t)
-	f.Advance(time.Minute)
-	f.Jump(10 * time.Minute)
+	home := startHome(t)
+	home.AdvanceClock(time.Minute)
+	home.JumpClock(10 * time.Minute)
 
-	f.Advance(5 * time.Minute)
+	home.AdvanceClock(5 * time.Minute)
 
-	f.expectAlerts("device_offline active")
+	home.expectAlerts("device_offline active")
 }
 
 func TestOffline_IsRaisedOnceByTwoReplicas(t *testing.T) {
-	f := startHome(t)
-	f.Advance(4 * time.Minute)
-	f.Jump(time.Minute)
+	home := startHome(t)
+	home.AdvanceClock(4 * time.Minute)
+	home.JumpClock(time.Minute)
 
 	var jobs sync.WaitGroup
-	jobs.Go(f.DrainOutbox)
-	jobs.Go(f.StartReplica().DrainOutbox)
+	jobs.Go(home.DrainOutbox)
+	jobs.Go(home.StartReplica().DrainOutbox)
 	jobs.Wait()
 
-	f.expectEvents("device_offline")
+	home.expectEvents("device_offline")
 }
 
 func TestOffline_IsNotRaisedForAnUnclaimedHub(t *testing.T) {
-	f := startHome(t)
-	f.releaseHub()
+	home := startHome(t)
+	home.releaseHub()
 
-	f.Advance(6 * time.Minute)
-	f.claimAsNextOwner()
+	home.AdvanceClock(6 * time.Minute)
+	home.claimAsNextOwner()
 
-	f.expectEvents()
+	home.expectEvents()
 }

@@ -36,34 +36,34 @@ func (f *fixture) measureOutboxAges() map[string]float64 {
 }
 
 func TestOutbox_MeasuresTheTimeFromLeakToPush(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.Jump(2 * time.Second)
-	f.DrainOutbox()
+	home.JumpClock(2 * time.Second)
+	home.DrainOutbox()
 
-	servertest.ExpectEqual(t, 2, f.getMetricValues("mainstay_leak_to_push_seconds")[""])
+	servertest.ExpectEqual(t, 2, home.getMetricValues("mainstay_leak_to_push_seconds")[""])
 }
 
 func TestOutbox_MeasuresTheAgeOfTheOldestUnsentRowOfEachKind(t *testing.T) {
-	f := startHome(t, interceptPushes(func() error { return errors.New("gateway is down") }))
-	f.report(buildLeak(kitchenID))
-	f.Advance(30 * time.Second)
-	f.report(buildLeak(laundryID))
-	f.Owner.Post(f.Path("/members"), object{"email": "member@example.com"})
+	home := startHome(t, interceptPushes(func() error { return errors.New("gateway is down") }))
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.AdvanceClock(30 * time.Second)
+	home.reportTelemetry(buildLeak(laundryID))
+	home.Owner.Post(home.GetPath("/members"), object{"email": "member@example.com"})
 
-	f.Jump(10 * time.Second)
+	home.JumpClock(10 * time.Second)
 
-	servertest.ExpectEqual(t, map[string]float64{"push": 40, "mail": 10}, f.measureOutboxAges())
+	servertest.ExpectEqual(t, map[string]float64{"push": 40, "mail": 10}, home.measureOutboxAges())
 }
 
 func TestOutbox_MeasuresAnAgeOfZeroOnceEveryRowIsSent(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
-	f.Jump(10 * time.Second)
-	f.measureOutboxAges()
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.JumpClock(10 * time.Second)
+	home.measureOutboxAges()
 
-	f.DrainOutbox()
+	home.DrainOutbox()
 
-	servertest.ExpectEqual(t, map[string]float64{"push": 0, "mail": 0}, f.measureOutboxAges())
+	servertest.ExpectEqual(t, map[string]float64{"push": 0, "mail": 0}, home.measureOutboxAges())
 }

@@ -46,120 +46,120 @@ func (f *fixture) runReplica(pushSender senderFunc[push.Message], mailSender sen
 
 func TestOutbox_RetriesWithBackoff(t *testing.T) {
 	var attemptCount atomic.Int32
-	f := startHome(t, interceptPushes(func() error {
+	home := startHome(t, interceptPushes(func() error {
 		if attemptCount.Add(1) <= 3 {
 			return errors.New("gateway is down")
 		}
 		return nil
 	}))
-	f.report(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(kitchenID))
 
 	for range 20 {
-		f.Advance(time.Second)
+		home.AdvanceClock(time.Second)
 	}
 
-	f.expectPushCount(1)
-	servertest.ExpectEqual(t, (1+2+4)*time.Second, f.Pushes()[0].SentAt.Sub(servertest.StartTime))
+	home.expectPushCount(1)
+	servertest.ExpectEqual(t, (1+2+4)*time.Second, home.ListPushes()[0].SentAt.Sub(servertest.StartTime))
 }
 
 func TestOutbox_DropsAnUnregisteredToken(t *testing.T) {
 	var attemptCount atomic.Int32
-	f := startHome(t, interceptPushes(func() error {
+	home := startHome(t, interceptPushes(func() error {
 		attemptCount.Add(1)
 		return push.ErrUnregistered
 	}))
 
 	for _, leak := range []object{buildLeak(kitchenID), buildLeak(laundryID)} {
-		f.report(leak)
-		f.Advance(time.Minute)
+		home.reportTelemetry(leak)
+		home.AdvanceClock(time.Minute)
 	}
 
 	servertest.ExpectEqual(t, 1, attemptCount.Load())
 }
 
 func TestOutbox_SendsACriticalPushBeforeAnOlderWarning(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.reportDevice(laundryID, object{"battery": 5})
-	f.report(buildLeak(kitchenID))
+	home.reportDevice(laundryID, object{"battery": 5})
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	servertest.ExpectEqual(t, "leak_detected", f.Pushes()[0].Data.EventType)
+	servertest.ExpectEqual(t, "leak_detected", home.ListPushes()[0].Data.EventType)
 }
 
 func TestOutbox_SendsOnceFromTwoReplicas(t *testing.T) {
-	f := startHome(t)
-	f.addMemberWithPhone()
-	leak := f.buildMessage(buildLeak(kitchenID))
+	home := startHome(t)
+	home.addMemberWithPhone()
+	leak := home.buildMessage(buildLeak(kitchenID))
 
 	var requests sync.WaitGroup
-	for _, replica := range []*servertest.Server{f.Server, f.StartReplica()} {
+	for _, replica := range []*servertest.Server{home.Server, home.StartReplica()} {
 		for range 3 {
 			requests.Go(func() {
-				f.Hub.Via(replica).Post("/telemetry", leak).ExpectStatus(http.StatusOK)
+				home.Hub.WithReplica(replica).Post("/telemetry", leak).ExpectStatus(http.StatusOK)
 				replica.DrainOutbox()
 			})
 		}
 	}
 	requests.Wait()
 
-	f.expectEvents("leak_detected")
-	f.expectPushTokens(memberToken, ownerToken)
+	home.expectEvents("leak_detected")
+	home.expectPushTokens(memberToken, ownerToken)
 }
 
 func TestOutbox_RepeatsThePushOfAStalledReplicaAfterItsLease(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	started := make(chan struct{}, 1)
-	f.runReplica(func(context.Context, push.Message) error {
+	home.runReplica(func(context.Context, push.Message) error {
 		started <- struct{}{}
 		<-t.Context().Done()
 		return nil
 	}, nil)
-	f.report(buildLeak(kitchenID))
-	receive(t, started)
+	home.reportTelemetry(buildLeak(kitchenID))
+	receiveValue(t, started)
 
-	f.Advance(29 * time.Second)
-	f.expectPushCount(0)
-	f.Advance(time.Second)
-	f.expectPushCount(1)
+	home.AdvanceClock(29 * time.Second)
+	home.expectPushCount(0)
+	home.AdvanceClock(time.Second)
+	home.expectPushCount(1)
 }
 
 func TestOutbox_DoesNotRepeatAPushWhoseConnectionWasDroppedAfterSending(t *testing.T) {
-	var f *fixture
-	f = startHome(t, interceptPushes(func() error {
-		f.terminateConnections()
+	var home *fixture
+	home = startHome(t, interceptPushes(func() error {
+		home.terminateConnections()
 		return nil
 	}))
-	f.report(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(kitchenID))
 	// The run may fail on another dropped connection after it has sent the push.
-	t.Log(f.Service.RunDueJobs(t.Context(), f.Now()))
+	t.Log(home.Service.RunDueJobs(t.Context(), home.Now()))
 
-	f.Restart()
-	f.Advance(time.Minute)
+	home.Restart()
+	home.AdvanceClock(time.Minute)
 
-	f.expectPushCount(1)
+	home.expectPushCount(1)
 }
 
 func TestOutbox_DeliversAPushWhileAnotherPushAndAMailHang(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	hanging, delivered := make(chan struct{}, 2), make(chan string, 1)
 	hang := func() error {
 		hanging <- struct{}{}
 		<-t.Context().Done()
 		return t.Context().Err()
 	}
-	f.runReplica(func(_ context.Context, message push.Message) error {
+	home.runReplica(func(_ context.Context, message push.Message) error {
 		if message.Body == "Kitchen detected water. The water is off." {
 			return hang()
 		}
 		delivered <- message.Body
 		return nil
 	}, func(context.Context, mail.Message) error { return hang() })
-	f.Owner.Post(f.Path("/members"), object{"email": "member@example.com"}).ExpectStatus(http.StatusCreated)
-	f.report(buildLeak(kitchenID))
-	receive(t, hanging)
-	receive(t, hanging)
+	home.Owner.Post(home.GetPath("/members"), object{"email": "member@example.com"}).ExpectStatus(http.StatusCreated)
+	home.reportTelemetry(buildLeak(kitchenID))
+	receiveValue(t, hanging)
+	receiveValue(t, hanging)
 
-	f.report(buildLeak(laundryID))
+	home.reportTelemetry(buildLeak(laundryID))
 
-	servertest.ExpectEqual(t, "Laundry detected water. The water is off.", receive(t, delivered))
+	servertest.ExpectEqual(t, "Laundry detected water. The water is off.", receiveValue(t, delivered))
 }

@@ -22,7 +22,7 @@ func (f *fixture) addMemberWithPhone() *servertest.User {
 
 func (f *fixture) expectPushTokens(expected ...string) {
 	f.t.Helper()
-	actual := mapSlice(f.Pushes(), func(record devpush.Record) string { return record.Token })
+	actual := mapSlice(f.ListPushes(), func(record devpush.Record) string { return record.Token })
 	slices.Sort(actual)
 	servertest.ExpectEqual(f.t, expected, actual)
 }
@@ -30,16 +30,16 @@ func (f *fixture) expectPushTokens(expected ...string) {
 // reportLeakRecurrence reports a leak that clears at once and recurs after delay.
 func (f *fixture) reportLeakRecurrence(delay time.Duration) {
 	f.t.Helper()
-	f.report(buildLeak(kitchenID))
+	f.reportTelemetry(buildLeak(kitchenID))
 	f.reportDry("open")
 	f.advanceOnline(delay)
-	f.report(buildLeak(kitchenID))
+	f.reportTelemetry(buildLeak(kitchenID))
 }
 
 func TestPush_NamesTheLeakAndSaysThatTheWaterIsOff(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(kitchenID))
 
 	expected := push.Message{
 		Token:    ownerToken,
@@ -47,148 +47,148 @@ func TestPush_NamesTheLeakAndSaysThatTheWaterIsOff(t *testing.T) {
 		Title:    "Leak detected at Maple Street",
 		Body:     "Kitchen detected water. The water is off.",
 		Critical: true,
-		Data:     push.Data{HubID: f.Hub.ID, AlertID: f.listAlerts()[0].ID, EventType: "leak_detected"},
+		Data:     push.Data{HubID: home.Hub.ID, AlertID: home.listAlerts()[0].ID, EventType: "leak_detected"},
 	}
-	servertest.ExpectEqual(t, expected, f.Pushes()[0].Message)
+	servertest.ExpectEqual(t, expected, home.ListPushes()[0].Message)
 }
 
 func TestPush_UsesTheUnitsOfItsRecipient(t *testing.T) {
-	f := startHome(t)
-	f.Owner.Patch("/me", object{"units": "L"}).ExpectStatus(http.StatusOK)
+	home := startHome(t)
+	home.Owner.Patch("/me", object{"units": "L"}).ExpectStatus(http.StatusOK)
 
-	f.report(object{"valve": buildValve("moving"), "events": []object{{"type": "high_flow", "payload": object{"flowGpm": 6, "maxFlowGpm": 5}}}})
+	home.reportTelemetry(object{"valve": buildValve("moving"), "events": []object{{"type": "high_flow", "payload": object{"flowGpm": 6, "maxFlowGpm": 5}}}})
 
 	expected := "Water was running at 22.7 L/min, above your limit of 18.9 L/min. The water is being shut off."
-	servertest.ExpectEqual(t, expected, f.Pushes()[0].Body)
+	servertest.ExpectEqual(t, expected, home.ListPushes()[0].Body)
 }
 
 func TestPush_MentionsAnActiveLeak(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.reportDevice(kitchenID, object{"status": "alarm", "battery": 12})
+	home.reportDevice(kitchenID, object{"status": "alarm", "battery": 12})
 
 	expected := "Kitchen has a low battery (12%). Replace it soon. A leak alert is still active. The water is off."
-	servertest.ExpectEqual(t, expected, f.Pushes()[1].Body)
+	servertest.ExpectEqual(t, expected, home.ListPushes()[1].Body)
 }
 
 func TestPush_MergesRepeatsAcrossARestart(t *testing.T) {
-	f := startHome(t)
-	f.addMemberWithPhone()
+	home := startHome(t)
+	home.addMemberWithPhone()
 
 	for elapsed := time.Duration(0); elapsed < 9*time.Minute; elapsed += 10 * time.Second {
 		if elapsed == 4*time.Minute {
-			f.Restart()
+			home.Restart()
 		}
-		f.report(buildLeak(kitchenID))
-		f.Advance(10 * time.Second)
+		home.reportTelemetry(buildLeak(kitchenID))
+		home.AdvanceClock(10 * time.Second)
 	}
-	f.advanceOnline(5 * time.Minute)
+	home.advanceOnline(5 * time.Minute)
 
-	f.expectPushTokens(memberToken, ownerToken)
+	home.expectPushTokens(memberToken, ownerToken)
 }
 
 func TestPush_IsSentForEachDetector(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(buildLeak(kitchenID))
-	f.report(buildLeak(laundryID))
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(laundryID))
 
-	f.expectPushCount(2)
+	home.expectPushCount(2)
 }
 
 func TestPush_OfARecurrenceInsideTheWindowWaitsForItsEnd(t *testing.T) {
-	f := startHome(t)
-	f.reportLeakRecurrence(7 * time.Minute)
+	home := startHome(t)
+	home.reportLeakRecurrence(7 * time.Minute)
 
-	f.Advance(3*time.Minute - time.Second)
-	f.expectPushCount(1)
-	f.Advance(time.Second)
-	f.expectPushCount(2)
+	home.AdvanceClock(3*time.Minute - time.Second)
+	home.expectPushCount(1)
+	home.AdvanceClock(time.Second)
+	home.expectPushCount(2)
 }
 
 func TestPush_OfARecurrenceIsDroppedOnceAcknowledged(t *testing.T) {
-	f := startHome(t)
-	f.reportLeakRecurrence(7 * time.Minute)
+	home := startHome(t)
+	home.reportLeakRecurrence(7 * time.Minute)
 
-	f.acknowledgeFirstAlert()
-	f.Advance(4 * time.Minute)
+	home.acknowledgeFirstAlert()
+	home.AdvanceClock(4 * time.Minute)
 
-	f.expectPushCount(1)
+	home.expectPushCount(1)
 }
 
 func TestPush_OfARecurrenceIsDroppedOnceCleared(t *testing.T) {
-	f := startHome(t)
-	f.reportLeakRecurrence(7 * time.Minute)
+	home := startHome(t)
+	home.reportLeakRecurrence(7 * time.Minute)
 
-	f.reportDry("open")
-	f.Advance(4 * time.Minute)
+	home.reportDry("open")
+	home.AdvanceClock(4 * time.Minute)
 
-	f.expectPushCount(1)
+	home.expectPushCount(1)
 }
 
 func TestPush_OfARecurrenceAfterTheWindowIsSentAtOnce(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.reportLeakRecurrence(11 * time.Minute)
+	home.reportLeakRecurrence(11 * time.Minute)
 
-	f.expectPushCount(2)
+	home.expectPushCount(2)
 }
 
 func TestPush_OfAWarningThatRecursInsideTheWindowIsMerged(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
 	for _, status := range []string{"offline", "ok", "offline"} {
-		f.reportDevice(kitchenID, object{"status": status})
+		home.reportDevice(kitchenID, object{"status": status})
 	}
-	f.advanceOnline(12 * time.Minute)
+	home.advanceOnline(12 * time.Minute)
 
-	f.expectPushCount(1)
+	home.expectPushCount(1)
 }
 
 func TestPush_OfALongFlowWarningIsDroppedAfterTheShutoff(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"valve": buildValve("closed"), "events": []object{
-		{"type": "long_flow_warning", "ts": f.Now().Add(-12 * time.Minute)},
+	home.reportTelemetry(object{"valve": buildValve("closed"), "events": []object{
+		{"type": "long_flow_warning", "ts": home.Now().Add(-12 * time.Minute)},
 		{"type": "long_flow"},
 	}})
 
-	f.expectPushCount(1)
-	servertest.ExpectEqual(t, "long_flow", f.Pushes()[0].Data.EventType)
+	home.expectPushCount(1)
+	servertest.ExpectEqual(t, "long_flow", home.ListPushes()[0].Data.EventType)
 }
 
 func TestPush_SkipsAMemberWhoDisabledItsType(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	preferences := object{"preferences": []object{{"eventType": "low_battery", "enabled": false}}}
-	f.addMemberWithPhone().Put(f.Path("/notification-preferences"), preferences).ExpectStatus(http.StatusOK)
+	home.addMemberWithPhone().Put(home.GetPath("/notification-preferences"), preferences).ExpectStatus(http.StatusOK)
 
-	f.reportDevice(kitchenID, object{"battery": 5})
+	home.reportDevice(kitchenID, object{"battery": 5})
 
-	f.expectPushTokens(ownerToken)
+	home.expectPushTokens(ownerToken)
 }
 
 func TestPush_ThatIsQueuedStopsWithItsRecipient(t *testing.T) {
-	cases := map[string]func(f *fixture, member *servertest.User){
-		"removal": func(f *fixture, member *servertest.User) {
-			f.Owner.Delete(f.GetMemberPath(member)).ExpectStatus(http.StatusNoContent)
+	cases := map[string]func(home *fixture, member *servertest.User){
+		"removal": func(home *fixture, member *servertest.User) {
+			home.Owner.Delete(home.GetMemberPath(member)).ExpectStatus(http.StatusNoContent)
 		},
 		"sign-out": func(_ *fixture, member *servertest.User) {
 			member.Post("/auth/logout", nil).ExpectStatus(http.StatusNoContent)
 		},
-		"token registered by another user": func(f *fixture, _ *servertest.User) {
-			f.RegisterUser("stranger@example.com").RegisterPushToken(memberToken)
+		"token registered by another user": func(home *fixture, _ *servertest.User) {
+			home.RegisterUser("other-user@example.com").RegisterPushToken(memberToken)
 		},
 	}
 	for name, removeRecipient := range cases {
 		t.Run(name, func(t *testing.T) {
-			f := startHome(t)
-			member := f.addMemberWithPhone()
-			f.report(buildLeak(kitchenID))
+			home := startHome(t)
+			member := home.addMemberWithPhone()
+			home.reportTelemetry(buildLeak(kitchenID))
 
-			removeRecipient(f, member)
+			removeRecipient(home, member)
 
-			f.expectPushTokens(ownerToken)
+			home.expectPushTokens(ownerToken)
 		})
 	}
 }

@@ -56,7 +56,7 @@ func (s *Service) releaseLockedHub(ctx context.Context, queries *db.Queries, hub
 	if err := queries.ClearClaim(ctx, s.Now(), hub.ID); err != nil {
 		return fmt.Errorf("clear claim: hub_id=%s: %w", hub.ID, err)
 	}
-	return bumpSyncVersion(ctx, queries, hub.ID)
+	return incrementSyncVersion(ctx, queries, hub.ID)
 }
 
 // mailRelease tells every member, except an owner who asked for the release.

@@ -15,40 +15,40 @@ import (
 const day = 24 * time.Hour
 
 func TestRetention_DeletesBucketsOlderThan92Days(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"usage": []object{buildMinute(f.Now().Add(-92*day-time.Hour), 1), buildMinute(f.Now().Add(-92*day), 1)}})
+	home := startHome(t)
+	home.reportTelemetry(object{"usage": []object{buildMinute(home.Now().Add(-92*day-time.Hour), 1), buildMinute(home.Now().Add(-92*day), 1)}})
 
-	f.DrainOutbox()
+	home.DrainOutbox()
 
-	servertest.ExpectEqual(t, 1, f.countRows("usage_buckets"))
+	servertest.ExpectEqual(t, 1, home.countRows("usage_buckets"))
 }
 
 func TestRetention_DeletesACommandAfterAWeek(t *testing.T) {
-	f := startRemoteHome(t)
-	command := f.createCommand(buildCloseCommand())
+	home := startRemoteHome(t)
+	command := home.createCommand(buildCloseCommand())
 
-	f.Jump(7*day + time.Second)
-	f.DrainOutbox()
+	home.JumpClock(7*day + time.Second)
+	home.DrainOutbox()
 
-	f.Owner.Get("/commands/" + command.ID.String()).ExpectError(api.ErrorCodeNotFound)
+	home.Owner.Get("/commands/" + command.ID.String()).ExpectError(api.ErrorCodeNotFound)
 }
 
 func TestRetention_DeletesASnapshotAfter92Days(t *testing.T) {
-	f := startHome(t)
-	f.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
+	home := startHome(t)
+	home.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
 
-	f.Jump(92 * day)
-	f.DrainOutbox()
+	home.JumpClock(92 * day)
+	home.DrainOutbox()
 
-	f.Owner.Get(f.Path("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
+	home.Owner.Get(home.GetPath("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
 }
 
 func TestRetention_AbandonsAPushAfterThreeDays(t *testing.T) {
-	f := startHome(t, interceptPushes(func() error { return errors.New("gateway is down") }))
-	f.report(buildLeak(kitchenID))
+	home := startHome(t, interceptPushes(func() error { return errors.New("gateway is down") }))
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	f.Jump(3*day + time.Second)
-	f.DrainOutbox()
+	home.JumpClock(3*day + time.Second)
+	home.DrainOutbox()
 
-	servertest.ExpectEqual(t, 0, f.countRows("push_outbox"))
+	servertest.ExpectEqual(t, 0, home.countRows("push_outbox"))
 }

@@ -22,86 +22,86 @@ func (f *fixture) putSnapshot(snapshotID uuid.UUID, fields object) servertest.Re
 
 func (f *fixture) getLatestSnapshot() api.Snapshot {
 	f.t.Helper()
-	return servertest.Decode[api.Snapshot](f.Owner.Get(f.Path("/snapshots/latest")))
+	return servertest.Decode[api.Snapshot](f.Owner.Get(f.GetPath("/snapshots/latest")))
 }
 
 func TestSnapshot_IsServedByAnotherReplica(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	snapshotID := uuid.New()
 
-	f.putSnapshot(snapshotID, object{"reason": "high_flow"}).ExpectStatus(http.StatusNoContent)
+	home.putSnapshot(snapshotID, object{"reason": "high_flow"}).ExpectStatus(http.StatusNoContent)
 
 	expected := api.Snapshot{
-		ID: snapshotID, HubID: f.Hub.ID, TriggeredAt: f.Now(), Reason: new(api.CloseReasonHighFlow), Samples: []api.FlowSample{{T: f.Now(), Gpm: 6}},
+		ID: snapshotID, HubID: home.Hub.ID, TriggeredAt: home.Now(), Reason: new(api.CloseReasonHighFlow), Samples: []api.FlowSample{{T: home.Now(), Gpm: 6}},
 	}
-	actual := servertest.Decode[api.Snapshot](f.Owner.Via(f.StartReplica()).Get(f.Path("/snapshots/" + snapshotID.String())))
+	actual := servertest.Decode[api.Snapshot](home.Owner.WithReplica(home.StartReplica()).Get(home.GetPath("/snapshots/" + snapshotID.String())))
 	servertest.ExpectEqual(t, expected, actual)
 }
 
 func TestSnapshot_LatestIsTheLastTriggered(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	latestID := uuid.New()
-	f.putSnapshot(latestID, nil).ExpectStatus(http.StatusNoContent)
-	f.Advance(time.Minute)
+	home.putSnapshot(latestID, nil).ExpectStatus(http.StatusNoContent)
+	home.AdvanceClock(time.Minute)
 
-	f.putSnapshot(uuid.New(), object{"triggeredAt": f.Now().Add(-time.Hour)}).ExpectStatus(http.StatusNoContent)
+	home.putSnapshot(uuid.New(), object{"triggeredAt": home.Now().Add(-time.Hour)}).ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, latestID, f.getLatestSnapshot().ID)
+	servertest.ExpectEqual(t, latestID, home.getLatestSnapshot().ID)
 }
 
 func TestSnapshot_IsNotChangedByARepeat(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	snapshotID := uuid.New()
-	f.putSnapshot(snapshotID, nil).ExpectStatus(http.StatusNoContent)
+	home.putSnapshot(snapshotID, nil).ExpectStatus(http.StatusNoContent)
 
-	f.putSnapshot(snapshotID, object{"samples": []object{}}).ExpectStatus(http.StatusNoContent)
+	home.putSnapshot(snapshotID, object{"samples": []object{}}).ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, 1, len(f.getLatestSnapshot().Samples))
+	servertest.ExpectEqual(t, 1, len(home.getLatestSnapshot().Samples))
 }
 
 func TestSnapshot_HonorsItsETag(t *testing.T) {
-	f := startHome(t)
-	f.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
-	etag := f.Owner.Get(f.Path("/snapshots/latest")).Header.Get("ETag")
+	home := startHome(t)
+	home.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
+	etag := home.Owner.Get(home.GetPath("/snapshots/latest")).Header.Get("ETag")
 
-	f.Owner.WithHeader("If-None-Match", etag).Get(f.Path("/snapshots/latest")).ExpectStatus(http.StatusNotModified)
+	home.Owner.WithHeader("If-None-Match", etag).Get(home.GetPath("/snapshots/latest")).ExpectStatus(http.StatusNotModified)
 }
 
 func TestSnapshot_IsNotServedThroughAnotherHome(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	snapshotID := uuid.New()
-	f.putSnapshot(snapshotID, nil).ExpectStatus(http.StatusNoContent)
-	otherHome := f.RegisterUser("stranger@example.com").ClaimHub(f.ProvisionHub())
+	home.putSnapshot(snapshotID, nil).ExpectStatus(http.StatusNoContent)
+	otherHome := home.RegisterUser("other-user@example.com").ClaimHub(home.ProvisionHub())
 
-	otherHome.Owner.Get(otherHome.Path("/snapshots/" + snapshotID.String())).ExpectError(api.ErrorCodeNotFound)
+	otherHome.Owner.Get(otherHome.GetPath("/snapshots/" + snapshotID.String())).ExpectError(api.ErrorCodeNotFound)
 }
 
 func TestSnapshot_RefusesTooManySamples(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.putSnapshot(uuid.New(), object{"samples": slices.Repeat([]object{{"t": f.Now(), "gpm": 1}}, 361)}).ExpectError(api.ErrorCodeInvalidArgument)
+	home.putSnapshot(uuid.New(), object{"samples": slices.Repeat([]object{{"t": home.Now(), "gpm": 1}}, 361)}).ExpectError(api.ErrorCodeInvalidArgument)
 }
 
 func TestSnapshot_DropsASampleOutOfRange(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.putSnapshot(uuid.New(), object{"samples": []object{{"t": f.Now(), "gpm": 201}, {"t": f.Now(), "gpm": 2}}}).ExpectStatus(http.StatusNoContent)
+	home.putSnapshot(uuid.New(), object{"samples": []object{{"t": home.Now(), "gpm": 201}, {"t": home.Now(), "gpm": 2}}}).ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, []api.FlowSample{{T: f.Now(), Gpm: 2}}, f.getLatestSnapshot().Samples)
+	servertest.ExpectEqual(t, []api.FlowSample{{T: home.Now(), Gpm: 2}}, home.getLatestSnapshot().Samples)
 }
 
 func TestSnapshot_CanBeRetriedAfterTheDirectoryWasUnwritable(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	snapshotID := uuid.New()
 	// A file in the directory's place stops every user, including root.
-	requireNoError(t, os.Remove(f.SnapshotDirectory))
-	requireNoError(t, os.WriteFile(f.SnapshotDirectory, nil, 0o600))
-	f.report(buildLeak(kitchenID))
-	f.putSnapshot(snapshotID, nil).ExpectError(api.ErrorCodeUnavailable)
-	f.expectPushCount(1)
+	requireNoError(t, os.Remove(home.SnapshotDirectory))
+	requireNoError(t, os.WriteFile(home.SnapshotDirectory, nil, 0o600))
+	home.reportTelemetry(buildLeak(kitchenID))
+	home.putSnapshot(snapshotID, nil).ExpectError(api.ErrorCodeUnavailable)
+	home.expectPushCount(1)
 
-	requireNoError(t, os.Remove(f.SnapshotDirectory))
-	f.putSnapshot(snapshotID, nil).ExpectStatus(http.StatusNoContent)
+	requireNoError(t, os.Remove(home.SnapshotDirectory))
+	home.putSnapshot(snapshotID, nil).ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, snapshotID, f.getLatestSnapshot().ID)
+	servertest.ExpectEqual(t, snapshotID, home.getLatestSnapshot().ID)
 }

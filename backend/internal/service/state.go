@@ -51,6 +51,6 @@ func (s *Service) requestHighRate(ctx context.Context, hubID uuid.UUID, now time
 		if err := queries.SetHighRateUntil(ctx, now.Add(highRateDuration), hubID); err != nil {
 			return fmt.Errorf("set high_rate_until: hub_id=%s: %w", hubID, err)
 		}
-		return bumpSyncVersion(ctx, queries, hubID)
+		return incrementSyncVersion(ctx, queries, hubID)
 	})
 }

@@ -14,121 +14,121 @@ func TestState_IsNullBeforeTheFirstMessage(t *testing.T) {
 	server := servertest.Start(t)
 	home := server.CreateHome()
 
-	actual := servertest.Decode[api.HubState](home.Owner.Get(home.Path("/state")))
+	actual := servertest.Decode[api.HubState](home.Owner.Get(home.GetPath("/state")))
 
 	servertest.ExpectEqual(t, nil, actual.ReportedState)
 }
 
 func TestState_KeepsAValveThatTheMessageOmits(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"flowGpm": 1})
+	home.reportTelemetry(object{"flowGpm": 1})
 
-	servertest.ExpectEqual(t, api.ValvePositionOpen, f.getState().ReportedState.Valve.Position)
+	servertest.ExpectEqual(t, api.ValvePositionOpen, home.getState().ReportedState.Valve.Position)
 }
 
 func TestState_DropsAValveThatIsReportedAsNull(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"valve": nil})
+	home.reportTelemetry(object{"valve": nil})
 
-	servertest.ExpectEqual(t, nil, f.getState().ReportedState.Valve)
+	servertest.ExpectEqual(t, nil, home.getState().ReportedState.Valve)
 }
 
 func TestState_OrdersBySequenceBeforeTime(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"sequence": 9, "flowGpm": 1})
-	f.Advance(time.Second)
+	home := startHome(t)
+	home.reportTelemetry(object{"sequence": 9, "flowGpm": 1})
+	home.AdvanceClock(time.Second)
 
-	f.report(object{"sequence": 8, "flowGpm": 2})
+	home.reportTelemetry(object{"sequence": 8, "flowGpm": 2})
 
-	servertest.ExpectEqual(t, 1, f.getState().ReportedState.FlowGpm)
+	servertest.ExpectEqual(t, 1, home.getState().ReportedState.FlowGpm)
 }
 
 func TestState_OrdersByTimeWithoutASequence(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"flowGpm": 1})
+	home := startHome(t)
+	home.reportTelemetry(object{"flowGpm": 1})
 
-	f.report(object{"ts": f.Now().Add(-time.Second), "flowGpm": 2})
+	home.reportTelemetry(object{"ts": home.Now().Add(-time.Second), "flowGpm": 2})
 
-	servertest.ExpectEqual(t, 1, f.getState().ReportedState.FlowGpm)
+	servertest.ExpectEqual(t, 1, home.getState().ReportedState.FlowGpm)
 }
 
 func TestState_IsNotBlockedByAFutureTime(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"ts": f.Now().AddDate(1, 0, 0), "flowGpm": 1})
-	f.Advance(time.Second)
+	home := startHome(t)
+	home.reportTelemetry(object{"ts": home.Now().AddDate(1, 0, 0), "flowGpm": 1})
+	home.AdvanceClock(time.Second)
 
-	f.report(object{"flowGpm": 2})
+	home.reportTelemetry(object{"flowGpm": 2})
 
-	servertest.ExpectEqual(t, 2, f.getState().ReportedState.FlowGpm)
+	servertest.ExpectEqual(t, 2, home.getState().ReportedState.FlowGpm)
 }
 
 func TestState_StoresTheEventsOfAnOutdatedMessage(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"sequence": 9})
+	home := startHome(t)
+	home.reportTelemetry(object{"sequence": 9})
 	leak := buildLeak(kitchenID)
 	leak["sequence"] = 8
 
-	f.report(leak)
+	home.reportTelemetry(leak)
 
-	f.expectAlerts("leak_detected active")
+	home.expectAlerts("leak_detected active")
 }
 
 func TestState_ShowsAHubOfflineSinceItsLastMessage(t *testing.T) {
-	f := startHome(t)
-	lastSeenAt := f.Now()
+	home := startHome(t)
+	lastSeenAt := home.Now()
 
-	f.Jump(6 * time.Minute)
+	home.JumpClock(6 * time.Minute)
 
-	state := f.getState()
+	state := home.getState()
 	servertest.ExpectEqual(t, false, state.Hub.Online || state.Hub.InternetOk || state.ReportedState.InternetOk)
 	servertest.ExpectEqual(t, &lastSeenAt, state.Hub.LastSeenAt)
 }
 
 func TestState_MarksADeviceThatIsNoLongerListedOffline(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"devices": buildDevices(uuid.Nil, nil)[1:]})
+	home.reportTelemetry(object{"devices": buildDevices(uuid.Nil, nil)[1:]})
 
-	servertest.ExpectEqual(t, api.DeviceStatusOffline, f.getState().ReportedState.Devices[0].Status)
-	f.expectAlerts("device_offline active")
-	f.expectPushCount(1)
+	servertest.ExpectEqual(t, api.DeviceStatusOffline, home.getState().ReportedState.Devices[0].Status)
+	home.expectAlerts("device_offline active")
+	home.expectPushCount(1)
 }
 
 func TestState_RemovesADeviceOnItsEventWithoutAWarning(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"devices": buildDevices(uuid.Nil, nil)[1:], "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
+	home.reportTelemetry(object{"devices": buildDevices(uuid.Nil, nil)[1:], "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
 
-	servertest.ExpectEqual(t, 2, len(f.getState().ReportedState.Devices))
-	f.expectAlerts()
+	servertest.ExpectEqual(t, 2, len(home.getState().ReportedState.Devices))
+	home.expectAlerts()
 }
 
 func TestState_OmitsReadingsThatADeviceLacks(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	filter := object{"id": uuid.New(), "type": "filter", "status": "ok", "battery": nil}
 
-	f.report(object{"devices": append(buildDevices(uuid.Nil, nil), filter)})
+	home.reportTelemetry(object{"devices": append(buildDevices(uuid.Nil, nil), filter)})
 
-	actual := f.getState().ReportedState.Devices[3]
+	actual := home.getState().ReportedState.Devices[3]
 	servertest.ExpectEqual(t, []*int{nil, nil}, []*int{actual.Battery, actual.SaltPercent})
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestState_ReportsTheLocalAddressWithItsPort(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.report(object{"localAddress": "127.0.0.1"})
+	home.reportTelemetry(object{"localAddress": "127.0.0.1"})
 
-	actual := servertest.Decode[api.LocalAccess](f.Owner.Get(f.Path("/local-access")))
+	actual := servertest.Decode[api.LocalAccess](home.Owner.Get(home.GetPath("/local-access")))
 	servertest.ExpectEqual(t, new("127.0.0.1:8470"), actual.LocalAddress)
 }
 
 func TestState_StoresANameWithoutItsNULPadding(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.reportDevice(kitchenID, object{"name": "Sink\x00\x00", "battery": 5})
+	home.reportDevice(kitchenID, object{"name": "Sink\x00\x00", "battery": 5})
 
-	servertest.ExpectEqual(t, new("Sink"), f.listEvents()[0].DeviceName)
+	servertest.ExpectEqual(t, new("Sink"), home.listEvents()[0].DeviceName)
 }

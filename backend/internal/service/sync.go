@@ -13,10 +13,10 @@ import (
 	"mainstay/internal/protocol"
 )
 
-// bumpSyncVersion makes the hub's long poll return, on any replica, when the transaction commits.
-func bumpSyncVersion(ctx context.Context, queries *db.Queries, hubID uuid.UUID) error {
-	if err := queries.BumpSyncVersion(ctx, hubID); err != nil {
-		return fmt.Errorf("bump sync_version: hub_id=%s: %w", hubID, err)
+// incrementSyncVersion makes the hub's long poll return, on any replica, when the transaction commits.
+func incrementSyncVersion(ctx context.Context, queries *db.Queries, hubID uuid.UUID) error {
+	if err := queries.IncrementSyncVersion(ctx, hubID); err != nil {
+		return fmt.Errorf("increment sync_version: hub_id=%s: %w", hubID, err)
 	}
 	return nil
 }

@@ -25,7 +25,7 @@ func (f *fixture) startLongPolls(replica *servertest.Server, pollCount int) <-ch
 	// A long poll acquires a connection for its token and another for the version.
 	expectedAcquireCount := replica.Pool.Stat().AcquireCount() + int64(2*pollCount)
 	for range pollCount {
-		go func() { responses <- f.Hub.Via(replica).Get(path) }()
+		go func() { responses <- f.Hub.WithReplica(replica).Get(path) }()
 	}
 	for stat := replica.Pool.Stat(); stat.AcquireCount() < expectedAcquireCount || stat.AcquiredConns() > 0; stat = replica.Pool.Stat() {
 		if len(responses) > 0 {
@@ -53,111 +53,111 @@ func (f *fixture) terminateConnections(statements ...string) {
 }
 
 func TestSync_ReturnsTheKeysOfTheMembers(t *testing.T) {
-	f := startHome(t)
-	access := servertest.Decode[api.LocalAccess](f.Owner.Get(f.Path("/local-access")))
+	home := startHome(t)
+	access := servertest.Decode[api.LocalAccess](home.Owner.Get(home.GetPath("/local-access")))
 
-	expected := []api.HubMember{{MemberID: access.MemberID, UserID: f.Owner.ID, Role: "owner", SigningKey: access.SigningKey}}
-	servertest.ExpectEqual(t, expected, f.syncHub().Config.Members)
+	expected := []api.HubMember{{MemberID: access.MemberID, UserID: home.Owner.ID, Role: "owner", SigningKey: access.SigningKey}}
+	servertest.ExpectEqual(t, expected, home.syncHub().Config.Members)
 }
 
 func TestSync_ReturnsAtOnceForAnotherVersion(t *testing.T) {
-	f := startHome(t)
-	expected := f.syncHub()
+	home := startHome(t)
+	expected := home.syncHub()
 
-	actual := servertest.Decode[api.HubSync](f.Hub.Get(fmt.Sprintf("/hub/sync?afterVersion=%d", expected.SyncVersion+1)))
+	actual := servertest.Decode[api.HubSync](home.Hub.Get(fmt.Sprintf("/hub/sync?afterVersion=%d", expected.SyncVersion+1)))
 
 	servertest.ExpectEqual(t, expected, actual)
 }
 
 func TestSync_IsWokenByACommandOnAnotherReplica(t *testing.T) {
-	f := startRemoteHome(t)
-	responses := f.startLongPolls(f.StartReplica(), 1)
+	home := startRemoteHome(t)
+	responses := home.startLongPolls(home.StartReplica(), 1)
 
-	command := f.createCommand(buildCloseCommand())
+	command := home.createCommand(buildCloseCommand())
 
-	servertest.ExpectEqual(t, command.ID, servertest.Decode[api.HubSync](receive(t, responses)).Commands[0].ID)
+	servertest.ExpectEqual(t, command.ID, servertest.Decode[api.HubSync](receiveValue(t, responses)).Commands[0].ID)
 }
 
 func TestSync_IsWokenByALeakAlert(t *testing.T) {
-	f := startHome(t)
-	responses := f.startLongPolls(f.Server, 1)
+	home := startHome(t)
+	responses := home.startLongPolls(home.Server, 1)
 
-	f.report(buildLeak(kitchenID))
+	home.reportTelemetry(buildLeak(kitchenID))
 
-	servertest.ExpectEqual(t, true, servertest.Decode[api.HubSync](receive(t, responses)).Config.LeakAlertActive)
+	servertest.ExpectEqual(t, true, servertest.Decode[api.HubSync](receiveValue(t, responses)).Config.LeakAlertActive)
 }
 
 func TestSync_ReportsThatTheLeakAlertCleared(t *testing.T) {
-	f := startHome(t)
-	f.report(buildLeak(kitchenID))
-	responses := f.startLongPolls(f.Server, 1)
+	home := startHome(t)
+	home.reportTelemetry(buildLeak(kitchenID))
+	responses := home.startLongPolls(home.Server, 1)
 
-	f.reportDry("open")
+	home.reportDry("open")
 
-	servertest.ExpectEqual(t, false, servertest.Decode[api.HubSync](receive(t, responses)).Config.LeakAlertActive)
+	servertest.ExpectEqual(t, false, servertest.Decode[api.HubSync](receiveValue(t, responses)).Config.LeakAlertActive)
 }
 
 func TestSync_HoldsNoDatabaseConnection(t *testing.T) {
-	f := startHome(t)
-	pollCount := int(f.Pool.Config().MaxConns) + 1
-	responses := f.startLongPolls(f.Server, pollCount)
+	home := startHome(t)
+	pollCount := int(home.Pool.Config().MaxConns) + 1
+	responses := home.startLongPolls(home.Server, pollCount)
 
-	f.updateHub(object{"timezone": "Asia/Tokyo"})
+	home.updateHub(object{"timezone": "Asia/Tokyo"})
 
 	for range pollCount {
-		servertest.ExpectEqual(t, "Asia/Tokyo", servertest.Decode[api.HubSync](receive(t, responses)).Config.Timezone)
+		servertest.ExpectEqual(t, "Asia/Tokyo", servertest.Decode[api.HubSync](receiveValue(t, responses)).Config.Timezone)
 	}
 }
 
 func TestSync_SeesAnUnannouncedChangeAfterTheListenerReconnects(t *testing.T) {
-	f := startHome(t)
-	responses := f.startLongPolls(f.Server, 1)
+	home := startHome(t)
+	responses := home.startLongPolls(home.Server, 1)
 
-	f.Pool.Reset()
-	f.terminateConnections("UPDATE hubs SET sync_version = 1000")
+	home.Pool.Reset()
+	home.terminateConnections("UPDATE hubs SET sync_version = 1000")
 
-	servertest.ExpectEqual(t, 1000, servertest.Decode[api.HubSync](receive(t, responses)).SyncVersion)
+	servertest.ExpectEqual(t, 1000, servertest.Decode[api.HubSync](receiveValue(t, responses)).SyncVersion)
 }
 
 func TestSync_IsReleasedAtShutdown(t *testing.T) {
-	f := startHome(t)
-	responses := f.startLongPolls(f.Server, 1)
+	home := startHome(t)
+	responses := home.startLongPolls(home.Server, 1)
 
 	restarted := make(chan struct{})
 	go func() {
-		f.Restart()
+		home.Restart()
 		close(restarted)
 	}()
 
-	receive(t, responses).ExpectStatus(http.StatusOK)
-	receive(t, restarted)
+	receiveValue(t, responses).ExpectStatus(http.StatusOK)
+	receiveValue(t, restarted)
 }
 
 func TestSync_AsksForTheHighRateWhileAMemberPolls(t *testing.T) {
-	f := startRemoteHome(t)
+	home := startRemoteHome(t)
 
-	f.getState()
-	servertest.ExpectEqual(t, 60, f.syncHub().HighRateTelemetrySeconds)
-	f.Advance(time.Minute)
-	servertest.ExpectEqual(t, 0, f.syncHub().HighRateTelemetrySeconds)
+	home.getState()
+	servertest.ExpectEqual(t, 60, home.syncHub().HighRateTelemetrySeconds)
+	home.AdvanceClock(time.Minute)
+	servertest.ExpectEqual(t, 0, home.syncHub().HighRateTelemetrySeconds)
 }
 
 func TestSync_KeepsTheNormalRateWithRemoteAccessOff(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.getState()
+	home.getState()
 
-	servertest.ExpectEqual(t, 0, f.syncHub().HighRateTelemetrySeconds)
+	servertest.ExpectEqual(t, 0, home.syncHub().HighRateTelemetrySeconds)
 }
 
 func TestSync_DoesNotWaitForACommandThatTelemetryHasLocked(t *testing.T) {
-	f := startRemoteHome(t)
-	f.createCommand(buildCloseCommand())
-	transaction, err := f.Pool.Begin(t.Context())
+	home := startRemoteHome(t)
+	home.createCommand(buildCloseCommand())
+	transaction, err := home.Pool.Begin(t.Context())
 	requireNoError(t, err)
 	_, err = transaction.Exec(t.Context(), "SELECT FROM commands FOR UPDATE")
 	requireNoError(t, err)
 	defer func() { requireNoError(t, transaction.Rollback(t.Context())) }()
 
-	servertest.ExpectEqual(t, 1, len(f.syncHub().Commands))
+	servertest.ExpectEqual(t, 1, len(home.syncHub().Commands))
 }

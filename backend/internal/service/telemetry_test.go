@@ -16,19 +16,19 @@ import (
 
 func TestTelemetry_AcceptsTheMinimalMessage(t *testing.T) {
 	server := servertest.Start(t)
-	f := &fixture{Server: server, Home: server.CreateHome(), t: t}
+	home := &fixture{Server: server, Home: server.CreateHome(), t: t}
 
-	f.report(object{
+	home.reportTelemetry(object{
 		"flowGpm": 2.5,
 		"valve":   object{"position": "closed", "protectMode": true},
 		"devices": []object{{"id": kitchenID, "status": "alarm", "battery": 90, "rssi": -60}},
 		"events":  []object{{"type": "leak_detected", "deviceId": kitchenID, "severity": "critical", "payload": object{}}},
 	})
 
-	state := f.getState()
+	state := home.getState()
 	servertest.ExpectEqual(t, &api.Valve{Position: "closed", ProtectMode: true}, state.ReportedState.Valve)
 	servertest.ExpectEqual(t, 2.5, state.TodayGallons)
-	f.expectAlerts("leak_detected active")
+	home.expectAlerts("leak_detected active")
 }
 
 func TestTelemetry_StoresALeakWhateverElseIsInvalid(t *testing.T) {
@@ -58,102 +58,102 @@ func TestTelemetry_StoresALeakWhateverElseIsInvalid(t *testing.T) {
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
-			f := startHome(t)
+			home := startHome(t)
 
-			f.Hub.Post("/telemetry", fmt.Sprintf(`{%s"events":[null,7,{"type":"flood"},{%s"type":"leak_detected"}]}`, testCase.message, testCase.event)).
+			home.Hub.Post("/telemetry", fmt.Sprintf(`{%s"events":[null,7,{"type":"flood"},{%s"type":"leak_detected"}]}`, testCase.message, testCase.event)).
 				ExpectStatus(http.StatusOK)
 
-			f.expectAlerts("leak_detected active")
-			f.expectPushCount(1)
-			event := f.listEvents()[0]
+			home.expectAlerts("leak_detected active")
+			home.expectPushCount(1)
+			event := home.listEvents()[0]
 			servertest.ExpectEqual(t, api.SeverityCritical, event.Severity)
-			servertest.ExpectEqual(t, f.Now(), event.CreatedAt)
+			servertest.ExpectEqual(t, home.Now(), event.CreatedAt)
 		})
 	}
 }
 
 func TestTelemetry_RefusesABodyThatIsNotAnObject(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	for _, body := range []string{"", "null", "[]", `{"events":`} {
-		f.Hub.Post("/telemetry", body).ExpectError(api.ErrorCodeInvalidArgument)
+		home.Hub.Post("/telemetry", body).ExpectError(api.ErrorCodeInvalidArgument)
 	}
 }
 
 func TestTelemetry_RefusesTheIDOfAnotherHub(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	f.ProvisionHub().Post("/telemetry", f.buildMessage(buildLeak(kitchenID))).ExpectError(api.ErrorCodePermissionDenied)
+	home.ProvisionHub().Post("/telemetry", home.buildMessage(buildLeak(kitchenID))).ExpectError(api.ErrorCodePermissionDenied)
 
-	f.expectAlerts()
+	home.expectAlerts()
 }
 
 func TestTelemetry_RefusesTooManyEventsButKeepsTheLeak(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	events := append(slices.Repeat([]object{{"type": "valve_opened"}}, 500), object{"type": "leak_detected"})
 
-	f.Hub.Post("/telemetry", f.buildMessage(object{"events": events})).ExpectError(api.ErrorCodeInvalidArgument)
+	home.Hub.Post("/telemetry", home.buildMessage(object{"events": events})).ExpectError(api.ErrorCodeInvalidArgument)
 
-	f.expectEvents("leak_detected")
+	home.expectEvents("leak_detected")
 }
 
 func TestTelemetry_StoresAnEventWithAnIDOnce(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	leak := buildLeak(kitchenID)
 
-	f.report(leak)
-	f.Advance(time.Minute)
-	f.report(leak)
+	home.reportTelemetry(leak)
+	home.AdvanceClock(time.Minute)
+	home.reportTelemetry(leak)
 
-	f.expectEvents("leak_detected")
+	home.expectEvents("leak_detected")
 }
 
 func TestTelemetry_IdentifiesAnEventWithoutAnIDByContentAndTime(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	event := object{"type": "valve_opened"}
 
-	f.reportEvent(event)
-	f.reportEvent(event)
-	f.Advance(time.Second)
-	f.reportEvent(event)
+	home.reportEvent(event)
+	home.reportEvent(event)
+	home.AdvanceClock(time.Second)
+	home.reportEvent(event)
 
-	f.expectEvents("valve_opened", "valve_opened")
+	home.expectEvents("valve_opened", "valve_opened")
 }
 
 func TestTelemetry_LetsTwoHubsUseOneEventID(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	event := object{"id": uuid.New(), "type": "leak_detected"}
-	f.Owner.ClaimHub(f.ProvisionHub()).Hub.Post("/telemetry", object{"events": []object{event}}).ExpectStatus(http.StatusOK)
+	home.Owner.ClaimHub(home.ProvisionHub()).Hub.Post("/telemetry", object{"events": []object{event}}).ExpectStatus(http.StatusOK)
 
-	f.reportEvent(event)
+	home.reportEvent(event)
 
-	f.expectEvents("leak_detected")
+	home.expectEvents("leak_detected")
 }
 
 func TestTelemetry_PushesALeakFromAHubWithAFrozenClock(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	leak := buildLeak(kitchenID)
-	leak["ts"] = f.Now()
+	leak["ts"] = home.Now()
 	for range 3 {
-		f.Advance(4 * time.Minute)
-		f.report(object{"ts": leak["ts"]})
+		home.AdvanceClock(4 * time.Minute)
+		home.reportTelemetry(object{"ts": leak["ts"]})
 	}
 
-	f.report(leak)
+	home.reportTelemetry(leak)
 
-	servertest.ExpectEqual(t, true, f.getState().Hub.Online)
-	f.expectAlerts("leak_detected active")
-	f.expectPushCount(1)
+	servertest.ExpectEqual(t, true, home.getState().Hub.Online)
+	home.expectAlerts("leak_detected active")
+	home.expectPushCount(1)
 }
 
 func TestTelemetry_RaisesAnIdenticalSecondLeakUnderAFrozenClock(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	leak := buildLeak(kitchenID)
 	leak["events"] = []object{{"type": "leak_detected", "deviceId": kitchenID}}
-	f.report(leak)
-	f.reportDry("open")
-	f.expectAlerts()
+	home.reportTelemetry(leak)
+	home.reportDry("open")
+	home.expectAlerts()
 
-	f.report(leak)
+	home.reportTelemetry(leak)
 
-	f.expectAlerts("leak_detected active")
+	home.expectAlerts("leak_detected active")
 }

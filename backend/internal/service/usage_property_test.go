@@ -41,9 +41,9 @@ func TestUsage_DailyTotalsEqualTheMinutesSentInAnyZoneWithAnyRepetition(t *testi
 		if _, clockChange := start.ZoneBounds(); !clockChange.IsZero() {
 			start = clockChange.Add(-day)
 		}
-		server.Jump(start.Add(10 * day).Sub(server.Now()))
+		server.JumpClock(start.Add(10 * day).Sub(server.Now()))
 		owner = server.Login(owner.Email)
-		f := &fixture{Server: server, Home: claimInZone(t, server, owner, location), t: t}
+		home := &fixture{Server: server, Home: claimInZone(t, server, owner, location), t: t}
 
 		var minutes []object
 		expected := map[string]float64{}
@@ -58,13 +58,13 @@ func TestUsage_DailyTotalsEqualTheMinutesSentInAnyZoneWithAnyRepetition(t *testi
 		for sentCount := 0; sentCount < len(minutes); {
 			first := rapid.IntRange(0, sentCount).Draw(rapidT, "first")
 			end := len(minutes) - rapid.IntRange(0, len(minutes)-first).Draw(rapidT, "omittedCount")
-			f.report(object{"usage": minutes[first:end]})
+			home.reportTelemetry(object{"usage": minutes[first:end]})
 			sentCount = max(sentCount, end)
 		}
 
 		for _, granularity := range []string{"day", "hour"} {
 			query := "granularity=" + granularity + "&from=" + server.Now().In(location).AddDate(0, 0, -11).Format(time.DateOnly)
-			if difference := cmp.Diff(expected, sumByDate(f.getUsage(query).Buckets)); difference != "" {
+			if difference := cmp.Diff(expected, sumByDate(home.getUsage(query).Buckets)); difference != "" {
 				rapidT.Fatalf("granularity=%s: mismatch (-expected +actual):\n%s", granularity, difference)
 			}
 		}
@@ -74,7 +74,7 @@ func TestUsage_DailyTotalsEqualTheMinutesSentInAnyZoneWithAnyRepetition(t *testi
 func claimInZone(t *testing.T, server *servertest.Server, owner *servertest.User, location *time.Location) *servertest.Home {
 	t.Helper()
 	home := owner.ClaimHub(server.ProvisionHub())
-	owner.Patch(home.Path(""), object{"timezone": location.String()}).ExpectStatus(http.StatusOK)
+	owner.Patch(home.GetPath(""), object{"timezone": location.String()}).ExpectStatus(http.StatusOK)
 	return home
 }
 

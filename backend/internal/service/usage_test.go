@@ -27,12 +27,12 @@ func (f *fixture) reportGallonEvery(interval time.Duration, start time.Time) {
 	for ; start.Before(f.Now()); start = start.Add(interval) {
 		minutes = append(minutes, buildMinute(start, 1))
 	}
-	f.report(object{"usage": minutes})
+	f.reportTelemetry(object{"usage": minutes})
 }
 
 func (f *fixture) getUsage(query string) api.Usage {
 	f.t.Helper()
-	return servertest.Decode[api.Usage](f.Owner.Get(f.Path("/usage?" + query)))
+	return servertest.Decode[api.Usage](f.Owner.Get(f.GetPath("/usage?" + query)))
 }
 
 func getGallons(bucket api.UsageBucket) *float64 { return bucket.Gallons }
@@ -45,14 +45,14 @@ func parseTime(t *testing.T, text string) time.Time {
 }
 
 func TestUsage_SplitsDaysInTheZoneOfTheHub(t *testing.T) {
-	f := startHome(t)
-	f.updateHub(object{"timezone": "America/Los_Angeles"})
-	f.report(object{"usage": []object{
+	home := startHome(t)
+	home.updateHub(object{"timezone": "America/Los_Angeles"})
+	home.reportTelemetry(object{"usage": []object{
 		buildMinute(parseTime(t, "2026-01-12T16:00:00-08:00").Add(-time.Minute), 10),
 		buildMinute(parseTime(t, "2026-01-12T18:00:00-08:00"), 5),
 	}})
 
-	buckets := f.getUsage("from=2026-01-12&to=2026-01-13").Buckets
+	buckets := home.getUsage("from=2026-01-12&to=2026-01-13").Buckets
 
 	servertest.ExpectEqual(t, []*float64{new(15.0), nil}, mapSlice(buckets, getGallons))
 	servertest.ExpectEqual(t, "2026-01-12T00:00:00-08:00", buckets[0].BucketStart.Format(time.RFC3339))
@@ -62,14 +62,14 @@ func TestUsage_SplitsDaysInTheZoneOfTheHub(t *testing.T) {
 func TestUsage_HasOneBarPerHourOfAClockChangeDay(t *testing.T) {
 	for date, expectedHourCount := range map[string]int{"2026-03-08": 23, "2026-11-01": 25} {
 		t.Run(date, func(t *testing.T) {
-			f := startHome(t)
-			f.updateHub(object{"timezone": "America/New_York"})
+			home := startHome(t)
+			home.updateHub(object{"timezone": "America/New_York"})
 			midnight := parseTime(t, date+"T00:00:00Z")
-			f.Jump(midnight.Add(2 * day).Sub(f.Now()))
-			f.reportGallonEvery(time.Hour, midnight)
+			home.JumpClock(midnight.Add(2 * day).Sub(home.Now()))
+			home.reportGallonEvery(time.Hour, midnight)
 			query := "from=" + date + "&to=" + date
 
-			hours, days := f.getUsage(query+"&granularity=hour").Buckets, f.getUsage(query).Buckets
+			hours, days := home.getUsage(query+"&granularity=hour").Buckets, home.getUsage(query).Buckets
 
 			servertest.ExpectEqual(t, slices.Repeat([]*float64{new(1.0)}, expectedHourCount), mapSlice(hours, getGallons))
 			servertest.ExpectEqual(t, []*float64{new(float64(expectedHourCount))}, mapSlice(days, getGallons))
@@ -78,101 +78,101 @@ func TestUsage_HasOneBarPerHourOfAClockChangeDay(t *testing.T) {
 }
 
 func TestUsage_StartsBucketsOnTheLocalHourAfterAZoneChange(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"usage": []object{buildMinute(parseTime(t, "2026-01-13T18:10:00Z"), 1)}})
-	f.updateHub(object{"timezone": "Asia/Kolkata"})
+	home := startHome(t)
+	home.reportTelemetry(object{"usage": []object{buildMinute(parseTime(t, "2026-01-13T18:10:00Z"), 1)}})
+	home.updateHub(object{"timezone": "Asia/Kolkata"})
 
-	f.report(object{"usage": []object{buildMinute(parseTime(t, "2026-01-13T18:29:00Z"), 2), buildMinute(parseTime(t, "2026-01-13T18:30:00Z"), 4)}})
+	home.reportTelemetry(object{"usage": []object{buildMinute(parseTime(t, "2026-01-13T18:29:00Z"), 2), buildMinute(parseTime(t, "2026-01-13T18:30:00Z"), 4)}})
 
-	servertest.ExpectEqual(t, []*float64{new(3.0), new(4.0)}, mapSlice(f.getUsage("from=2026-01-13").Buckets, getGallons))
+	servertest.ExpectEqual(t, []*float64{new(3.0), new(4.0)}, mapSlice(home.getUsage("from=2026-01-13").Buckets, getGallons))
 }
 
 func TestUsage_CountsEachMinuteOfARepeatedBacklogOnce(t *testing.T) {
-	f := startHome(t)
-	backlog := buildMinutes(f.Now().Add(-day), 1440, 0.5)
+	home := startHome(t)
+	backlog := buildMinutes(home.Now().Add(-day), 1440, 0.5)
 
-	f.report(object{"usage": backlog[:700]})
-	f.report(object{"usage": backlog})
-	f.Restart()
-	f.report(object{"usage": backlog})
+	home.reportTelemetry(object{"usage": backlog[:700]})
+	home.reportTelemetry(object{"usage": backlog})
+	home.Restart()
+	home.reportTelemetry(object{"usage": backlog})
 
-	servertest.ExpectEqual(t, 720, f.getUsage("").Totals.Week)
+	servertest.ExpectEqual(t, 720, home.getUsage("").Totals.Week)
 }
 
 func TestUsage_AcceptsNoFutureMinute(t *testing.T) {
-	f := startHome(t)
-	lastMinute := f.Now().Add(-time.Minute)
+	home := startHome(t)
+	lastMinute := home.Now().Add(-time.Minute)
 
-	receipt := f.report(object{"usage": []object{buildMinute(lastMinute, 1), buildMinute(f.Now().Add(time.Hour), 2)}})
+	receipt := home.reportTelemetry(object{"usage": []object{buildMinute(lastMinute, 1), buildMinute(home.Now().Add(time.Hour), 2)}})
 
 	servertest.ExpectEqual(t, &lastMinute, receipt.UsageAcceptedThrough)
-	servertest.ExpectEqual(t, 1, f.getState().TodayGallons)
+	servertest.ExpectEqual(t, 1, home.getState().TodayGallons)
 }
 
 func TestUsage_AcceptsADayOfMinutesPerMessage(t *testing.T) {
-	f := startHome(t)
-	start := f.Now().Add(-2 * day)
+	home := startHome(t)
+	start := home.Now().Add(-2 * day)
 
-	receipt := f.report(object{"usage": buildMinutes(start, 1500, 0)})
+	receipt := home.reportTelemetry(object{"usage": buildMinutes(start, 1500, 0)})
 
 	servertest.ExpectEqual(t, new(start.Add(day-time.Minute)), receipt.UsageAcceptedThrough)
 }
 
 func TestUsage_CountsTheFlowOnceAMinuteForAHubWithoutMinutes(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
 	for range 4 {
-		f.report(object{"flowGpm": 2})
-		f.Jump(30 * time.Second)
+		home.reportTelemetry(object{"flowGpm": 2})
+		home.JumpClock(30 * time.Second)
 	}
 
-	servertest.ExpectEqual(t, 4, f.getState().TodayGallons)
+	servertest.ExpectEqual(t, 4, home.getState().TodayGallons)
 }
 
 func TestUsage_IgnoresTheFlowOfAHubThatHasSentMinutes(t *testing.T) {
-	f := startHome(t)
-	f.report(object{"usage": []object{}})
+	home := startHome(t)
+	home.reportTelemetry(object{"usage": []object{}})
 
-	f.report(object{"flowGpm": 2})
+	home.reportTelemetry(object{"flowGpm": 2})
 
-	servertest.ExpectEqual(t, 0, f.getState().TodayGallons)
+	servertest.ExpectEqual(t, 0, home.getState().TodayGallons)
 }
 
 func TestUsage_IsLimitedToTheLast90Days(t *testing.T) {
-	f := startHome(t)
-	f.reportGallonEvery(day, f.Now().Add(-100*day-time.Hour))
+	home := startHome(t)
+	home.reportGallonEvery(day, home.Now().Add(-100*day-time.Hour))
 
 	for _, query := range []string{"", "from=2020-01-01&to=2030-01-01"} {
-		servertest.ExpectEqual(t, slices.Repeat([]*float64{new(1.0)}, 90), mapSlice(f.getUsage(query).Buckets, getGallons))
+		servertest.ExpectEqual(t, slices.Repeat([]*float64{new(1.0)}, 90), mapSlice(home.getUsage(query).Buckets, getGallons))
 	}
-	servertest.ExpectEqual(t, 0, len(f.getUsage("from=2025-10-10&to=2025-10-16").Buckets))
+	servertest.ExpectEqual(t, 0, len(home.getUsage("from=2025-10-10&to=2025-10-16").Buckets))
 }
 
 func TestUsage_TotalsTheDayWeekAndMonthWhateverTheRange(t *testing.T) {
-	f := startHome(t)
-	f.reportGallonEvery(day, f.Now().Add(-40*day-time.Hour))
+	home := startHome(t)
+	home.reportGallonEvery(day, home.Now().Add(-40*day-time.Hour))
 
-	servertest.ExpectEqual(t, api.UsageTotals{Day: 1, Week: 3, Month: 14}, f.getUsage("from=2025-12-20&to=2025-12-20").Totals)
+	servertest.ExpectEqual(t, api.UsageTotals{Day: 1, Week: 3, Month: 14}, home.getUsage("from=2025-12-20&to=2025-12-20").Totals)
 }
 
 func TestUsage_ComparesTodayWithTheUsualByNow(t *testing.T) {
-	f := startHome(t)
-	f.reportGallonEvery(time.Hour, f.Now().Add(-3*day-12*time.Hour))
+	home := startHome(t)
+	home.reportGallonEvery(time.Hour, home.Now().Add(-3*day-12*time.Hour))
 
-	f.Jump(30 * time.Minute)
+	home.JumpClock(30 * time.Minute)
 
-	servertest.ExpectEqual(t, new(12.5), f.getState().UsualGallonsByNow)
+	servertest.ExpectEqual(t, new(12.5), home.getState().UsualGallonsByNow)
 }
 
 func TestUsage_RefusesAnInvalidQuery(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 	for _, query := range []string{"from=2026-01-10&to=2026-01-09", "granularity=week", "from=2026-02-30"} {
-		f.Owner.Get(f.Path("/usage?" + query)).ExpectError(api.ErrorCodeInvalidArgument)
+		home.Owner.Get(home.GetPath("/usage?" + query)).ExpectError(api.ErrorCodeInvalidArgument)
 	}
 }
 
 func TestUsage_TreatsAnEmptyParameterAsAbsent(t *testing.T) {
-	f := startHome(t)
+	home := startHome(t)
 
-	servertest.ExpectEqual(t, f.getUsage(""), f.getUsage("from=&to=&granularity="))
+	servertest.ExpectEqual(t, home.getUsage(""), home.getUsage("from=&to=&granularity="))
 }

@@ -27,7 +27,7 @@ func (s *Service) DeleteUser(ctx context.Context, caller Caller, deletion api.Ac
 			if hub.OwnerID != nil && *hub.OwnerID == user.ID {
 				err = s.releaseLockedHub(ctx, queries, hub, mail.OwnerDeleted)
 			} else {
-				err = bumpSyncVersion(ctx, queries, hub.ID)
+				err = incrementSyncVersion(ctx, queries, hub.ID)
 			}
 			if err != nil {
 				return err

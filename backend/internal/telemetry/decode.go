@@ -84,7 +84,7 @@ func (d *decoder) decodeUsageMinute(raw json.RawMessage) *api.UsageMinute {
 	start := d.filterTime("usage.minuteStart", minute.MinuteStart)
 	gallons := filterRange(d, "usage.gallons", minute.Gallons, 0, protocol.MaxReadingGpm)
 	if start == nil || gallons == nil {
-		d.drop("usage", "minuteStart and gallons are required")
+		d.recordDrop("usage", "minuteStart and gallons are required")
 		return nil
 	}
 	result := api.UsageMinute{MinuteStart: start.Truncate(time.Minute), Gallons: *gallons, PeakGpm: *gallons, LimitsPaused: minute.LimitsPaused}
@@ -103,7 +103,7 @@ func (d *decoder) decodeCommandResult(raw json.RawMessage) *api.CommandResult {
 	case api.CommandStateFailed:
 		result.ErrorCode = filterEnum(d, "commands.errorCode", result.ErrorCode)
 	default:
-		d.drop("commands.state", "must be acked or failed, got %q", result.State)
+		d.recordDrop("commands.state", "must be acked or failed, got %q", result.State)
 		return nil
 	}
 	return result

@@ -56,7 +56,7 @@ func (d *decoder) decodeEvent(raw json.RawMessage, messageTS, identityTS time.Ti
 	}
 	eventType := (*api.EventType)(normalizeText(&report.Type))
 	if eventType == nil || !eventType.Valid() {
-		d.drop("events.type", "has the unknown value %q", report.Type)
+		d.recordDrop("events.type", "has the unknown value %q", report.Type)
 		return nil
 	}
 	event := &Event{
@@ -102,7 +102,7 @@ func (d *decoder) decodePayload(raw json.RawMessage) api.EventPayload {
 		return api.EventPayload{}
 	}
 	if len(raw) > maxPayloadBytes {
-		d.drop("events.payload", "has %d bytes, limit %d", len(raw), maxPayloadBytes)
+		d.recordDrop("events.payload", "has %d bytes, limit %d", len(raw), maxPayloadBytes)
 		payload.AdditionalProperties = nil
 	}
 	payload.FlowGpm = filterRange(d, "events.payload.flowGpm", payload.FlowGpm, 0, protocol.MaxReadingGpm)

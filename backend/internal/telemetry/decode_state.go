@@ -32,7 +32,7 @@ func (d *decoder) decodeDevice(raw json.RawMessage) *DeviceReport {
 		Battery nullableInt `json:"battery"`
 	}](d, "devices", raw)
 	if entry == nil || entry.ID == uuid.Nil {
-		d.drop("devices", "id is required")
+		d.recordDrop("devices", "id is required")
 		return nil
 	}
 	device := &DeviceReport{DeviceReport: entry.DeviceReport, IsBatteryNull: entry.Battery.isNull}
@@ -54,7 +54,7 @@ func (d *decoder) decodeDevice(raw json.RawMessage) *DeviceReport {
 func (d *decoder) decodeCycle(raw json.RawMessage) *api.Cycle {
 	cycle := decodeObject[api.Cycle](d, "cycles", raw)
 	if cycle == nil || cycle.ID == uuid.Nil {
-		d.drop("cycles", "id is required")
+		d.recordDrop("cycles", "id is required")
 		return nil
 	}
 	cycle.Kind = filterOptionalEnum(d, "cycles.kind", cycle.Kind)
@@ -79,7 +79,7 @@ func (d *decoder) decodePairing(raw json.RawMessage) *api.Pairing {
 	}
 	expiresAt := d.filterTime("pairing.expiresAt", &pairing.ExpiresAt)
 	if expiresAt == nil || !pairing.DeviceType.Valid() || !pairing.State.Valid() {
-		d.drop("pairing", "deviceType, state and expiresAt are required")
+		d.recordDrop("pairing", "deviceType, state and expiresAt are required")
 		return nil
 	}
 	pairing.ExpiresAt = *expiresAt
@@ -106,7 +106,7 @@ func (d *decoder) filterLocalAddress(address *string) *string {
 	}
 	parsed, err := url.Parse("http://" + *address)
 	if err != nil || parsed.Host != *address || parsed.Hostname() == "" {
-		d.drop("localAddress", "must be host:port, got %q", *address)
+		d.recordDrop("localAddress", "must be host:port, got %q", *address)
 		return nil
 	}
 	if parsed.Port() == "" {

@@ -25,7 +25,7 @@ type decoder struct {
 	dropped []string
 }
 
-func (d *decoder) drop(field, format string, args ...any) {
+func (d *decoder) recordDrop(field, format string, args ...any) {
 	if len(d.dropped) < maxDroppedCount {
 		d.dropped = append(d.dropped, fmt.Sprintf("%s: %.200s", field, fmt.Sprintf(format, args...)))
 	}
@@ -61,18 +61,18 @@ func decodeObject[T any](d *decoder, field string, raw json.RawMessage) *T {
 	}
 	var properties map[string]json.RawMessage
 	if err := json.Unmarshal(raw, &properties); err != nil {
-		d.drop(field, "%v", err)
+		d.recordDrop(field, "%v", err)
 		return nil
 	}
 	for name, property := range properties {
 		if _, err := convertProperties[T](map[string]json.RawMessage{name: property}); err != nil {
-			d.drop(field, "property %q: %v", name, err)
+			d.recordDrop(field, "property %q: %v", name, err)
 			delete(properties, name)
 		}
 	}
 	value, err := convertProperties[T](properties)
 	if err != nil {
-		d.drop(field, "%v", err)
+		d.recordDrop(field, "%v", err)
 		return nil
 	}
 	return value
@@ -94,7 +94,7 @@ func decodeElements[T any](d *decoder, field string, elements []json.RawMessage,
 		return nil
 	}
 	if len(elements) > maxCount {
-		d.drop(field, "has %d elements, limit %d", len(elements), maxCount)
+		d.recordDrop(field, "has %d elements, limit %d", len(elements), maxCount)
 		elements = elements[:maxCount]
 	}
 	values := make([]T, 0, len(elements))
@@ -108,7 +108,7 @@ func decodeElements[T any](d *decoder, field string, elements []json.RawMessage,
 
 func filterRange[T int | int64 | float64](d *decoder, field string, value *T, minimum, maximum T) *T {
 	if value != nil && (*value < minimum || *value > maximum) {
-		d.drop(field, "must be between %v and %v, got %v", minimum, maximum, *value)
+		d.recordDrop(field, "must be between %v and %v, got %v", minimum, maximum, *value)
 		return nil
 	}
 	return value
@@ -116,7 +116,7 @@ func filterRange[T int | int64 | float64](d *decoder, field string, value *T, mi
 
 func filterEnum[T protocol.Enum](d *decoder, field string, value *T) *T {
 	if value != nil && !(*value).Valid() {
-		d.drop(field, "has the unknown value %v", *value)
+		d.recordDrop(field, "has the unknown value %v", *value)
 		return nil
 	}
 	return value
@@ -136,7 +136,7 @@ func (d *decoder) filterTime(field string, value *time.Time) *time.Time {
 		return nil
 	}
 	if value.Before(minTime) || value.After(maxTime) {
-		d.drop(field, "is out of range: %s", value)
+		d.recordDrop(field, "is out of range: %s", value)
 		return nil
 	}
 	return new(value.UTC())

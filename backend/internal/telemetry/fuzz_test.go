@@ -35,7 +35,7 @@ func FuzzDecode(f *testing.F) {
 		if err != nil {
 			return
 		}
-		state := MergeState(mergeAll(t, addDetector), message)
+		state := MergeState(mergeBodies(t, addDetector), message)
 		expectJSONRoundTrip(t, *state)
 		expectNoNUL(t, message.Firmware, message.LocalAddress)
 		for _, device := range state.Devices {

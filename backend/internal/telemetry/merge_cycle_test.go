@@ -11,19 +11,19 @@ const runningCycle = `{"cycles":[{
 }]}`
 
 func TestMergeState_KeepsTheOmittedFieldsOfARunningCycle(t *testing.T) {
-	expected := mergeAll(t, runningCycle).Cycles
+	expected := mergeBodies(t, runningCycle).Cycles
 	expected[0].Step = new("rinse")
 
-	expectEqual(t, expected, mergeAll(t, runningCycle, `{"cycles":[{"id":"DEVICE","step":"rinse"}]}`).Cycles)
+	expectEqual(t, expected, mergeBodies(t, runningCycle, `{"cycles":[{"id":"DEVICE","step":"rinse"}]}`).Cycles)
 }
 
 func TestMergeState_KeepsOnlyTheDeviceAndKindOfACycleThatChangedState(t *testing.T) {
-	running := mergeAll(t, runningCycle).Cycles[0]
+	running := mergeBodies(t, runningCycle).Cycles[0]
 	expected := []api.Cycle{{ID: running.ID, DeviceID: running.DeviceID, Kind: "backwash", State: "done"}}
 
-	expectEqual(t, expected, mergeAll(t, runningCycle, `{"cycles":[{"id":"DEVICE","state":"done"}]}`).Cycles)
+	expectEqual(t, expected, mergeBodies(t, runningCycle, `{"cycles":[{"id":"DEVICE","state":"done"}]}`).Cycles)
 }
 
 func TestMergeState_AddsNoIncompleteCycle(t *testing.T) {
-	expectEqual(t, []api.Cycle{}, mergeAll(t, `{"cycles":[{"id":"DEVICE","state":"running"}]}`).Cycles)
+	expectEqual(t, []api.Cycle{}, mergeBodies(t, `{"cycles":[{"id":"DEVICE","state":"running"}]}`).Cycles)
 }

@@ -7,41 +7,41 @@ const allSettings = `{"settings":{
 }}`
 
 func TestMergeState_AppliesPartialSettings(t *testing.T) {
-	expected := mergeAll(t, allSettings).Settings
+	expected := mergeBodies(t, allSettings).Settings
 	expected.AwayMode = true
 
-	expectEqual(t, expected, mergeAll(t, allSettings, `{"settings":{"awayMode":true}}`).Settings)
+	expectEqual(t, expected, mergeBodies(t, allSettings, `{"settings":{"awayMode":true}}`).Settings)
 }
 
 func TestMergeState_IgnoresSettingsOutOfRange(t *testing.T) {
-	expectEqual(t, 10, mergeAll(t, allSettings, `{"settings":{"maxFlowGpm":99}}`).Settings.MaxFlowGpm)
+	expectEqual(t, 10, mergeBodies(t, allSettings, `{"settings":{"maxFlowGpm":99}}`).Settings.MaxFlowGpm)
 }
 
 func TestMergeState_HasNoSettingsUntilAllLimitsAreKnown(t *testing.T) {
-	expectEqual(t, nil, mergeAll(t, `{"settings":{"awayMode":true}}`).Settings)
+	expectEqual(t, nil, mergeBodies(t, `{"settings":{"awayMode":true}}`).Settings)
 }
 
 func TestMergeState_AppliesTheValidSettingsBesideAnInvalidOne(t *testing.T) {
-	expected := mergeAll(t, allSettings).Settings
+	expected := mergeBodies(t, allSettings).Settings
 	expected.MaxFlowGpm = 5
 
-	expectEqual(t, expected, mergeAll(t, allSettings, `{"settings":{"maxFlowGpm":5,"hardnessGrains":120}}`).Settings)
+	expectEqual(t, expected, mergeBodies(t, allSettings, `{"settings":{"maxFlowGpm":5,"hardnessGrains":120}}`).Settings)
 }
 
 func TestMergeState_CompletesTheFlowLimitsWithTheDefaultSettings(t *testing.T) {
-	actual := mergeAll(t, `{"settings":{"maxFlowGpm":10,"maxDurationMin":60}}`).Settings
+	actual := mergeBodies(t, `{"settings":{"maxFlowGpm":10,"maxDurationMin":60}}`).Settings
 
-	expectEqual(t, mergeAll(t, allSettings).Settings, actual)
+	expectEqual(t, mergeBodies(t, allSettings).Settings, actual)
 }
 
 func TestMergeState_TakesAnOmittedProtectModeSettingFromTheValve(t *testing.T) {
-	state := mergeAll(t, allSettings, `{"valve":{"position":"open","protectMode":false}}`)
+	state := mergeBodies(t, allSettings, `{"valve":{"position":"open","protectMode":false}}`)
 
 	expectEqual(t, false, state.Settings.ProtectMode)
 }
 
 func TestMergeState_TakesAnOmittedProtectModeOfTheValveFromTheSettings(t *testing.T) {
-	state := mergeAll(t, `{"valve":{"position":"open"},"settings":{"protectMode":true}}`)
+	state := mergeBodies(t, `{"valve":{"position":"open"},"settings":{"protectMode":true}}`)
 
 	expectEqual(t, true, state.Valve.ProtectMode)
 }

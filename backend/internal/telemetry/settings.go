@@ -19,7 +19,7 @@ func (d *decoder) filterSettings(field string, settings *api.SettingsUpdate) *ap
 	isInvalid := func(setting api.SettingsUpdate) bool {
 		err := protocol.ValidateSettingsUpdate(setting)
 		if err != nil {
-			d.drop(field, "%v", err)
+			d.recordDrop(field, "%v", err)
 		}
 		return err != nil
 	}

@@ -18,9 +18,9 @@ SET last_seen_at = @last_seen_at,
     cycle_overrun_at = @cycle_overrun_at
 WHERE id = @id;
 
--- name: BumpSyncVersion :exec
-WITH bumped AS (UPDATE hubs SET sync_version = sync_version + 1 WHERE hubs.id = @id RETURNING hubs.id)
-SELECT pg_notify('hub_sync', bumped.id::text) FROM bumped;
+-- name: IncrementSyncVersion :exec
+WITH incremented AS (UPDATE hubs SET sync_version = sync_version + 1 WHERE hubs.id = @id RETURNING hubs.id)
+SELECT pg_notify('hub_sync', incremented.id::text) FROM incremented;
 
 -- name: GetSyncVersion :one
 SELECT sync_version FROM hubs WHERE id = @id;

@@ -17,12 +17,12 @@ import (
 )
 
 const (
-	ownerEmail    = "owner@example.com"
-	memberEmail   = "member@example.com"
-	strangerEmail = "stranger@example.com"
-	wrongPassword = "wrong password"
-	newPassword   = "another good password"
-	wrongCode     = "00000000"
+	ownerEmail     = "owner@example.com"
+	memberEmail    = "member@example.com"
+	otherUserEmail = "other-user@example.com"
+	wrongPassword  = "wrong password"
+	newPassword    = "another good password"
+	wrongCode      = "00000000"
 )
 
 // trustLoopback makes the test's own connections count as those of a reverse proxy.
@@ -31,7 +31,7 @@ func trustLoopback(_ *service.Dependencies, options *handler.Options) {
 }
 
 func forwardFor(server *servertest.Server, clientAddress string) servertest.Client {
-	return server.Anonymous().WithHeader("X-Forwarded-For", clientAddress)
+	return server.NewAnonymousClient().WithHeader("X-Forwarded-For", clientAddress)
 }
 
 func postLogin(client servertest.Client, email, password string) servertest.Response {
@@ -88,7 +88,7 @@ func storeSnapshot(server *servertest.Server, hub *servertest.Hub) (snapshotID s
 }
 
 func listPushedTokens(server *servertest.Server) (tokens []string) {
-	for _, record := range server.Pushes() {
+	for _, record := range server.ListPushes() {
 		tokens = append(tokens, record.Token)
 	}
 	slices.Sort(tokens)
