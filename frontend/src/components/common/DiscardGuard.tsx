@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 
 import { ConfirmSheet } from './ConfirmSheet';
+import { DISCARD_QUESTION } from './discardQuestion';
 
 /** Asks before the enclosing screen is closed while it has unsaved edits. */
 export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
@@ -21,11 +22,7 @@ export function DiscardGuard({ isDirty }: { isDirty: boolean }) {
   return (
     <ConfirmSheet
       visible={!!blockedAction}
-      icon="pencil-off-outline"
-      title="Discard your changes?"
-      message="They haven't been saved yet."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      {...DISCARD_QUESTION}
       destructive
       onConfirm={discardEdits}
       onDismiss={() => setBlockedAction(undefined)}

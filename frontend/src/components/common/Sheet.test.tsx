@@ -77,3 +77,28 @@ it('starts from the initial value each time it opens', async () => {
   await pressButton('Rename');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laundry room');
 });
+
+describe('with edited text', () => {
+  beforeEach(async () => {
+    await openSheet();
+    await act(async () =>
+      fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen'),
+    );
+    await pressButton('Dismiss');
+  });
+
+  it('asks before a press outside it discards the text', () => {
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps the text after Keep editing', async () => {
+    await pressButton('Keep editing');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Kitchen');
+  });
+
+  it('opens with the initial value after Discard', async () => {
+    await pressButton('Discard');
+    await pressButton('Rename');
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laundry room');
+  });
+});

@@ -1,37 +1,18 @@
-import { useState, type ReactNode } from 'react';
-import {
-  Animated,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { useState } from 'react';
+import { Animated, Keyboard, Pressable, StyleSheet } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  radius,
-  size,
-  spacing,
-  useLayout,
-  useTheme,
-  type Tone,
-} from '../../theme';
-import type { IconName } from './Icon';
-import { IconTile } from './IconTile';
-import { Text } from './Text';
-import { useAnnouncement } from './useAnnouncement';
+import { radius, size, spacing, useLayout, useTheme } from '../../theme';
+import { Button } from './Button';
+import { DISCARD_QUESTION } from './discardQuestion';
+import { SheetBody, type SheetContent } from './SheetBody';
+import { SetSheetDirtyContext } from './useSheetDiscardGuard';
 import { useSheetLifecycle } from './useSheetLifecycle';
 
-export type SheetProps = {
+export type SheetProps = SheetContent & {
   visible: boolean;
   onDismiss: () => void;
-  title: string;
-  message?: string;
-  icon?: IconName;
-  tone?: Tone;
-  /** Mounted only while the sheet is shown, outside the screen's React context. */
-  children?: ReactNode;
 };
 
 /** A bottom sheet on a phone and a dialog on a tablet. */
@@ -40,8 +21,20 @@ export function Sheet(props: SheetProps) {
   const { colors } = useTheme();
   const { isTablet } = useLayout();
   const insets = useSafeAreaInsets();
-  const { progress, isMounted } = useSheetLifecycle(visible, onDismiss);
-  useAnnouncement(visible ? props.title : undefined);
+  const [isDirty, setIsDirty] = useState(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+
+  function requestDismissal() {
+    if (!isDirty) return onDismiss();
+    Keyboard.dismiss();
+    setIsConfirmingDiscard(!isConfirmingDiscard);
+  }
+
+  const { progress, isMounted } = useSheetLifecycle(visible, {
+    onBack: requestDismissal,
+    onBlur: onDismiss,
+  });
+  if (!isMounted && isConfirmingDiscard) setIsConfirmingDiscard(false);
 
   // The exit animation shows the content that the sheet had while it was visible.
   const [content, setContent] = useState(props);
@@ -72,38 +65,36 @@ export function Sheet(props: SheetProps) {
         <Pressable
           role="button"
           aria-label="Dismiss"
-          onPress={onDismiss}
+          onPress={requestDismissal}
           style={StyleSheet.absoluteFill}
         />
         <Animated.View
           role="dialog"
           aria-label={content.title}
-          onAccessibilityEscape={onDismiss}
+          onAccessibilityEscape={requestDismissal}
           style={[
             styles.sheet,
             isTablet ? styles.dialog : { paddingBottom: insets.bottom },
             { backgroundColor: colors.card, transform: [{ translateY }] },
           ]}
         >
-          <ScrollView
-            alwaysBounceVertical={false}
-            keyboardShouldPersistTaps="handled"
-            style={styles.scrollView}
-            contentContainerStyle={styles.content}
-          >
-            {content.icon && (
-              <IconTile icon={content.icon} tone={content.tone} />
-            )}
-            <View style={styles.texts}>
-              <Text role="heading" variant="headline">
-                {content.title}
-              </Text>
-              {!!content.message && (
-                <Text color="muted">{content.message}</Text>
-              )}
-            </View>
-            {content.children}
-          </ScrollView>
+          <SetSheetDirtyContext value={setIsDirty}>
+            <SheetBody {...content} hidden={isConfirmingDiscard} />
+          </SetSheetDirtyContext>
+          {isConfirmingDiscard && (
+            <SheetBody {...DISCARD_QUESTION}>
+              <Button
+                label={DISCARD_QUESTION.confirmLabel}
+                variant="danger"
+                onPress={onDismiss}
+              />
+              <Button
+                label={DISCARD_QUESTION.cancelLabel}
+                variant="outlined"
+                onPress={() => setIsConfirmingDiscard(false)}
+              />
+            </SheetBody>
+          )}
         </Animated.View>
       </Animated.View>
     </Portal>
@@ -122,7 +113,4 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   dialog: { maxWidth: size.formWidth, borderRadius: radius.sheet },
-  scrollView: { flexGrow: 0 },
-  content: { gap: spacing.md, padding: spacing.xl },
-  texts: { gap: spacing.xs, marginBottom: spacing.xs },
 });

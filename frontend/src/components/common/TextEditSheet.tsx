@@ -7,6 +7,7 @@ import { FormTextField } from './FormTextField';
 import { InlineError } from './InlineError';
 import { Sheet, type SheetProps } from './Sheet';
 import type { TextFieldProps } from './TextField';
+import { useSheetDiscardGuard } from './useSheetDiscardGuard';
 
 type FormProps<Output> = {
   label: string;
@@ -58,7 +59,7 @@ function TextEditForm<Output>({
     { text: Output },
     { text: string }
   >;
-  const { control, handleSubmit } = useForm<
+  const { control, handleSubmit, formState } = useForm<
     { text: string },
     unknown,
     { text: Output }
@@ -66,6 +67,7 @@ function TextEditForm<Output>({
     defaultValues: { text: initialValue },
     resolver: zodResolver(formSchema),
   });
+  useSheetDiscardGuard(formState.isDirty && !loading);
   const submitForm = handleSubmit(({ text }) => loading || onSave(text));
   return (
     <>

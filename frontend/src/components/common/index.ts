@@ -45,3 +45,4 @@ export * from './useAnimatedNumber';
 export * from './useAnnouncement';
 export * from './usePullToRefresh';
 export * from './useScreenPadding';
+export * from './useSheetDiscardGuard';

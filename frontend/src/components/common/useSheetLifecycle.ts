@@ -5,24 +5,34 @@ import { Animated, BackHandler, Easing, Keyboard } from 'react-native';
 import { useReducedMotion } from '../../theme';
 import { registerOpenSheet } from './sheetStore';
 
-/** Animates a sheet in and out, and dismisses it on Android back or when its screen blurs. */
-export function useSheetLifecycle(visible: boolean, onDismiss: () => void) {
+type Handlers = {
+  /** Called on Android back. */
+  onBack: () => void;
+  /** Called when the sheet's screen loses focus. */
+  onBlur: () => void;
+};
+
+/** Animates a sheet in and out, and calls `handlers` while it is visible. */
+export function useSheetLifecycle(visible: boolean, handlers: Handlers) {
   const navigation = use(NavigationContext);
   const isMotionReduced = useReducedMotion();
   const [progress] = useState(() => new Animated.Value(0));
   const [hasExited, setHasExited] = useState(true);
   if (visible && hasExited) setHasExited(false);
 
-  const dismiss = useEffectEvent(onDismiss);
+  const handleBack = useEffectEvent(handlers.onBack);
+  const handleBlur = useEffectEvent(handlers.onBlur);
   useEffect(() => {
     if (!visible) return;
     Keyboard.dismiss();
     const unregisterSheet = registerOpenSheet();
-    const removeBlurListener = navigation?.addListener('blur', () => dismiss());
+    const removeBlurListener = navigation?.addListener('blur', () =>
+      handleBlur(),
+    );
     const backSubscription = BackHandler.addEventListener(
       'hardwareBackPress',
       () => {
-        dismiss();
+        handleBack();
         return true;
       },
     );

@@ -12,7 +12,12 @@ import {
 } from '../../../utils/irrigation';
 import { formatTimeOfDay } from '../../../utils/time';
 import { timeOfDayRule } from '../../../utils/timeOfDay';
-import { Button, ButtonRow, FormTextField } from '../../common';
+import {
+  Button,
+  ButtonRow,
+  FormTextField,
+  useSheetDiscardGuard,
+} from '../../common';
 import { WeekdayPicker } from './WeekdayPicker';
 
 const timesSchema = z.object({
@@ -41,7 +46,7 @@ export function WindowForm({ schedule, editedWindow, onClose }: Props) {
   const update = useSaveSettings();
   const removal = useSaveSettings();
   const initialWindow = editedWindow ?? DEFAULT_WINDOW;
-  const { control, handleSubmit } = useForm({
+  const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(windowSchema),
     defaultValues: {
       weekdays: initialWindow.weekdays,
@@ -49,6 +54,7 @@ export function WindowForm({ schedule, editedWindow, onClose }: Props) {
       durationMinutes: String(initialWindow.durationMinutes),
     },
   });
+  useSheetDiscardGuard(formState.isDirty && !update.isSaving);
   const times = timesSchema.safeParse(useWatch({ control })).data;
   const otherWindows = editedWindow
     ? removeWindow(schedule, editedWindow)
