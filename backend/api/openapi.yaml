@@ -991,6 +991,7 @@ components:
       }
     DeviceStatus: { type: string, enum: [ok, alarm, offline, fault] }
     DeviceReadings:
+      # The server raises an alert for a reading at or below its x-alert-threshold.
       type: object
       description: A reading that the device does not have is absent.
       required: [id, status]
@@ -1004,6 +1005,7 @@ components:
             maximum: 100,
             nullable: true,
             x-omitempty: true,
+            x-alert-threshold: 20,
           }
         rssi: { type: integer, minimum: -130, maximum: 0 }
         firmware: { type: string, maxLength: 60 }
@@ -1016,8 +1018,15 @@ components:
             description: When the last completed cycle ended.,
           }
         temperatureF:
-          { type: number, format: double, minimum: -60, maximum: 200 }
-        saltPercent: { type: integer, minimum: 0, maximum: 100 }
+          {
+            type: number,
+            format: double,
+            minimum: -60,
+            maximum: 200,
+            x-alert-threshold: 38,
+          }
+        saltPercent:
+          { type: integer, minimum: 0, maximum: 100, x-alert-threshold: 20 }
         capacityGallons: { type: number, format: double, minimum: 0 }
         alarmIgnoredUntil:
           {

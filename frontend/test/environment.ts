@@ -15,11 +15,11 @@ import { createFakeServices } from './fakeServices';
 import { NOW } from './fixtures';
 
 const STEP_MS = 250;
-const SETTLE_STEP_COUNT = 8;
+const FLUSH_STEP_COUNT = 8;
 
 const appStateListeners = new Set<(state: AppStateStatus) => void>();
 
-/** Forgets what the app holds in memory, as the end of its process would. */
+/** Clears the app's in-memory state, as the end of its process would. */
 export function resetAppMemory(): void {
   queryClient.clear();
   focusManager.setFocused(undefined);
@@ -57,7 +57,7 @@ export async function advanceTime(durationMs = 0): Promise<void> {
     const stepMs = Math.min(STEP_MS, durationMs - elapsedMs);
     await act(() => jest.advanceTimersByTimeAsync(stepMs));
   }
-  for (let index = 0; index < SETTLE_STEP_COUNT; index += 1) {
+  for (let index = 0; index < FLUSH_STEP_COUNT; index += 1) {
     await act(() => jest.advanceTimersByTimeAsync(1));
   }
 }

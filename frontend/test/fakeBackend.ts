@@ -11,7 +11,7 @@ import type {
 } from '../src/api/types';
 import { getCommandEffect } from './fakeCommands';
 import {
-  errorReply,
+  createErrorReply,
   matchRoute,
   respondWhenAvailable,
   toReply,
@@ -19,8 +19,6 @@ import {
 } from './fakeHttp';
 import { createServerRoutes } from './fakeServerRoutes';
 import { buildHub, buildReportedState, buildUser, HUB_ID } from './fixtures';
-
-export { errorReply };
 
 export type RecordedRequest = {
   target: 'server' | 'hub';
@@ -31,7 +29,7 @@ export type RecordedRequest = {
   body: ReturnType<typeof JSON.parse>;
 };
 
-/** Returns, or resolves with, a body, an `errorReply`, or undefined for 204. */
+/** Returns, or resolves with, a body, a `Reply`, or undefined for 204. */
 export type RouteHandler = (
   request: RecordedRequest & { params: Record<string, string> },
 ) => unknown;
@@ -51,7 +49,7 @@ export class FakeBackend {
   server: Availability = 'up';
   hub: Availability = 'up';
   hubAddress = '192.168.1.20:8470';
-  /** The unsigned body with which another machine answers every request, by `host:port`. */
+  /** The unsigned body with which another host responds to every request, by `host:port`. */
   otherHosts: Record<string, unknown> = {};
   /** How far the server's and the hub's clocks are ahead of the phone's. */
   clockOffsetMs = 0;
@@ -66,6 +64,10 @@ export class FakeBackend {
   /** Handles a server route such as `GET /hubs/:hubId/usage`, replacing any earlier handler. */
   on(pattern: string, handler: RouteHandler): void {
     this.routes.unshift([pattern, handler]);
+  }
+
+  listRequests(path: string): RecordedRequest[] {
+    return this.requests.filter((request) => request.path === path);
   }
 
   getNow(): number {
@@ -130,7 +132,7 @@ export class FakeBackend {
       const params = matchRoute(pattern, `${request.method} ${request.path}`);
       if (params) return handler({ ...request, params });
     }
-    return errorReply(405, 'method_not_allowed');
+    return createErrorReply(405, 'method_not_allowed');
   }
 }
 

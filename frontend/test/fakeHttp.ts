@@ -9,7 +9,7 @@ export class Reply {
   ) {}
 }
 
-export function errorReply(
+export function createErrorReply(
   status: number,
   code: ErrorCode,
   details?: ErrorDetails,

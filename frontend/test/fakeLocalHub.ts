@@ -1,6 +1,6 @@
 import { signFields, signRequest } from '../src/connection/signing';
 import type { FakeBackend } from './fakeBackend';
-import { errorReply, Reply, respondWhenAvailable } from './fakeHttp';
+import { createErrorReply, Reply, respondWhenAvailable } from './fakeHttp';
 import { buildHub } from './fixtures';
 
 export const SIGNING_KEY = 'a1'.repeat(32);
@@ -18,7 +18,7 @@ function getReply(backend: FakeBackend, request: HubRequest): Reply {
   const now = backend.getNow();
   const hubTime = new Date(now).toISOString();
   if (Math.abs(request.timestamp - now) > 30_000) {
-    return errorReply(401, 'timestamp_out_of_range', { hubTime });
+    return createErrorReply(401, 'timestamp_out_of_range', { hubTime });
   }
   return request.body
     ? new Reply(202, backend.runCommand(JSON.parse(request.body)))

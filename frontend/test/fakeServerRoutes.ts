@@ -1,8 +1,8 @@
 import type { FakeBackend, RouteHandler } from './fakeBackend';
-import { errorReply } from './fakeHttp';
+import { createErrorReply } from './fakeHttp';
 import { SIGNING_KEY } from './fakeLocalHub';
 
-const NOT_FOUND = errorReply(404, 'not_found');
+const NOT_FOUND = createErrorReply(404, 'not_found');
 
 /** The routes that the app calls on its own, and those whose effect is a field of `backend`. */
 export function createServerRoutes(
@@ -81,10 +81,10 @@ export function createServerRoutes(
     'GET /hubs/:hubId/notification-preferences': () => ({ preferences: [] }),
     'POST /hubs/:hubId/commands': ({ params, body }) => {
       const hub = findHub(params.hubId);
-      if (!hub?.remoteEnabled) return errorReply(409, 'remote_disabled');
+      if (!hub?.remoteEnabled) return createErrorReply(409, 'remote_disabled');
       return hub.online
         ? backend.runCommand(body)
-        : errorReply(409, 'hub_offline');
+        : createErrorReply(409, 'hub_offline');
     },
     'GET /commands/:commandId': ({ params }) =>
       backend.commands.find(({ id }) => id === params.commandId) ?? NOT_FOUND,

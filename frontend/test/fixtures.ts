@@ -19,7 +19,7 @@ export const NOW = Date.parse('2027-05-24T09:41:00-05:00');
 
 export const HUB_ID = 'hub-1';
 export const USER_ID = 'user-1';
-export const VALVE_ID = 'valve-1';
+const VALVE_ID = 'valve-1';
 export const DETECTOR_ID = 'detector-1';
 export const SOFTENER_ID = 'softener-1';
 export const FILTER_ID = 'filter-1';

@@ -9,6 +9,10 @@ export async function pressRole(role: string, name: string | RegExp) {
   await advanceTime();
 }
 
+export function getButton(name: string | RegExp) {
+  return screen.getByRole('button', { name });
+}
+
 export function pressButton(name: string | RegExp) {
   return pressRole('button', name);
 }

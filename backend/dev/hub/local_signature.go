@@ -48,7 +48,7 @@ func (h *Hub) requireSignature(next signedHandler) http.Handler {
 
 // authenticateRequest verifies the signature and leaves r.Body readable.
 func (h *Hub) authenticateRequest(w http.ResponseWriter, r *http.Request) (api.HubMember, signing.Key, error) {
-	body, err := httpjson.ReadBody(w, r, httpjson.MaxBodyBytes)
+	body, err := httpjson.ReadBody(w, r, protocol.MaxBodyBytes)
 	if err != nil {
 		return api.HubMember{}, nil, err
 	}

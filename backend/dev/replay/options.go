@@ -7,8 +7,8 @@ import (
 	"slices"
 	"strings"
 
-	"mainstay/dev/hub/controller"
 	"mainstay/internal/api"
+	"mainstay/internal/protocol"
 )
 
 var weekdayNames = []string{"sun", "mon", "tue", "wed", "thu", "fri", "sat"}
@@ -21,7 +21,7 @@ type commandOptions struct {
 
 // parseOptions prints the usage with any error.
 func parseOptions(arguments []string) (commandOptions, error) {
-	options := commandOptions{settings: controller.NewState().Settings}
+	options := commandOptions{settings: protocol.GetDefaultSettings()}
 	settings := &options.settings
 	flags := flag.NewFlagSet("replay", flag.ContinueOnError)
 	flags.Usage = func() {

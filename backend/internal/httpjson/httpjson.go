@@ -13,9 +13,6 @@ import (
 	"mainstay/internal/protocol"
 )
 
-// MaxBodyBytes limits every request body except telemetry.
-const MaxBodyBytes = protocol.MaxBodyBytes
-
 // ReadBody returns the request's body, or `payload_too_large` past maxBytes.
 func ReadBody(w http.ResponseWriter, r *http.Request, maxBytes int64) ([]byte, error) {
 	if r.ContentLength > maxBytes {
@@ -35,10 +32,10 @@ func newTooLargeError(maxBytes int64) error {
 	return protocol.NewError(api.ErrorCodePayloadTooLarge, "request body exceeds %d bytes", maxBytes)
 }
 
-// DecodeBody reads a body of at most MaxBodyBytes as a T.
+// DecodeBody reads a body of at most protocol.MaxBodyBytes as a T.
 func DecodeBody[T any](w http.ResponseWriter, r *http.Request) (T, error) {
 	var value T
-	body, err := ReadBody(w, r, MaxBodyBytes)
+	body, err := ReadBody(w, r, protocol.MaxBodyBytes)
 	if err != nil {
 		return value, err
 	}

@@ -1,6 +1,5 @@
 import { advanceTime, installEnvironment } from '../../test/environment';
-import { errorReply } from '../../test/fakeBackend';
-import { Reply } from '../../test/fakeHttp';
+import { createErrorReply, Reply } from '../../test/fakeHttp';
 import { buildUser, HUB_ID } from '../../test/fixtures';
 import { endSession, startSession, useSessionStore } from '../stores/session';
 import { listEvents } from './events';
@@ -40,7 +39,7 @@ it('repeats the type parameter', async () => {
 it('throws the code and details of an error response', async () => {
   const backend = await installSession();
   backend.on('GET /hubs', () =>
-    errorReply(429, 'rate_limited', { retryAfterSeconds: 90 }),
+    createErrorReply(429, 'rate_limited', { retryAfterSeconds: 90 }),
   );
 
   await expect(listHubs()).rejects.toMatchObject({
@@ -79,7 +78,7 @@ it('tells a network failure from a timeout', async () => {
 
 it('ends the session on a 401', async () => {
   const backend = await installSession();
-  backend.on('GET /hubs', () => errorReply(401, 'unauthenticated'));
+  backend.on('GET /hubs', () => createErrorReply(401, 'unauthenticated'));
 
   await expect(listHubs()).rejects.toThrow();
 
@@ -93,7 +92,7 @@ it.each([
   [503, 'unavailable'],
 ] as const)('keeps the session on a %i', async (status, code) => {
   const backend = await installSession();
-  backend.on('GET /hubs', () => errorReply(status, code));
+  backend.on('GET /hubs', () => createErrorReply(status, code));
 
   await expect(listHubs()).rejects.toThrow();
 
@@ -105,7 +104,7 @@ it('keeps a new session when a 401 for the previous one arrives late', async () 
   backend.on('GET /hubs', () => {
     endSession();
     startSession({ token: 'second-token', user: buildUser() });
-    return errorReply(401, 'unauthenticated');
+    return createErrorReply(401, 'unauthenticated');
   });
 
   await expect(listHubs()).rejects.toThrow();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import {
   buildHub,
   buildReportedState,
@@ -8,12 +9,12 @@ import {
   HUB_ID,
 } from '../../test/fixtures';
 import { advanceTime, renderApp, restartApp } from '../../test/renderApp';
-import { pressButton } from '../../test/userActions';
+import { getButton, pressButton } from '../../test/userActions';
 
 const NEW_ADDRESS = '192.168.1.77:8470';
 
 function getCloseButton() {
-  return screen.getByRole('button', { name: 'Close valve' });
+  return getButton('Close valve');
 }
 
 describe('choosing a route', () => {
@@ -82,7 +83,9 @@ describe('offline', () => {
   it('keeps the last position and its time after a 503', async () => {
     const { backend } = await renderApp({ network: 'cellular' });
 
-    backend.on('GET /hubs/:hubId/state', () => errorReply(503, 'unavailable'));
+    backend.on('GET /hubs/:hubId/state', () =>
+      createErrorReply(503, 'unavailable'),
+    );
     await advanceTime(5_000);
 
     expect(screen.getByText('Was open')).toBeOnTheScreen();
@@ -97,7 +100,7 @@ describe('offline', () => {
 
     expect(screen.getByText("You're offline")).toBeOnTheScreen();
     expect(getCloseButton()).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Add device' })).toBeDisabled();
+    expect(getButton('Add device')).toBeDisabled();
   });
 
   it('offers Retry when the hub has never reported', async () => {
@@ -108,7 +111,7 @@ describe('offline', () => {
 
     await renderApp({ backend, network: 'cellular' });
 
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+    expect(getButton('Retry')).toBeOnTheScreen();
   });
 
   it('lets the owner turn on remote access from away', async () => {
@@ -209,7 +212,5 @@ it('scans less and less often for a hub that stays away', async () => {
   await advanceTime(120_000);
 
   // At 5, 35 and 95 seconds.
-  expect(backend.requests.filter(({ path }) => path === '/info')).toHaveLength(
-    3,
-  );
+  expect(backend.listRequests('/info')).toHaveLength(3);
 });

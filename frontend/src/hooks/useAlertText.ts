@@ -1,7 +1,8 @@
 import type { Valve } from '../api/types';
 import { describeAlert } from '../utils/alertText';
 import type { HomeAlert } from '../utils/derivedAlerts';
-import { EVENT_TYPES, joinParts } from '../utils/eventText';
+import { EVENT_TYPES } from '../utils/eventTypes';
+import { joinParts } from '../utils/text';
 import { formatDayAndTime, toHomeDate } from '../utils/time';
 import { getValvePhase } from '../utils/valveText';
 import { useIsHubReachable } from './useConnection';

@@ -4,7 +4,7 @@ import { buildAlert, HUB_ID } from '../../test/fixtures';
 import { advanceTime, renderApp, restartApp } from '../../test/renderApp';
 
 function getRegistrations(backend) {
-  return backend.requests.filter(({ path }) => path === '/me/push-tokens');
+  return backend.listRequests('/me/push-tokens');
 }
 
 it('registers the push token at launch', async () => {

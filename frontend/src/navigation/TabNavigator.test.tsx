@@ -3,7 +3,12 @@ import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../test/fakeBackend';
 import { buildHub } from '../../test/fixtures';
 import { renderApp, restartApp } from '../../test/renderApp';
-import { enterText, pressButton, pressRole } from '../../test/userActions';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressRole,
+} from '../../test/userActions';
 
 jest.mock('../screens/CycleScreen', () => ({
   CycleScreen() {
@@ -76,6 +81,6 @@ it('keeps the valve reachable when another tab crashes', async () => {
   expect(screen.getByText('Something went wrong')).toBeOnTheScreen();
 
   await pressRole('tab', 'Home');
-  expect(screen.getByRole('button', { name: 'Close valve' })).toBeEnabled();
+  expect(getButton('Close valve')).toBeEnabled();
   consoleError.mockRestore();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildHub } from '../../test/fixtures';
 import { enterText, pressButton } from '../../test/userActions';
 import { advanceTime, renderApp } from '../../test/renderApp';
@@ -11,7 +12,9 @@ const WRONG_PASSWORD_TEXT = "That isn't your password.";
 function renderAccount(hubs = [buildHub()]) {
   const backend = createFakeBackend({ hubs });
   const checkPassword = (password) =>
-    password === PASSWORD ? undefined : errorReply(400, 'invalid_credentials');
+    password === PASSWORD
+      ? undefined
+      : createErrorReply(400, 'invalid_credentials');
   backend.on('PUT /me/password', ({ body }) =>
     checkPassword(body.currentPassword),
   );

@@ -8,7 +8,12 @@ import {
   getTimeFromNow,
 } from '../../test/fixtures';
 import { advanceTime, renderApp } from '../../test/renderApp';
-import { enterText, pressButton, pressRole } from '../../test/userActions';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressRole,
+} from '../../test/userActions';
 
 const POLL_INTERVAL_MS = 5_000;
 
@@ -140,7 +145,7 @@ it('stays on the choice of type when the hub does not respond', async () => {
   await startPairing({ commandOutcome: 'ignored' });
   await advanceTime(31_000);
   expect(screen.getByText("Hub didn't respond")).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Start pairing' })).toBeEnabled();
+  expect(getButton('Start pairing')).toBeEnabled();
 });
 
 it('refuses a 65th device', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import {
   buildAlert,
   buildEvent,
@@ -11,7 +12,7 @@ import {
 } from '../../test/fixtures';
 import { advanceTime, renderApp } from '../../test/renderApp';
 import { closeValveForLeak, createLeakBackend } from '../../test/scenarios';
-import { pressButton } from '../../test/userActions';
+import { getButton, pressButton } from '../../test/userActions';
 
 const route = { name: 'Alerts' } as const;
 
@@ -103,7 +104,7 @@ describe('a leak', () => {
     closeValveForLeak(backend);
     await advanceTime(5_000);
 
-    expect(screen.getByRole('button', { name: 'Reopen valve' })).toBeEnabled();
+    expect(getButton('Reopen valve')).toBeEnabled();
     expect(screen.queryByText('Acknowledge')).toBeNull();
   });
 });
@@ -127,12 +128,14 @@ describe('acknowledging', () => {
 
   it('says so when it fails, and keeps the alert active', async () => {
     const { backend } = await renderAlerts(SALT_EVENT);
-    backend.on('POST /alerts/:alertId/ack', () => errorReply(500, 'internal'));
+    backend.on('POST /alerts/:alertId/ack', () =>
+      createErrorReply(500, 'internal'),
+    );
 
     await pressButton('Acknowledge');
 
     expect(screen.getByText("Couldn't acknowledge")).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeEnabled();
+    expect(getButton('Acknowledge')).toBeEnabled();
   });
 });
 
@@ -233,7 +236,9 @@ describe('states', () => {
 
   it('loads on Retry after an error', async () => {
     const backend = createFakeBackend();
-    backend.on('GET /hubs/:hubId/alerts', () => errorReply(500, 'internal'));
+    backend.on('GET /hubs/:hubId/alerts', () =>
+      createErrorReply(500, 'internal'),
+    );
     await renderApp({ backend, route });
 
     backend.on('GET /hubs/:hubId/alerts', () => ({ alerts: [] }));
@@ -264,8 +269,8 @@ describe('states', () => {
     await advanceTime();
 
     expect(screen.getByText('Last updated 9:41 AM')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Acknowledge' })).toBeDisabled();
-    expect(screen.getByRole('button', { name: 'Reopen valve' })).toBeDisabled();
+    expect(getButton('Acknowledge')).toBeDisabled();
+    expect(getButton('Reopen valve')).toBeDisabled();
   });
 
   it('says when push permission is denied', async () => {

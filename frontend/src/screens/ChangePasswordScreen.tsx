@@ -13,7 +13,8 @@ import {
 import { setPasswordFormError } from '../components/settings/account/setPasswordFormError';
 import { Footnote } from '../components/settings/Footnote';
 import { useChangePassword } from '../hooks/useAccount';
-import { LIMITS, passwordRule } from '../utils/fieldRules';
+import { passwordRule } from '../utils/fieldRules';
+import { LIMITS } from '../utils/limits';
 import { showToast } from '../utils/toast';
 
 const schema = z.object({

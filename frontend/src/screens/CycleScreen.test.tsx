@@ -12,15 +12,13 @@ import {
   SOFTENER_ID,
 } from '../../test/fixtures';
 import { advanceTime, renderApp } from '../../test/renderApp';
-import { pressButton } from '../../test/userActions';
+import { getButton, pressButton } from '../../test/userActions';
 
 function renderCycle(stateOverrides = {}, backendFields = {}) {
   const state = buildReportedState(stateOverrides);
   const backend = createFakeBackend({ state, ...backendFields });
   return renderApp({ backend, route: { name: 'Cycle' } });
 }
-
-const getButton = (name) => screen.getByRole('button', { name });
 
 it('shows the salt level only of the device that reports one', async () => {
   await renderCycle();

@@ -16,7 +16,7 @@ import {
 } from '../../test/fixtures';
 import { advanceTime, renderApp, TABLET_WIDTH } from '../../test/renderApp';
 import { createLeakBackend, updateDevice } from '../../test/scenarios';
-import { pressButton } from '../../test/userActions';
+import { getButton, pressButton } from '../../test/userActions';
 
 function renderWithState(
   changes: Parameters<typeof buildReportedState>[0],
@@ -129,7 +129,7 @@ describe('protection', () => {
     await renderWithState({ valve: null, devices: [] });
 
     expect(screen.getByText('Not protected yet')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Add a valve' })).toBeEnabled();
+    expect(getButton('Add a valve')).toBeEnabled();
   });
 
   it('offers a member no way to add a device', async () => {

@@ -9,7 +9,7 @@ import {
   getTimeFromNow,
 } from '../../test/fixtures';
 import { advanceTime, renderApp } from '../../test/renderApp';
-import { enterText, pressButton } from '../../test/userActions';
+import { enterText, getButton, pressButton } from '../../test/userActions';
 
 const detector = buildDevice({ battery: 86, temperatureF: 68 });
 const valve = buildDevice({ type: 'valve', name: 'Main valve' });
@@ -142,7 +142,7 @@ describe('removing', () => {
 
   it('hides Remove from a member', async () => {
     await renderDevice([detector], { hubs: [buildHub({ role: 'member' })] });
-    expect(screen.getByRole('button', { name: 'Rename' })).toBeEnabled();
+    expect(getButton('Rename')).toBeEnabled();
     expect(screen.queryByRole('button', { name: 'Remove' })).toBeNull();
   });
 });
@@ -151,6 +151,6 @@ it('disables Rename and Remove while offline', async () => {
   const { services } = await renderDevice([detector]);
   services.setNetwork('none');
   await advanceTime();
-  expect(screen.getByRole('button', { name: 'Rename' })).toBeDisabled();
-  expect(screen.getByRole('button', { name: 'Remove' })).toBeDisabled();
+  expect(getButton('Rename')).toBeDisabled();
+  expect(getButton('Remove')).toBeDisabled();
 });

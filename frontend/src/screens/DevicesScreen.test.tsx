@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { createFakeBackend } from '../../test/fakeBackend';
 import { buildDevice, buildHub, buildReportedState } from '../../test/fixtures';
 import { advanceTime, renderApp, TABLET_WIDTH } from '../../test/renderApp';
-import { pressButton } from '../../test/userActions';
+import { getButton, pressButton } from '../../test/userActions';
 
 const attic = buildDevice({ name: 'Room in the attic' });
 const cellar = buildDevice({ name: 'Room in the cellar' });
@@ -38,7 +38,7 @@ it('marks each status as last known while the hub is out of reach', async () => 
   services.setNetwork('none');
   await advanceTime();
   expect(screen.getByText(/Last known: Dry/)).toBeOnTheScreen();
-  expect(screen.getByRole('button', { name: 'Add device' })).toBeDisabled();
+  expect(getButton('Add device')).toBeDisabled();
 });
 
 it('opens the detail of a tapped device', async () => {

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildEvent } from '../../test/fixtures';
 import { advanceTime, renderApp, TABLET_WIDTH } from '../../test/renderApp';
-import { pressButton, pressRole } from '../../test/userActions';
+import { getButton, pressButton, pressRole } from '../../test/userActions';
 
 const PAGE_SIZE = 2;
 
@@ -20,7 +21,8 @@ function createPagingBackend(deviceNames, failingCursors = []) {
   const backend = createFakeBackend({ events });
   backend.on('GET /hubs/:hubId/events', ({ query }) => {
     const cursor = query.get('cursor');
-    if (failingCursors.includes(cursor)) return errorReply(500, 'internal');
+    if (failingCursors.includes(cursor))
+      return createErrorReply(500, 'internal');
     const start = backend.events.findIndex(({ id }) => id === cursor) + 1;
     const page = backend.events.slice(start, start + PAGE_SIZE);
     const hasMore = start + PAGE_SIZE < backend.events.length;
@@ -109,7 +111,7 @@ it('retries a page that failed to load', async () => {
 it('offers Retry when the first page fails', async () => {
   const backend = createPagingBackend(['Room 1'], [null]);
   await renderEvents([], { backend });
-  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+  expect(getButton('Retry')).toBeOnTheScreen();
 });
 
 it('keeps the events and gives their age while offline', async () => {
@@ -133,7 +135,5 @@ it('shows the detail beside the list on a tablet', async () => {
   expect(
     screen.getByRole('heading', { name: 'Battery low' }),
   ).toBeOnTheScreen();
-  expect(
-    screen.getByRole('button', { name: /Leak detected/ }),
-  ).toBeOnTheScreen();
+  expect(getButton(/Leak detected/)).toBeOnTheScreen();
 });

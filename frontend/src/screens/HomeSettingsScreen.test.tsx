@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildHub } from '../../test/fixtures';
 import { enterText, pressButton } from '../../test/userActions';
 import { renderApp } from '../../test/renderApp';
@@ -40,7 +41,7 @@ it('opens the remaining home after a removal', async () => {
 
 it('keeps the home when its removal fails', async () => {
   const { backend } = await renderApp({ route });
-  backend.on('DELETE /hubs/:hubId', () => errorReply(500, 'internal'));
+  backend.on('DELETE /hubs/:hubId', () => createErrorReply(500, 'internal'));
   await pressButton(/Remove this home/);
   await pressButton('Remove this home');
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();

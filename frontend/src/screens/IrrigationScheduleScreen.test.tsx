@@ -2,7 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../test/fakeBackend';
 import { buildSettings } from '../../test/fixtures';
-import { enterText, pressButton, pressRole } from '../../test/userActions';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressRole,
+} from '../../test/userActions';
 import { advanceTime, renderApp } from '../../test/renderApp';
 
 const MORNING = { weekdays: [1, 3], startTime: '06:00', durationMinutes: 45 };
@@ -76,7 +81,5 @@ it('disables adding at 14 windows', async () => {
       durationMinutes: 5 + index,
     })),
   );
-  expect(
-    screen.getByRole('button', { name: 'Add a watering time' }),
-  ).toBeDisabled();
+  expect(getButton('Add a watering time')).toBeDisabled();
 });

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildHub } from '../../test/fixtures';
 import { advanceTime, renderApp } from '../../test/renderApp';
 import { enterText, pressButton } from '../../test/userActions';
@@ -16,7 +17,7 @@ function createInvitingBackend(hubs = []) {
   const backend = createFakeBackend({ hubs });
   backend.on('POST /invitations/accept', ({ body }) => {
     if (body.code !== '7K4M92QD')
-      return errorReply(403, 'invitation_code_rejected');
+      return createErrorReply(403, 'invitation_code_rejected');
     backend.hubs = [...hubs, INVITING_HUB];
     return INVITING_HUB;
   });

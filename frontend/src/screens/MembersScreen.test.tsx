@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildMember, getTimeFromNow } from '../../test/fixtures';
-import { enterText, pressButton } from '../../test/userActions';
+import { enterText, getButton, pressButton } from '../../test/userActions';
 import { renderApp } from '../../test/renderApp';
 
 const OWNER = buildMember({ email: 'owner@example.com', role: 'owner' });
@@ -41,7 +42,7 @@ async function inviteMember(email) {
 it('lists a normalized address as pending after inviting it', async () => {
   await renderMembers();
   await inviteMember(' Member@Example.com ');
-  expect(screen.getByRole('button', { name: /Pending/ })).toHaveTextContent(
+  expect(getButton(/Pending/)).toHaveTextContent(
     /member@example\.com.*Pending until May 31, 9:41 AM/,
   );
 });
@@ -56,7 +57,7 @@ it('rejects a malformed address', async () => {
 it('keeps the address when the server refuses it', async () => {
   const { backend } = await renderMembers();
   backend.on('POST /hubs/:hubId/members', () =>
-    errorReply(409, 'member_limit_reached'),
+    createErrorReply(409, 'member_limit_reached'),
   );
   await inviteMember(EMAIL);
   expect(screen.getByText(/up to 20 members/)).toBeOnTheScreen();

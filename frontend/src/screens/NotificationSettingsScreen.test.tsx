@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { pressButton, pressRole } from '../../test/userActions';
 import { renderApp } from '../../test/renderApp';
 import { NOTIFICATION_GROUPS } from '../components/settings/notifications/notificationGroups';
@@ -43,7 +44,7 @@ it('turns off one type', async () => {
 
 it('leaves the switch on when the save fails', async () => {
   const { backend } = await renderApp({ backend: createBackend(), route });
-  backend.on(`PUT ${PATH}`, () => errorReply(500, 'internal'));
+  backend.on(`PUT ${PATH}`, () => createErrorReply(500, 'internal'));
   await pressRole('switch', /Salt low/);
   expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
   expect(getSaltSwitch()).toBeChecked();
@@ -65,7 +66,7 @@ it.each([
 
 it('loads the switches on Retry', async () => {
   const backend = createBackend();
-  backend.on(`GET ${PATH}`, () => errorReply(500, 'internal'));
+  backend.on(`GET ${PATH}`, () => createErrorReply(500, 'internal'));
   await renderApp({ backend, route });
   backend.on(`GET ${PATH}`, () => ({ preferences }));
   await pressButton('Retry');

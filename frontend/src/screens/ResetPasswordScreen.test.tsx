@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { renderApp } from '../../test/renderApp';
 import { enterText, pressButton } from '../../test/userActions';
 
@@ -12,7 +13,7 @@ async function requestResetCode() {
   backend.on('POST /auth/password-reset/confirm', ({ body }) =>
     body.code === VALID_CODE && body.email === 'owner@example.com'
       ? { token: 'session-token', user: backend.user }
-      : errorReply(403, 'reset_code_rejected'),
+      : createErrorReply(403, 'reset_code_rejected'),
   );
   await renderApp({ backend, signedIn: false });
   await enterText('E-mail', 'Owner@example.com');
@@ -28,7 +29,7 @@ async function submitReset(code) {
 }
 
 function getCodeRequests(backend) {
-  return backend.requests.filter(({ path }) => path === '/auth/password-reset');
+  return backend.listRequests('/auth/password-reset');
 }
 
 it('requests a code for the address typed on Sign in', async () => {

@@ -62,7 +62,7 @@ describe('on a tablet', () => {
     await pressButton(/^System/);
     backend.requests = [];
     await advanceTime(16_000);
-    const polls = backend.requests.filter(({ path }) => path === '/state');
+    const polls = backend.listRequests('/state');
     expect(polls).toHaveLength(3);
   });
 });

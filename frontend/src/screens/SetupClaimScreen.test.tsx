@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildHub } from '../../test/fixtures';
 import { renderApp } from '../../test/renderApp';
 import { enterText, pressButton, pressRole } from '../../test/userActions';
@@ -30,7 +31,7 @@ async function submitName(name = 'Lake house') {
 }
 
 function getClaims(backend) {
-  return backend.requests.filter(({ path }) => path === '/hubs/claim');
+  return backend.listRequests('/hubs/claim');
 }
 
 it('accepts a pasted code with a dash, lower case and look-alike letters', async () => {
@@ -58,23 +59,29 @@ it('spends no try on an incomplete code', async () => {
 it.each(
   [
     [
-      errorReply(403, 'claim_code_rejected', { remainingAttempts: 3 }),
+      createErrorReply(403, 'claim_code_rejected', { remainingAttempts: 3 }),
       'Code not accepted',
     ],
     [
-      errorReply(403, 'claim_code_rejected', { remainingAttempts: 3 }),
+      createErrorReply(403, 'claim_code_rejected', { remainingAttempts: 3 }),
       '3 tries left',
     ],
     [
-      errorReply(403, 'claim_code_rejected', { remainingAttempts: 1 }),
+      createErrorReply(403, 'claim_code_rejected', { remainingAttempts: 1 }),
       '1 try left',
     ],
     [
-      errorReply(423, 'claim_locked', { retryAfterSeconds: 895 }),
+      createErrorReply(423, 'claim_locked', { retryAfterSeconds: 895 }),
       'Locked for 15 minutes',
     ],
-    [errorReply(404, 'not_found'), 'No hub has the serial number MS-204817.'],
-    [errorReply(409, 'hub_already_claimed'), 'This hub is already set up'],
+    [
+      createErrorReply(404, 'not_found'),
+      'No hub has the serial number MS-204817.',
+    ],
+    [
+      createErrorReply(409, 'hub_already_claimed'),
+      'This hub is already set up',
+    ],
   ].map(([reply, expected]) => [expected, reply]),
 )('shows "%s" for a refused claim', async (expected, reply) => {
   const { backend } = await openClaimStep();
@@ -86,7 +93,9 @@ it.each(
 it('continues when an earlier claim succeeded but its response was lost', async () => {
   const { backend } = await openClaimStep();
   backend.hubs = [NEW_HUB];
-  backend.on('POST /hubs/claim', () => errorReply(409, 'hub_already_claimed'));
+  backend.on('POST /hubs/claim', () =>
+    createErrorReply(409, 'hub_already_claimed'),
+  );
   await submitCode();
   expect(screen.getByText('Name your home')).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../test/fakeBackend';
 import { advanceTime, renderApp, setAppState } from '../../test/renderApp';
-import { enterText, pressButton } from '../../test/userActions';
+import { enterText, getButton, pressButton } from '../../test/userActions';
 
 const PROBE_TIMEOUT_MS = 1_500;
 
@@ -27,9 +27,7 @@ it('sends nothing on the local network before explaining the permission', async 
 
 it('lists an unclaimed hub', async () => {
   await startScan();
-  expect(
-    screen.getByRole('button', { name: /Hub MS-204817/ }),
-  ).toBeOnTheScreen();
+  expect(getButton(/Hub MS-204817/)).toBeOnTheScreen();
 });
 
 it('finds a hub on a retry after "No hub found"', async () => {
@@ -87,5 +85,5 @@ it('takes a typed serial number when the scan cannot work', async () => {
 it('lets a user without a home reach Account', async () => {
   await renderApp({ backend: createFakeBackend({ hubs: [] }) });
   await pressButton('Account');
-  expect(screen.getByRole('button', { name: /Sign out/ })).toBeOnTheScreen();
+  expect(getButton(/Sign out/)).toBeOnTheScreen();
 });

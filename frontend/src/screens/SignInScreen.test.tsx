@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../test/fakeBackend';
+import { createFakeBackend } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { advanceTime, renderApp } from '../../test/renderApp';
 import { enterText, pressButton, pressRole } from '../../test/userActions';
 
@@ -50,7 +51,9 @@ it('shows an error beside each invalid field and sends nothing', async () => {
 
 it('keeps what was typed after wrong credentials', async () => {
   const backend = createFakeBackend();
-  backend.on('POST /auth/login', () => errorReply(400, 'invalid_credentials'));
+  backend.on('POST /auth/login', () =>
+    createErrorReply(400, 'invalid_credentials'),
+  );
   await renderApp({ backend, signedIn: false });
   await submitCredentials();
   expect(
@@ -88,7 +91,7 @@ it('returns with a notice after a 401', async () => {
   const backend = createFakeBackend();
   await renderApp({ backend });
   backend.on('GET /hubs/:hubId/state', () =>
-    errorReply(401, 'unauthenticated'),
+    createErrorReply(401, 'unauthenticated'),
   );
   await advanceTime(6_000);
   expect(screen.getByText('Your session has ended')).toBeOnTheScreen();
@@ -96,7 +99,7 @@ it('returns with a notice after a 401', async () => {
 
 it('offers Retry when the homes fail to load', async () => {
   const backend = createFakeBackend();
-  backend.on('GET /hubs', () => errorReply(500, 'internal'));
+  backend.on('GET /hubs', () => createErrorReply(500, 'internal'));
   await renderApp({ backend, signedIn: false });
   await submitCredentials();
   backend.on('GET /hubs', () => ({ hubs: backend.hubs }));

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { errorReply } from '../../test/fakeBackend';
-import { enterText, pressButton, pressRole } from '../../test/userActions';
+import { createErrorReply } from '../../test/fakeHttp';
+import {
+  enterText,
+  getButton,
+  pressButton,
+  pressRole,
+} from '../../test/userActions';
 import { advanceTime, renderApp } from '../../test/renderApp';
 
 const renderSystem = () => renderApp({ route: { name: 'SystemSettings' } });
@@ -16,7 +21,7 @@ describe('units', () => {
 
   it('keeps gallons when the save fails', async () => {
     const { backend } = await renderSystem();
-    backend.on('PATCH /me', () => errorReply(500, 'internal'));
+    backend.on('PATCH /me', () => createErrorReply(500, 'internal'));
     await pressRole('radio', 'Liters');
     expect(screen.getByText(/^Something went wrong/)).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: 'Gallons' })).toBeChecked();
@@ -64,7 +69,7 @@ describe('time zone', () => {
     await enterText('Search', 'sao paulo');
     await pressRole('radio', /São Paulo/);
     expect(backend.hubs[0]?.timezone).toBe('America/Sao_Paulo');
-    expect(screen.getByRole('button', { name: /Brasilia/ })).toBeOnTheScreen();
+    expect(getButton(/Brasilia/)).toBeOnTheScreen();
   });
 
   it('says when nothing matches', async () => {
@@ -79,8 +84,8 @@ it("enables only the hub's settings while the server is unreachable", async () =
   const { backend } = await renderSystem();
   backend.server = 'down';
   await advanceTime(5_000);
-  expect(screen.getByRole('button', { name: /hardness/ })).toBeEnabled();
-  expect(screen.getByRole('button', { name: /Time zone/ })).toBeDisabled();
+  expect(getButton(/hardness/)).toBeEnabled();
+  expect(getButton(/Time zone/)).toBeDisabled();
   expect(screen.getByRole('radio', { name: 'Liters' })).toBeDisabled();
   expect(screen.getByText('Last updated 9:41 AM')).toBeOnTheScreen();
 });

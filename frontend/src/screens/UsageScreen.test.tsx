@@ -1,6 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 
-import { errorReply } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { buildHub, buildSnapshot, buildUser } from '../../test/fixtures';
 import { advanceTime, renderApp, restartApp } from '../../test/renderApp';
 import {
@@ -8,7 +8,7 @@ import {
   buildHours,
   createUsageBackend,
 } from '../../test/usageFixtures';
-import { pressButton, pressRole } from '../../test/userActions';
+import { getButton, pressButton, pressRole } from '../../test/userActions';
 
 function renderUsage(backend = createUsageBackend(), date?: string) {
   return renderApp({ backend, route: { name: 'Usage', params: { date } } });
@@ -74,7 +74,7 @@ describe('hourly usage', () => {
     expect(getHourlyChart()).toHaveAccessibleName(
       'Hourly usage, Today. 140 gal · most at 7 AM.',
     );
-    expect(screen.getByRole('button', { name: 'Next day' })).toBeDisabled();
+    expect(getButton('Next day')).toBeDisabled();
   });
 
   it('steps to the previous day', async () => {
@@ -86,7 +86,7 @@ describe('hourly usage', () => {
 
   it('offers no day before the first of the 90', async () => {
     await renderUsage(createUsageBackend(), '2027-02-24');
-    expect(screen.getByRole('button', { name: 'Previous day' })).toBeDisabled();
+    expect(getButton('Previous day')).toBeDisabled();
   });
 
   it('says that a day without data was not recorded', async () => {
@@ -181,7 +181,9 @@ describe('export', () => {
 
   it('reports a failure', async () => {
     const { backend } = await renderUsage();
-    backend.on('GET /hubs/:hubId/usage', () => errorReply(500, 'internal'));
+    backend.on('GET /hubs/:hubId/usage', () =>
+      createErrorReply(500, 'internal'),
+    );
     await pressButton(/Export hourly usage/);
     expect(screen.getByText("Couldn't export your usage")).toBeOnTheScreen();
   });
@@ -214,6 +216,6 @@ describe('states', () => {
     await advanceTime();
     expect(countBars(getDailyChart())).toBe(90);
     expect(screen.getByText('Last updated 9:41 AM')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: /Export/ })).toBeDisabled();
+    expect(getButton(/Export/)).toBeDisabled();
   });
 });

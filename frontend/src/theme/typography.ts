@@ -3,6 +3,7 @@ import type { TextStyle } from 'react-native';
 import interMedium from '../../assets/fonts/Inter-Medium.ttf';
 import interRegular from '../../assets/fonts/Inter-Regular.ttf';
 import interSemiBold from '../../assets/fonts/Inter-SemiBold.ttf';
+import { clamp } from '../utils/clamp';
 
 export const MAX_FONT_SCALE = 2;
 
@@ -54,5 +55,5 @@ const MAX_SCALED_FONT_SIZE = 40;
 /** Large variants grow less than body text, as the systems' own text styles do. */
 export function getMaxFontScale(variant: TextVariant): number {
   const scale = MAX_SCALED_FONT_SIZE / typography[variant].fontSize;
-  return Math.min(Math.max(scale, 1), MAX_FONT_SCALE);
+  return clamp(scale, 1, MAX_FONT_SCALE);
 }

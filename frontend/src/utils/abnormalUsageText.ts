@@ -1,6 +1,6 @@
 import type { EventPayload, LikelyCause, Units } from '../api/types';
 import type { IconName } from '../components/common';
-import { formatIfPresent } from './eventText';
+import { formatIfPresent } from './text';
 import { formatFlow, formatVolume } from './units';
 
 const CAUSES: Record<LikelyCause, { sentence: string; icon: IconName }> = {

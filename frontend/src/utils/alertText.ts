@@ -3,11 +3,11 @@ import type { IconName } from '../components/common';
 import { describeAbnormalUsage } from './abnormalUsageText';
 import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from './cycleText';
 import type { HomeAlert } from './derivedAlerts';
-import { formatIfPresent } from './eventText';
+import { formatIfPresent } from './text';
 import type { Instant } from './time';
 import { formatFlow, formatTemperature } from './units';
 
-export type AlertContext = {
+type AlertContext = {
   units: Units;
   /** The present status of the alert's device; undefined if it is gone or the state is not live. */
   deviceStatus: DeviceStatus | undefined;

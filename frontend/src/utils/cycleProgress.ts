@@ -1,4 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import type { Cycle, CycleKind, Device } from '../api/types';
+import { clamp } from './clamp';
 
 export type StepProgress = {
   label: string;
@@ -6,8 +9,6 @@ export type StepProgress = {
   durationMinutes: number;
   elapsedMinutes: number;
 };
-
-const MINUTE_MS = 60_000;
 
 const CYCLE_KINDS: Partial<Record<Device['type'], CycleKind>> = {
   softener: 'regeneration',
@@ -30,25 +31,24 @@ export function getCycleProgress({ startedAt, estEndAt }: Cycle, now: number) {
   if (!startedAt || !estEndAt) return undefined;
   const startTime = Date.parse(startedAt);
   const endTime = Date.parse(estEndAt);
-  const time = Math.min(Math.max(now, startTime), endTime);
+  const time = clamp(now, startTime, endTime);
   return {
     estEndAt,
     fraction: (time - startTime) / Math.max(endTime - startTime, 1),
-    remainingMinutes: Math.ceil((endTime - time) / MINUTE_MS),
+    remainingMinutes: Math.ceil((endTime - time) / millisecondsInMinute),
   };
 }
 
-/** The hub says which step is current; `now` only measures the time within that step. */
+/** The hub reports the current step; `now` only measures the time within that step. */
 export function getStepProgress(cycle: Cycle, now: number): StepProgress[] {
   const steps = cycle.steps ?? [];
   const currentIndex = steps.findIndex(({ name }) => name === cycle.step);
   const startTime = cycle.startedAt ? Date.parse(cycle.startedAt) : now;
-  let remainingElapsedMinutes = Math.floor((now - startTime) / MINUTE_MS);
+  let remainingElapsedMinutes = Math.floor(
+    (now - startTime) / millisecondsInMinute,
+  );
   return steps.map(({ name, durationMinutes }, index) => {
-    const elapsedMinutes = Math.min(
-      Math.max(remainingElapsedMinutes, 0),
-      durationMinutes,
-    );
+    const elapsedMinutes = clamp(remainingElapsedMinutes, 0, durationMinutes);
     remainingElapsedMinutes -= durationMinutes;
     return {
       label: formatStepName(name),

@@ -9,7 +9,7 @@ import type {
 import { getDeviceProblem } from './deviceProblems';
 import { EVENT_TYPES } from './eventTypes';
 
-/** An alert read from the hub's state. The server does not know it, and its time is unknown. */
+/** An alert read from the hub's state. It has no server record and no time. */
 type DerivedAlert = {
   id: string;
   state: 'active';

@@ -1,11 +1,7 @@
 import type { Device, EventType } from '../api/types';
+import { ALERT_THRESHOLDS } from './limits';
 
-// The thresholds at which the server raises the alerts of the same names.
-const LOW_BATTERY_PERCENT = 20;
-const LOW_SALT_PERCENT = 20;
-const FREEZE_RISK_FAHRENHEIT = 38;
-
-export type DeviceProblem = {
+type DeviceProblem = {
   type: EventType;
   /** Stands alone: "Battery low". */
   label: string;
@@ -20,7 +16,7 @@ export function isWetDetector({ type, status }: Device): boolean {
 }
 
 export function isBatteryLow({ battery }: Device): boolean {
-  return battery != null && battery <= LOW_BATTERY_PERCENT;
+  return battery != null && battery <= ALERT_THRESHOLDS.battery;
 }
 
 /** Most urgent first. */
@@ -48,7 +44,7 @@ const PROBLEM_RULES: ProblemRule[] = [
     label: 'Freeze risk',
     predicate: 'is near freezing',
     matches: ({ temperatureF = Infinity }) =>
-      temperatureF <= FREEZE_RISK_FAHRENHEIT,
+      temperatureF <= ALERT_THRESHOLDS.temperatureF,
   },
   {
     type: 'low_battery',
@@ -60,7 +56,8 @@ const PROBLEM_RULES: ProblemRule[] = [
     type: 'salt_low',
     label: 'Salt low',
     predicate: 'is low on salt',
-    matches: ({ saltPercent = Infinity }) => saltPercent <= LOW_SALT_PERCENT,
+    matches: ({ saltPercent = Infinity }) =>
+      saltPercent <= ALERT_THRESHOLDS.saltPercent,
   },
 ];
 

@@ -1,6 +1,7 @@
 import type { Device, Units } from '../api/types';
 import { describeSignal } from './deviceText';
-import { buildReading, formatPercent, type Reading } from './readings';
+import { buildReading, type Reading } from './readings';
+import { formatPercent } from './text';
 import { formatTemperature, formatVolume } from './units';
 
 export function getTreatmentReadings(device: Device, units: Units): Reading[] {

@@ -4,6 +4,7 @@ import type { Tone } from '../theme';
 import { CYCLE_KIND_LABELS } from './cycleText';
 import { getDeviceProblem } from './deviceProblems';
 import { EVENT_TYPES } from './eventTypes';
+import { ALERT_THRESHOLDS } from './limits';
 
 type LabeledIcon = { label: string; icon: IconName };
 
@@ -75,5 +76,5 @@ export function getBatteryIcon(percent: number): IconName {
   if (percent > 90) return 'battery';
   if (percent > 65) return 'battery-80';
   if (percent > 40) return 'battery-50';
-  return percent > 20 ? 'battery-30' : 'battery-10';
+  return percent > ALERT_THRESHOLDS.battery ? 'battery-30' : 'battery-10';
 }

@@ -1,5 +1,6 @@
 import type { HubEvent, Units } from '../api/types';
-import { buildReading, formatPercent, type Reading } from './readings';
+import { buildReading, type Reading } from './readings';
+import { formatPercent } from './text';
 import { formatDuration } from './time';
 import { formatFlow, formatTemperature, formatVolume } from './units';
 

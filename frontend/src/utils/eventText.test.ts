@@ -1,7 +1,8 @@
 import { buildAlert, buildEvent, USER_ID } from '../../test/fixtures';
 import type { EventType, HubEvent } from '../api/types';
 import { describeAlert } from './alertText';
-import { describeEvent, EVENT_TYPES } from './eventText';
+import { describeEvent } from './eventText';
+import { EVENT_TYPES } from './eventTypes';
 
 const viewer = { units: 'gal', userId: USER_ID } as const;
 

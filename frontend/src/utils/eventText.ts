@@ -2,23 +2,10 @@ import type { HubEvent, Units } from '../api/types';
 import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from './cycleText';
 import { EVENT_TYPES } from './eventTypes';
 import { describeSettingsChanges } from './settingsText';
+import { formatIfPresent, formatPercent, joinParts } from './text';
 import { formatFlow, formatTemperature, formatVolume } from './units';
 
-export { EVENT_TYPES };
-
 type Viewer = { units: Units; userId: string };
-
-export function joinParts(...parts: (string | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** Formats a payload field that a hub may have left out. */
-export function formatIfPresent<Value>(
-  value: Value | null | undefined,
-  formatValue: (value: Value) => string,
-): string | undefined {
-  return value == null ? undefined : formatValue(value);
-}
 
 /** Completes "by …": `you`, an address, `a former member` or `Protect Mode`. */
 export function getEventActor(
@@ -58,9 +45,9 @@ function getDetail(event: HubEvent, { units, userId }: Viewer) {
         formatTemperature(fahrenheit, units),
       );
     case 'low_battery':
-      return formatIfPresent(payload.battery, (percent) => `${percent}%`);
+      return formatIfPresent(payload.battery, formatPercent);
     case 'salt_low':
-      return formatIfPresent(payload.saltPercent, (percent) => `${percent}%`);
+      return formatIfPresent(payload.saltPercent, formatPercent);
     case 'cycle_finished':
       return formatIfPresent(
         payload.gallons,

@@ -2,6 +2,7 @@ import { utf8ToBytes } from '@noble/hashes/utils.js';
 import * as z from 'zod/mini';
 
 import type { Units } from '../api/types';
+import { clamp } from './clamp';
 import { CODE_LENGTH, normalizeCode } from './code';
 import { LIMITS } from './limits';
 import {
@@ -10,8 +11,6 @@ import {
   getFlowUnit,
   parseDecimal,
 } from './units';
-
-export { LIMITS };
 
 type Range = { min: number; max: number };
 
@@ -100,7 +99,7 @@ export function createMaxFlowRule(units: Units, savedGpm: number) {
         return null;
       }
       // The bounds are rounded for display, so a converted value may lie just outside the range.
-      return Math.min(Math.max(convertToGallons(value, units), min), max);
+      return clamp(convertToGallons(value, units), min, max);
     },
     `Enter a rate from ${minText} to ${maxText} ${getFlowUnit(units)}.`,
   );

@@ -82,7 +82,7 @@ export function addWindow(
   schedule: IrrigationWindow[],
   added: IrrigationWindow,
 ) {
-  return [...removeWindow(schedule, added), added].sort((a, b) =>
-    getWindowKey(a) < getWindowKey(b) ? -1 : 1,
+  return [...removeWindow(schedule, added), added].sort((first, second) =>
+    getWindowKey(first) < getWindowKey(second) ? -1 : 1,
   );
 }

@@ -14,6 +14,13 @@ export const LIMITS = {
   maxMemberCount: 20,
 };
 
+/** The server raises an alert for a device reading at or below its threshold. */
+export const ALERT_THRESHOLDS = {
+  battery: 20,
+  saltPercent: 20,
+  temperatureF: 38,
+};
+
 /** The continuous flow limit that the hub applies. */
 export function getDurationLimitMin(settings: {
   awayMode: boolean;

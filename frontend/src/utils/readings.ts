@@ -8,7 +8,3 @@ export function buildReading<Value>(
 ): Reading[] {
   return value == null ? [] : [{ label, value: formatValue(value) }];
 }
-
-export function formatPercent(percent: number): string {
-  return `${percent}%`;
-}

@@ -1,9 +1,8 @@
 import { UTCDate } from '@date-fns/utc';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
-
-const MS_PER_MINUTE = 60_000;
 
 /** An RFC 3339 string or Unix milliseconds. */
 export type Instant = string | number;
@@ -24,7 +23,7 @@ export function toHomeDate(
   utcOffsetMinutes = parseOffsetMinutes(time),
 ): Date {
   return new UTCDate(
-    new Date(time).getTime() + utcOffsetMinutes * MS_PER_MINUTE,
+    new Date(time).getTime() + utcOffsetMinutes * millisecondsInMinute,
   );
 }
 
@@ -95,7 +94,7 @@ export function formatCountdown(remainingMs: number): string {
 
 /** `just now` or `3 days ago`. */
 export function formatAge(time: Instant, now: number): string {
-  const isRecent = now - new Date(time).getTime() < MS_PER_MINUTE;
+  const isRecent = now - new Date(time).getTime() < millisecondsInMinute;
   return isRecent
     ? 'just now'
     : formatDistanceStrict(time, now, { addSuffix: true });

@@ -35,13 +35,13 @@ export function getFlowUnit(units: Units): string {
   return units === 'L' ? 'L/min' : 'gpm';
 }
 
-/** A trickle keeps the digits that tell it from zero. */
+/** A `value` below 0.1 gets more fraction digits, so that it does not round to zero. */
 function getFlowDigitCount(value: number): number {
   if (value >= 0.1) return 1;
   return value >= 0.01 ? 2 : 3;
 }
 
-/** A live reading, always with a decimal so that its width is steady: `0.0`, `2.4`. */
+/** A live reading, always with a decimal so that its width is constant: `0.0`, `2.4`. */
 export function formatFlowValue(gpm: number, units: Units): string {
   const value = convertFromGallons(gpm, units);
   return formatNumber(value, Math.min(getFlowDigitCount(value), 2), 1);
@@ -57,7 +57,7 @@ export function formatFlowInput(gpm: number, units: Units): string {
   return formatNumber(convertFromGallons(gpm, units), units === 'L' ? 1 : 2);
 }
 
-/** People who choose liters get Celsius. */
+/** Uses Celsius when `units` is liters. */
 export function formatTemperature(fahrenheit: number, units: Units): string {
   return units === 'L'
     ? `${Math.round(((fahrenheit - 32) * 5) / 9)} °C`

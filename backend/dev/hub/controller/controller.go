@@ -9,6 +9,7 @@ import (
 	"github.com/google/uuid"
 
 	"mainstay/internal/api"
+	"mainstay/internal/protocol"
 )
 
 // SampleInterval is the time between two flow samples.
@@ -34,15 +35,8 @@ type State struct {
 // NewState returns the state of a hub as it leaves the factory.
 func NewState() State {
 	return State{
-		Config: api.HubConfig{Timezone: "UTC"},
-		Settings: api.Settings{
-			ProtectMode:        true,
-			MaxFlowGpm:         10,
-			MaxDurationMin:     60,
-			NightlyCycleTime:   "02:00",
-			HardnessGrains:     15,
-			IrrigationSchedule: api.IrrigationSchedule{},
-		},
+		Config:   api.HubConfig{Timezone: "UTC"},
+		Settings: protocol.GetDefaultSettings(),
 		Valve:    newValve(0),
 		Commands: map[uuid.UUID]api.Command{},
 	}

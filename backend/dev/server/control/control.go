@@ -60,7 +60,7 @@ func Register(simulator *simulation.Simulation) {
 }
 
 func (handle route) ServeHTTP(w http.ResponseWriter, r *http.Request) {
-	r.Body = http.MaxBytesReader(w, r.Body, httpjson.MaxBodyBytes)
+	r.Body = http.MaxBytesReader(w, r.Body, protocol.MaxBodyBytes)
 	value, err := handle(r)
 	if statusError, ok := errors.AsType[*apiclient.StatusError](err); ok {
 		httpjson.WriteValue(w, statusError.StatusCode, statusError.Body)

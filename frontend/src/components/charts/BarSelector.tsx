@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { clamp } from '../../utils/clamp';
+
 type Props = {
   width: number;
   barCount: number;
@@ -17,7 +19,7 @@ const TOUCH_SLOP = 8;
  */
 export function BarSelector({ width, barCount, onDrag, onSelect }: Props) {
   const getIndex = (x: number) =>
-    Math.min(Math.max(Math.floor((x / width) * barCount), 0), barCount - 1);
+    clamp(Math.floor((x / width) * barCount), 0, barCount - 1);
 
   const drag = Gesture.Pan()
     .withTestId(`drag-${barCount}-bars`)

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme, type ColorName } from '../../theme';
+import { clamp } from '../../utils/clamp';
 import { Text } from './Text';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
@@ -57,7 +58,7 @@ export function ArcGauge({
     <View accessible role="img" aria-label={ariaLabel} style={styles.gauge}>
       <Svg width={WIDTH} height={HEIGHT}>
         <Arc fraction={1} color="raised" />
-        <Arc fraction={Math.min(Math.max(fraction, 0), 1)} color={color} />
+        <Arc fraction={clamp(fraction, 0, 1)} color={color} />
       </Svg>
       <View style={styles.reading}>
         <Text variant="display">{value}</Text>

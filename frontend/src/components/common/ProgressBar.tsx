@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { radius, useTheme, type ColorName } from '../../theme';
+import { clamp } from '../../utils/clamp';
 import { useAnimatedNumber } from './useAnimatedNumber';
 
 type Props = {
@@ -13,7 +14,7 @@ type Props = {
 
 export function ProgressBar({ fraction, label, color = 'accent' }: Props) {
   const { colors } = useTheme();
-  const percent = Math.min(Math.max(fraction, 0), 1) * 100;
+  const percent = clamp(fraction, 0, 1) * 100;
   const drawnPercent = useAnimatedNumber(percent, 700);
   return (
     <View

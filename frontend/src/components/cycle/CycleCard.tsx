@@ -7,7 +7,7 @@ import { useLayout } from '../../theme';
 import { describeLastCycle, getCycleStatus } from '../../utils/cycleStatus';
 import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from '../../utils/cycleText';
 import { describeDeviceStatus, DEVICE_TYPES } from '../../utils/deviceText';
-import { joinParts } from '../../utils/eventText';
+import { joinParts } from '../../utils/text';
 import { Banner, Card, RowContent, StatusPill, Text } from '../common';
 import { CancelCycleButton } from './CancelCycleButton';
 import { CycleProgress } from './CycleProgress';

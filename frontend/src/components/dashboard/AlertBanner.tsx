@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAlerts, type HomeAlert } from '../../hooks/useAlerts';
 import { useAlertText } from '../../hooks/useAlertText';
 import { useOfflineReason } from '../../hooks/useConnection';
-import { joinParts } from '../../utils/eventText';
+import { joinParts } from '../../utils/text';
 import { Banner } from '../common';
 
 type Props = { alert: HomeAlert; otherCount: number };

@@ -11,7 +11,7 @@ import { getCycleKind } from '../../utils/cycleProgress';
 import { CYCLE_KIND_LABELS } from '../../utils/cycleText';
 import { getDeviceReadings } from '../../utils/deviceReadings';
 import { DEVICE_TYPES } from '../../utils/deviceText';
-import { joinParts } from '../../utils/eventText';
+import { joinParts } from '../../utils/text';
 import {
   DetailHeader,
   ListRow,

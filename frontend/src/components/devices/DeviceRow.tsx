@@ -1,7 +1,7 @@
 import type { Device } from '../../api/types';
 import { useDeviceStatus } from '../../hooks/useDeviceStatus';
 import { DEVICE_TYPES } from '../../utils/deviceText';
-import { joinParts } from '../../utils/eventText';
+import { joinParts } from '../../utils/text';
 import { ListRow } from '../common';
 
 type Props = { device: Device; isSelected: boolean; onPress: () => void };

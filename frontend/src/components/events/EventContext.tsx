@@ -6,8 +6,9 @@ import { useReportedState } from '../../hooks/useReportedState';
 import { useUser } from '../../hooks/useUser';
 import { CYCLE_FAILURE_TEXT } from '../../utils/cycleText';
 import { DEVICE_TYPES } from '../../utils/deviceText';
-import { getEventActor, joinParts } from '../../utils/eventText';
+import { getEventActor } from '../../utils/eventText';
 import { describeSettingsChanges } from '../../utils/settingsText';
+import { joinParts } from '../../utils/text';
 import { ListRow, RowGroup } from '../common';
 
 /** The device of `event`, who acted, and what changed or failed. */

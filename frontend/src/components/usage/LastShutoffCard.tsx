@@ -3,7 +3,7 @@ import { format } from 'date-fns/format';
 import type { CloseReason, Snapshot, Units } from '../../api/types';
 import { useLatestSnapshot } from '../../hooks/useSnapshots';
 import { useUnits } from '../../hooks/useUser';
-import { joinParts } from '../../utils/eventText';
+import { joinParts } from '../../utils/text';
 import { toHomeDate } from '../../utils/time';
 import { getFlowUnit } from '../../utils/units';
 import { DAY_PATTERN } from '../../utils/usageText';

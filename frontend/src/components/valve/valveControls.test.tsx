@@ -1,10 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { createFakeBackend, errorReply } from '../../../test/fakeBackend';
+import { createFakeBackend } from '../../../test/fakeBackend';
+import { createErrorReply } from '../../../test/fakeHttp';
 import { buildValve } from '../../../test/fixtures';
 import { advanceTime, renderApp } from '../../../test/renderApp';
 import { createLeakBackend } from '../../../test/scenarios';
-import { pressButton } from '../../../test/userActions';
+import { getButton, pressButton } from '../../../test/userActions';
 
 async function closeValve() {
   await pressButton('Close valve');
@@ -79,7 +80,7 @@ describe('closing', () => {
   it('opens Sign in and says that the command was not sent when the token is revoked', async () => {
     const { backend } = await renderApp({ network: 'cellular' });
     backend.on('POST /hubs/:hubId/commands', () =>
-      errorReply(401, 'unauthenticated'),
+      createErrorReply(401, 'unauthenticated'),
     );
 
     await closeValve();
@@ -95,7 +96,9 @@ describe('closing', () => {
     'stays signed in and tries again after a %i',
     async (status, code) => {
       const { backend } = await renderApp({ network: 'cellular' });
-      backend.on('POST /hubs/:hubId/commands', () => errorReply(status, code));
+      backend.on('POST /hubs/:hubId/commands', () =>
+        createErrorReply(status, code),
+      );
 
       await closeValve();
       backend.on('POST /hubs/:hubId/commands', ({ body }) =>
@@ -151,9 +154,7 @@ describe('opening', () => {
 
     await openValve();
 
-    expect(
-      screen.getByRole('button', { name: 'Open anyway' }),
-    ).toBeOnTheScreen();
+    expect(getButton('Open anyway')).toBeOnTheScreen();
   });
 
   it('sends the close count from before a shutoff that happened during the confirmation', async () => {

@@ -2,7 +2,11 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../../test/fakeBackend';
 import { buildSettings, buildUser } from '../../../../test/fixtures';
-import { enterText, pressButton } from '../../../../test/userActions';
+import {
+  enterText,
+  getButton,
+  pressButton,
+} from '../../../../test/userActions';
 import { advanceTime, renderApp } from '../../../../test/renderApp';
 
 const FLOW_LABEL = 'Maximum flow rate';
@@ -19,7 +23,7 @@ async function reportSettings(backend, settings) {
   await advanceTime(5_000);
 }
 
-const getSaveButton = () => screen.getByRole('button', { name: 'Save' });
+const getSaveButton = () => getButton('Save');
 
 it('saves a rate typed with a decimal comma', async () => {
   const { backend } = await renderLimits();
