@@ -22,7 +22,8 @@ func expectErrorContaining(t *testing.T, expected string, actual error) {
 func runProvisionHub(t *testing.T, databaseURL, serial string) (hub service.ProvisionedHub, err error) {
 	var output bytes.Buffer
 	environment := map[string]string{"DATABASE_URL": databaseURL}
-	if err := runCommand(t.Context(), []string{"provision-hub", "--serial", serial}, environment, &output, io.Discard); err != nil {
+	args := []string{"provision-hub", "--serial", serial}
+	if err := runCommand(t.Context(), args, environment, &output, io.Discard); err != nil {
 		return hub, err
 	}
 	return hub, json.Unmarshal(output.Bytes(), &hub)
@@ -63,6 +64,10 @@ func TestRunCommand_SaysWhatIsMissing(t *testing.T) {
 		"serve":         "JWT_SECRET",
 		"provision-hub": "--serial",
 	} {
-		expectErrorContaining(t, expected, runCommand(t.Context(), strings.Fields(commandLine), map[string]string{}, io.Discard, io.Discard))
+		expectErrorContaining(
+			t,
+			expected,
+			runCommand(t.Context(), strings.Fields(commandLine), map[string]string{}, io.Discard, io.Discard),
+		)
 	}
 }

@@ -124,7 +124,11 @@ func TestServe_NamesTheVariableOfAnAddressInUse(t *testing.T) {
 	addresses, _ := startServe(t, environment)
 	environment["LISTEN_ADDRESS"] = addresses.API
 
-	expectErrorContaining(t, "LISTEN_ADDRESS", runCommand(t.Context(), []string{"serve"}, environment, io.Discard, io.Discard))
+	expectErrorContaining(
+		t,
+		"LISTEN_ADDRESS",
+		runCommand(t.Context(), []string{"serve"}, environment, io.Discard, io.Discard),
+	)
 }
 
 func TestServe_StartsWithoutAUsableSnapshotDirectory(t *testing.T) {

@@ -77,7 +77,12 @@ func (c Client) sendRequest(method, path string, body any, response *Response) e
 	if err != nil {
 		return err
 	}
-	request, err := http.NewRequestWithContext(c.server.t.Context(), method, c.server.URL+path, bytes.NewReader(encodedBody))
+	request, err := http.NewRequestWithContext(
+		c.server.t.Context(),
+		method,
+		c.server.URL+path,
+		bytes.NewReader(encodedBody),
+	)
 	if err != nil {
 		return err
 	}

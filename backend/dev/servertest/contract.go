@@ -35,7 +35,8 @@ func validateResponse(request *http.Request, response Response) error {
 		return err
 	}
 	route, _, _ := router.FindRoute(request)
-	if route == nil || response.StatusCode == http.StatusNotModified || response.StatusCode == http.StatusPartialContent {
+	if route == nil || response.StatusCode == http.StatusNotModified ||
+		response.StatusCode == http.StatusPartialContent {
 		return nil
 	}
 	return openapi3filter.ValidateResponse(request.Context(), &openapi3filter.ResponseValidationInput{

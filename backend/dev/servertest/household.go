@@ -81,14 +81,16 @@ func (s *Server) GetMailedCode(email string) string {
 // ClaimHub claims hub in the zone UTC, with remote access off.
 func (u *User) ClaimHub(hub *Hub) *Home {
 	u.server.t.Helper()
-	u.Post("/hubs/claim", api.HubClaim{Serial: hub.Serial, ClaimCode: hub.ClaimCode, Timezone: "UTC"}).ExpectStatus(http.StatusOK)
+	u.Post("/hubs/claim", api.HubClaim{Serial: hub.Serial, ClaimCode: hub.ClaimCode, Timezone: "UTC"}).
+		ExpectStatus(http.StatusOK)
 	return &Home{Owner: u, Hub: hub}
 }
 
 // RegisterPushToken registers an iOS token.
 func (u *User) RegisterPushToken(token string) {
 	u.server.t.Helper()
-	u.Post("/me/push-tokens", api.PushTokenRegistration{Token: token, Platform: api.PlatformIos}).ExpectStatus(http.StatusNoContent)
+	u.Post("/me/push-tokens", api.PushTokenRegistration{Token: token, Platform: api.PlatformIos}).
+		ExpectStatus(http.StatusNoContent)
 }
 
 // GetPath returns `/hubs/{id}` followed by suffix.

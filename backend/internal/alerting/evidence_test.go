@@ -35,7 +35,9 @@ func TestAddEvidence_RecognizesAReopenedValveOnlyInALaterMessage(t *testing.T) {
 		if err != nil {
 			t.Fatal(err)
 		}
-		evidence := Evidence{EventType: api.EventTypeHighFlow, Message: message, State: telemetry.MergeState(nil, message)}
+		evidence := Evidence{
+			EventType: api.EventTypeHighFlow, Message: message, State: telemetry.MergeState(nil, message),
+		}
 
 		actual := Progress{EventAt: eventAt, Sequence: 5}.AddEvidence(evidence).IsCleared(evidence.EventType, false)
 

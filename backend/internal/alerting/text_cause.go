@@ -6,6 +6,7 @@ import (
 	"strconv"
 
 	"mainstay/internal/api"
+	"mainstay/internal/protocol"
 )
 
 const litersPerGallon = 3.785
@@ -24,39 +25,55 @@ var clausesByFailureReason = map[api.CycleFailureReason]string{
 }
 
 func (n Notice) formatCause() string {
-	payload := n.Payload
+	if protocol.GetSeverity(n.EventType) == api.SeverityCritical {
+		return n.formatCriticalCause()
+	}
+	return n.formatWarningCause()
+}
+
+func (n Notice) formatCriticalCause() string {
 	switch n.EventType {
-	case api.EventTypeLeakDetected:
-		return n.getDeviceName("A leak detector") + " detected water."
 	case api.EventTypeShutoffFailed:
 		return n.getDeviceName("The valve") + " didn't close."
 	case api.EventTypeHighFlow:
-		return "Water was running" + formatOptional(" at %s,", payload.FlowGpm, n.formatFlow) +
-			" above your limit" + formatOptional(" of %s", payload.MaxFlowGpm, n.formatFlow) + "."
+		flow := formatOptional(" at %s,", n.Payload.FlowGpm, n.formatFlow)
+		limit := formatOptional(" of %s", n.Payload.MaxFlowGpm, n.formatFlow)
+		return "Water was running" + flow + " above your limit" + limit + "."
 	case api.EventTypeLongFlow:
-		return "Water ran longer than your limit" + formatOptional(" of %s minutes", payload.MaxDurationMin, strconv.Itoa) + "."
+		limit := formatOptional(" of %s minutes", n.Payload.MaxDurationMin, strconv.Itoa)
+		return "Water ran longer than your limit" + limit + "."
+	default:
+		return n.getDeviceName("A leak detector") + " detected water."
+	}
+}
+
+func (n Notice) formatWarningCause() string {
+	payload, device := n.Payload, n.getDeviceName("A device")
+	switch n.EventType {
 	case api.EventTypeLongFlowWarning:
 		return "Water has been running" + formatOptional(" at %s", payload.FlowGpm, n.formatFlow) +
 			" for almost as long as your limit. It will be shut off soon unless you confirm that it's you."
 	case api.EventTypeAbnormalUsage:
-		return "Water keeps running" + formatOptional(", about %s a day", payload.GallonsPerDay, n.formatVolume) + "." +
-			lookUpOptional(sentencesByCause, payload.LikelyCause)
+		volume := formatOptional(", about %s a day", payload.GallonsPerDay, n.formatVolume)
+		return "Water keeps running" + volume + "." + lookUpOptional(sentencesByCause, payload.LikelyCause)
 	case api.EventTypeFreezeRisk:
-		return n.getDeviceName("A device") + " is near freezing" + formatOptional(" (%s)", payload.TemperatureF, n.formatTemperature) +
-			". Pipes nearby could burst."
+		temperature := formatOptional(" (%s)", payload.TemperatureF, n.formatTemperature)
+		return device + " is near freezing" + temperature + ". Pipes nearby could burst."
 	case api.EventTypeDeviceOffline:
 		if n.isHubOffline() {
 			return "Your hub has stopped reporting, so it can't send you alerts. Check its power and your internet."
 		}
-		return n.getDeviceName("A device") + " has lost its connection to the hub."
+		return device + " has lost its connection to the hub."
 	case api.EventTypeLowBattery:
-		return n.getDeviceName("A device") + " has a low battery" + formatOptional(" (%s%%)", payload.Battery, strconv.Itoa) + ". Replace it soon."
+		level := formatOptional(" (%s%%)", payload.Battery, strconv.Itoa)
+		return device + " has a low battery" + level + ". Replace it soon."
 	case api.EventTypeSaltLow:
-		return n.getDeviceName("Your softener") + " is low on salt" + formatOptional(" (%s%%)", payload.SaltPercent, strconv.Itoa) + ". Refill it soon."
+		level := formatOptional(" (%s%%)", payload.SaltPercent, strconv.Itoa)
+		return n.getDeviceName("Your softener") + " is low on salt" + level + ". Refill it soon."
 	case api.EventTypeCycleFailed:
-		return n.getDeviceName("A device") + " didn't finish its cycle" + lookUpOptional(clausesByFailureReason, payload.FailureReason) + "."
+		return device + " didn't finish its cycle" + lookUpOptional(clausesByFailureReason, payload.FailureReason) + "."
 	default:
-		return n.getDeviceName("A device") + " reported a fault."
+		return device + " reported a fault."
 	}
 }
 

@@ -20,7 +20,9 @@ func TestFormatBody_SaysWhetherTheWaterIsOff(t *testing.T) {
 		{&api.Valve{Position: "open"}, "The water is still on because Protect Mode is off."},
 		{nil, "The water is still on. Shut it off by hand."},
 	} {
-		notice := Notice{EventType: "leak_detected", DeviceName: new("Kitchen"), State: &api.ReportedState{Valve: testCase.valve}}
+		notice := Notice{
+			EventType: "leak_detected", DeviceName: new("Kitchen"), State: &api.ReportedState{Valve: testCase.valve},
+		}
 
 		if actual, expected := notice.FormatBody(), "Kitchen detected water. "+testCase.expected; actual != expected {
 			t.Errorf("expected %q, actual %q", expected, actual)

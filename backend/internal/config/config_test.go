@@ -48,7 +48,8 @@ func TestLoadServer_NamesEveryMissingVariable(t *testing.T) {
 
 func TestLoadServer_NamesAnInvalidVariable(t *testing.T) {
 	for _, assignment := range []string{
-		"DATABASE_URL=mysql:", "JWT_SECRET=short", "PUSH_GATEWAY_URL=gateway:8088", "SMTP_PORT=smtp", "SMTP_PORT=0", "SMTP_PORT=70000",
+		"DATABASE_URL=mysql:", "JWT_SECRET=short", "PUSH_GATEWAY_URL=gateway:8088",
+		"SMTP_PORT=smtp", "SMTP_PORT=0", "SMTP_PORT=70000",
 		"SMTP_TLS=maybe", "SMTP_USERNAME=mainstay", "SMTP_PASSWORD=secret", "MAIL_FROM=mainstay", "LISTEN_ADDRESS=8080",
 		"METRICS_ADDRESS=127.0.0.1:metrics", "TRUSTED_PROXIES=proxy", "MAX_LONG_POLLS=0", "LOG_LEVEL=loud",
 	} {
@@ -61,7 +62,11 @@ func TestLoadServer_NamesAnInvalidVariable(t *testing.T) {
 }
 
 func TestLoadServer_DoesNotQuoteASecret(t *testing.T) {
-	for name, value := range map[string]string{"JWT_SECRET": "hunter2", "DATABASE_URL": "postgres://mainstay:hunter2@127.0.0.1:port"} {
+	secrets := map[string]string{
+		"JWT_SECRET":   "hunter2",
+		"DATABASE_URL": "postgres://mainstay:hunter2@127.0.0.1:port",
+	}
+	for name, value := range secrets {
 		if _, err := loadWithVariable(name, value); err == nil || strings.Contains(err.Error(), "hunter2") {
 			t.Errorf("%s: expected an error without the value, actual %v", name, err)
 		}

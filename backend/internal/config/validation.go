@@ -23,7 +23,8 @@ type AddressList struct {
 // UnmarshalText implements encoding.TextUnmarshaler.
 func (list *AddressList) UnmarshalText(text []byte) (err error) {
 	if string(text) != "none" {
-		list.Ranges, err = realclientip.AddressesAndRangesToIPNets(strings.Fields(strings.ReplaceAll(string(text), ",", " "))...)
+		entries := strings.Fields(strings.ReplaceAll(string(text), ",", " "))
+		list.Ranges, err = realclientip.AddressesAndRangesToIPNets(entries...)
 	}
 	return err
 }
@@ -38,14 +39,26 @@ func (config Server) validate() error {
 	_, mailFromErr := mail.ParseAddress(config.MailFrom)
 	return errors.Join(
 		config.Database.validate(),
-		requireSetting(len(config.JWTSecret) >= minJWTSecretBytes, "JWT_SECRET", fmt.Sprintf("%d bytes or more", minJWTSecretBytes)),
+		requireSetting(
+			len(config.JWTSecret) >= minJWTSecretBytes,
+			"JWT_SECRET",
+			fmt.Sprintf("%d bytes or more", minJWTSecretBytes),
+		),
 		requireSetting(isHTTPURL(config.PushGatewayURL), "PUSH_GATEWAY_URL", "an http or https URL"),
 		requireSetting(config.SMTPPort > 0, "SMTP_PORT", "between 1 and 65535"),
 		requireSetting(config.SMTPTLS == TLSRequired || config.SMTPTLS == TLSNone, "SMTP_TLS", "required or none"),
-		requireSetting((config.SMTPUsername == "") == (config.SMTPPassword == ""), "SMTP_USERNAME", "set together with SMTP_PASSWORD"),
+		requireSetting(
+			(config.SMTPUsername == "") == (config.SMTPPassword == ""),
+			"SMTP_USERNAME",
+			"set together with SMTP_PASSWORD",
+		),
 		requireSetting(mailFromErr == nil, "MAIL_FROM", "an e-mail address"),
 		requireSetting(isListenAddress(config.ListenAddress), "LISTEN_ADDRESS", "host:port"),
-		requireSetting(config.MetricsAddress == "" || isListenAddress(config.MetricsAddress), "METRICS_ADDRESS", "host:port"),
+		requireSetting(
+			config.MetricsAddress == "" || isListenAddress(config.MetricsAddress),
+			"METRICS_ADDRESS",
+			"host:port",
+		),
 		requireSetting(config.MaxLongPolls > 0, "MAX_LONG_POLLS", "positive"),
 	)
 }

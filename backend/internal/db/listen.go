@@ -22,7 +22,12 @@ const (
 
 // Listen delivers notifications from a connection outside the pool until that connection fails
 // or ctx ends. It calls onListening once no notification can be missed.
-func Listen(ctx context.Context, pool *pgxpool.Pool, onListening func(), onNotification func(*pgconn.Notification)) error {
+func Listen(
+	ctx context.Context,
+	pool *pgxpool.Pool,
+	onListening func(),
+	onNotification func(*pgconn.Notification),
+) error {
 	connectContext, cancel := context.WithTimeout(ctx, listenTimeout)
 	defer cancel()
 	connection, err := pgx.ConnectConfig(connectContext, pool.Config().ConnConfig)

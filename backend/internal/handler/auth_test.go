@@ -22,7 +22,9 @@ func TestRegister_RefusesARegisteredAddressInAnyCase(t *testing.T) {
 	server := servertest.Start(t)
 	server.RegisterUser(ownerEmail)
 
-	response := server.NewAnonymousClient().Post("/auth/register", api.Credentials{Email: " Owner@Example.COM ", Password: newPassword})
+	response := server.NewAnonymousClient().Post("/auth/register", api.Credentials{
+		Email: " Owner@Example.COM ", Password: newPassword,
+	})
 
 	response.ExpectError(api.ErrorCodeEmailAlreadyRegistered)
 }
@@ -40,17 +42,27 @@ func TestRegister_CreatesOneAccountFromConcurrentRequests(t *testing.T) {
 func TestRegister_RefusesAnInvalidAddress(t *testing.T) {
 	client := servertest.Start(t).NewAnonymousClient()
 	for _, email := range []string{
-		"", "owner", "owner@", "owner@example", "a@example.com, b@example.com", "Owner <owner@example.com>", "own er@example.com",
-		"owner@example.com\r\nBcc: other-user@example.com", "own\x00er@example.com", strings.Repeat("a", 243) + "@example.com",
+		"", "owner", "owner@", "owner@example", "a@example.com, b@example.com",
+		"Owner <owner@example.com>", "own er@example.com",
+		"owner@example.com\r\nBcc: other-user@example.com", "own\x00er@example.com",
+		strings.Repeat("a", 243) + "@example.com",
 	} {
-		expectInvalidField(t, client.Post("/auth/register", api.Credentials{Email: email, Password: newPassword}), "email")
+		expectInvalidField(
+			t,
+			client.Post("/auth/register", api.Credentials{Email: email, Password: newPassword}),
+			"email",
+		)
 	}
 }
 
 func TestRegister_RefusesAPasswordOutsideTheLimits(t *testing.T) {
 	client := servertest.Start(t).NewAnonymousClient()
 	for _, password := range []string{"", "1234567", "ééééééé", strings.Repeat("a", 73), strings.Repeat("é", 37)} {
-		expectInvalidField(t, client.Post("/auth/register", api.Credentials{Email: ownerEmail, Password: password}), "password")
+		expectInvalidField(
+			t,
+			client.Post("/auth/register", api.Credentials{Email: ownerEmail, Password: password}),
+			"password",
+		)
 	}
 }
 
@@ -58,7 +70,9 @@ func TestRegister_DoesNotThrottleSuccessesFromOneAddress(t *testing.T) {
 	client := servertest.Start(t).NewAnonymousClient()
 
 	actual := countConcurrentStatuses(110, func(index int) servertest.Response {
-		return client.Post("/auth/register", api.Credentials{Email: fmt.Sprintf("user%d@example.com", index), Password: newPassword})
+		return client.Post("/auth/register", api.Credentials{
+			Email: fmt.Sprintf("user%d@example.com", index), Password: newPassword,
+		})
 	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusCreated: 110}, actual)
@@ -69,7 +83,9 @@ func TestRegister_ThrottlesProbesForRegisteredAddresses(t *testing.T) {
 	server.RegisterUser(ownerEmail)
 
 	actual := countConcurrentStatuses(105, func(int) servertest.Response {
-		return server.NewAnonymousClient().Post("/auth/register", api.Credentials{Email: ownerEmail, Password: newPassword})
+		return server.NewAnonymousClient().Post("/auth/register", api.Credentials{
+			Email: ownerEmail, Password: newPassword,
+		})
 	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusConflict: 100, http.StatusTooManyRequests: 5}, actual)
@@ -88,8 +104,10 @@ func TestLogin_RespondsAlikeToAWrongPasswordAndAnUnknownAddress(t *testing.T) {
 	server := servertest.Start(t)
 	server.RegisterUser(ownerEmail)
 
-	expected := postLogin(server.NewAnonymousClient(), ownerEmail, wrongPassword).ExpectError(api.ErrorCodeInvalidCredentials)
-	actual := postLogin(server.NewAnonymousClient(), otherUserEmail, wrongPassword).ExpectError(api.ErrorCodeInvalidCredentials)
+	expected := postLogin(server.NewAnonymousClient(), ownerEmail, wrongPassword).
+		ExpectError(api.ErrorCodeInvalidCredentials)
+	actual := postLogin(server.NewAnonymousClient(), otherUserEmail, wrongPassword).
+		ExpectError(api.ErrorCodeInvalidCredentials)
 
 	servertest.ExpectEqual(t, expected, actual)
 }
@@ -97,7 +115,8 @@ func TestLogin_RespondsAlikeToAWrongPasswordAndAnUnknownAddress(t *testing.T) {
 func TestLogin_RefusesTheLongestPasswordFollowedByMoreBytes(t *testing.T) {
 	client := servertest.Start(t).NewAnonymousClient()
 	password := strings.Repeat("a", 72)
-	client.Post("/auth/register", api.Credentials{Email: ownerEmail, Password: password}).ExpectStatus(http.StatusCreated)
+	client.Post("/auth/register", api.Credentials{Email: ownerEmail, Password: password}).
+		ExpectStatus(http.StatusCreated)
 
 	expectInvalidField(t, postLogin(client, ownerEmail, password+"b"), "password")
 }

@@ -37,7 +37,10 @@ var authorizationTable = map[string]struct {
 	"register":             {allowEveryone(201), `{"email":"{unique}@example.com","password":"{password}"}`},
 	"login":                {allowEveryone(200), testCredentials},
 	"requestPasswordReset": {allowEveryone(204), `{"email":"{unique}@example.com"}`},
-	"confirmPasswordReset": {allowEveryone(403), `{"email":"{unique}@example.com","code":"00000000","password":"{password}"}`},
+	"confirmPasswordReset": {
+		allowEveryone(403),
+		`{"email":"{unique}@example.com","code":"00000000","password":"{password}"}`,
+	},
 
 	"refreshSession":    {allowUsers(200), ""},
 	"logout":            {allowUsers(204), ""},

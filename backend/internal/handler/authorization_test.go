@@ -101,7 +101,9 @@ func TestAuthorization_TableMatchesTheSecuritySchemes(t *testing.T) {
 		expected := map[string]bool{"anonymous": isPublic, "user": !isForHubs, "hub": isPublic || isForHubs}
 
 		statuses := authorizationTable[operation.OperationID].expected
-		actual := map[string]bool{"anonymous": statuses.Anonymous != 401, "user": statuses.Owner != 401, "hub": statuses.Hub != 401}
+		actual := map[string]bool{
+			"anonymous": statuses.Anonymous != 401, "user": statuses.Owner != 401, "hub": statuses.Hub != 401,
+		}
 
 		servertest.ExpectEqual(t, expected, actual)
 	})
@@ -112,7 +114,12 @@ func TestAuthorization_AnotherHubCannotReplaceASnapshot(t *testing.T) {
 	snapshotPath := fixture.placeholders.Replace("/snapshots/{snapshotId}")
 	expected := servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.GetPath(snapshotPath)))
 
-	fixture.otherHome.Hub.Put("/hub"+snapshotPath, authorizationTable["putSnapshot"].body).ExpectStatus(http.StatusNoContent)
+	fixture.otherHome.Hub.Put("/hub"+snapshotPath, authorizationTable["putSnapshot"].body).
+		ExpectStatus(http.StatusNoContent)
 
-	servertest.ExpectEqual(t, expected, servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.GetPath(snapshotPath))))
+	servertest.ExpectEqual(
+		t,
+		expected,
+		servertest.Decode[api.Snapshot](fixture.member.Get(fixture.home.GetPath(snapshotPath))),
+	)
 }

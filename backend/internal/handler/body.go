@@ -7,7 +7,13 @@ import (
 )
 
 // respondToBody decodes the request's body, passes it to call and responds with the result.
-func respondToBody[Body any](h *handler, w http.ResponseWriter, r *http.Request, statusCode int, call func(Body) (any, error)) {
+func respondToBody[Body any](
+	h *handler,
+	w http.ResponseWriter,
+	r *http.Request,
+	statusCode int,
+	call func(Body) (any, error),
+) {
 	body, err := httpjson.DecodeBody[Body](w, r)
 	if err != nil {
 		h.writeError(w, r, err)

@@ -30,12 +30,20 @@ func lockClaim(user *servertest.User, hub *servertest.Hub) {
 
 func TestClaimHub_MakesTheCallerTheOwner(t *testing.T) {
 	_, user, hub := startClaim(t)
-	claim := api.HubClaim{Serial: hub.Serial, ClaimCode: hub.ClaimCode, Timezone: "Asia/Kolkata", Name: new(" Lake house ")}
+	claim := api.HubClaim{
+		Serial: hub.Serial, ClaimCode: hub.ClaimCode, Timezone: "Asia/Kolkata", Name: new(" Lake house "),
+	}
 
 	actual := servertest.Decode[api.Hub](user.Post("/hubs/claim", claim))
 
 	expected := api.Hub{
-		ID: hub.ID, Serial: hub.Serial, Name: "Lake house", OwnerID: user.ID, Role: api.RoleOwner, Timezone: "Asia/Kolkata", UtcOffsetMinutes: 330,
+		ID:               hub.ID,
+		Serial:           hub.Serial,
+		Name:             "Lake house",
+		OwnerID:          user.ID,
+		Role:             api.RoleOwner,
+		Timezone:         "Asia/Kolkata",
+		UtcOffsetMinutes: 330,
 	}
 	servertest.ExpectEqual(t, expected, actual, cmpopts.IgnoreFields(api.Hub{}, "MemberID"))
 }
@@ -43,7 +51,8 @@ func TestClaimHub_MakesTheCallerTheOwner(t *testing.T) {
 func TestClaimHub_AcceptsTheSerialAndCodeAsTyped(t *testing.T) {
 	_, user, hub := startClaim(t)
 	typedSerial := strings.ToLower(strings.ReplaceAll(hub.Serial, "-", " "))
-	typedCode := strings.NewReplacer("0", "O", "1", "l").Replace(strings.ToLower(" " + hub.ClaimCode[:4] + " – " + hub.ClaimCode[4:]))
+	typedCode := strings.NewReplacer("0", "O", "1", "l").
+		Replace(strings.ToLower(" " + hub.ClaimCode[:4] + " – " + hub.ClaimCode[4:]))
 
 	postClaim(user.Client, typedSerial, typedCode).ExpectStatus(http.StatusOK)
 }
@@ -93,7 +102,9 @@ func TestClaimHub_ChecksOnlyFiveOfManyConcurrentCodes(t *testing.T) {
 	server, _, hub := startClaim(t)
 	clients := createClaimants(server, 8)
 
-	actual := countConcurrentStatuses(40, func(index int) servertest.Response { return postClaim(clients[index%8], hub.Serial, wrongCode) })
+	actual := countConcurrentStatuses(40, func(index int) servertest.Response {
+		return postClaim(clients[index%8], hub.Serial, wrongCode)
+	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusForbidden: 5, http.StatusLocked: 35}, actual)
 }
@@ -102,7 +113,9 @@ func TestClaimHub_GivesTheHubToOneOfConcurrentClaimants(t *testing.T) {
 	server, _, hub := startClaim(t)
 	clients := createClaimants(server, 8)
 
-	actual := countConcurrentStatuses(8, func(index int) servertest.Response { return postClaim(clients[index], hub.Serial, hub.ClaimCode) })
+	actual := countConcurrentStatuses(8, func(index int) servertest.Response {
+		return postClaim(clients[index], hub.Serial, hub.ClaimCode)
+	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 7}, actual)
 }
@@ -111,7 +124,8 @@ func TestClaimHub_DoesNotCheckTheCodeOfAClaimedHub(t *testing.T) {
 	server := servertest.Start(t)
 	hub := server.CreateHome().Hub
 
-	postClaim(server.RegisterUser(otherUserEmail).Client, hub.Serial, wrongCode).ExpectError(api.ErrorCodeHubAlreadyClaimed)
+	postClaim(server.RegisterUser(otherUserEmail).Client, hub.Serial, wrongCode).
+		ExpectError(api.ErrorCodeHubAlreadyClaimed)
 }
 
 func TestClaimHub_ThrottlesASearchAcrossSerials(t *testing.T) {

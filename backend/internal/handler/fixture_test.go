@@ -55,7 +55,11 @@ func countConcurrentStatuses(requestCount int, send func(index int) servertest.R
 
 func expectInvalidField(t *testing.T, response servertest.Response, expectedField string) {
 	t.Helper()
-	servertest.ExpectEqual(t, &api.ErrorDetails{Field: &expectedField}, response.ExpectError(api.ErrorCodeInvalidArgument).Details)
+	servertest.ExpectEqual(
+		t,
+		&api.ErrorDetails{Field: &expectedField},
+		response.ExpectError(api.ErrorCodeInvalidArgument).Details,
+	)
 }
 
 func listUserHubs(user *servertest.User) []api.Hub {
@@ -74,9 +78,11 @@ func reportLeak(server *servertest.Server, hub *servertest.Hub, claimID *uuid.UU
 		ClaimID: claimID,
 		TS:      server.Now(),
 		Valve:   &api.Valve{Position: api.ValvePositionClosed, ProtectMode: true},
-		Devices: &[]api.DeviceReport{{ID: detectorID, Type: new(api.DeviceTypeLeakDetector), Name: new("Sink"), Status: api.DeviceStatusAlarm}},
-		Events:  []api.EventReport{{Type: api.EventTypeLeakDetected, DeviceID: &detectorID}},
-		Usage:   &[]api.UsageMinute{{MinuteStart: server.Now().Add(-time.Minute), Gallons: 3, PeakGpm: 3}},
+		Devices: &[]api.DeviceReport{
+			{ID: detectorID, Type: new(api.DeviceTypeLeakDetector), Name: new("Sink"), Status: api.DeviceStatusAlarm},
+		},
+		Events: []api.EventReport{{Type: api.EventTypeLeakDetected, DeviceID: &detectorID}},
+		Usage:  &[]api.UsageMinute{{MinuteStart: server.Now().Add(-time.Minute), Gallons: 3, PeakGpm: 3}},
 	}).ExpectStatus(http.StatusOK)
 }
 

@@ -36,8 +36,10 @@ func New(service *service.Service, options Options) http.Handler {
 	h := &handler{
 		service:        service,
 		trustedProxies: options.TrustedProxies,
-		forwardedFor:   realclientip.Must(realclientip.NewRightmostTrustedRangeStrategy("X-Forwarded-For", options.TrustedProxies)),
-		metrics:        newRequestMetrics(options.Metrics),
+		forwardedFor: realclientip.Must(
+			realclientip.NewRightmostTrustedRangeStrategy("X-Forwarded-For", options.TrustedProxies),
+		),
+		metrics: newRequestMetrics(options.Metrics),
 	}
 	return api.HandlerWithOptions(h, api.StdHTTPServerOptions{
 		BaseRouter:       newRouter(h, cmp.Or(options.MaxLongPolls, defaultMaxLongPolls)),

@@ -24,7 +24,9 @@ func TestListHubs_GivesTheCallersRoleInEachHome(t *testing.T) {
 
 func TestUpdateHub_KeepsTheFieldsThatAreLeftOut(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
-	expected := servertest.Decode[api.Hub](home.Owner.Patch(home.GetPath(""), `{"remoteEnabled":true,"timezone":"Europe/Paris"}`))
+	expected := servertest.Decode[api.Hub](
+		home.Owner.Patch(home.GetPath(""), `{"remoteEnabled":true,"timezone":"Europe/Paris"}`),
+	)
 	expected.Name = `O'Neil's <b>"cabin"</b>; 山`
 
 	home.Owner.Patch(home.GetPath(""), api.HubUpdate{Name: &expected.Name}).ExpectStatus(http.StatusOK)
@@ -44,7 +46,8 @@ func TestUpdateHub_RefusesAMembersWholeRequestWithRemoteEnabled(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 	expected := listUserHubs(home.Owner)
 
-	home.AddMember(memberEmail).Patch(home.GetPath(""), `{"name":"Cabin","remoteEnabled":true}`).ExpectError(api.ErrorCodePermissionDenied)
+	home.AddMember(memberEmail).Patch(home.GetPath(""), `{"name":"Cabin","remoteEnabled":true}`).
+		ExpectError(api.ErrorCodePermissionDenied)
 
 	servertest.ExpectEqual(t, expected, listUserHubs(home.Owner))
 }
@@ -75,6 +78,8 @@ func TestGetLocalAccess_ReturnsTheKeyThatTheHubHoldsForTheCaller(t *testing.T) {
 			actual = append(actual, hubMember)
 		}
 	}
-	expected := []api.HubMember{{MemberID: access.MemberID, UserID: member.ID, Role: api.RoleMember, SigningKey: access.SigningKey}}
+	expected := []api.HubMember{
+		{MemberID: access.MemberID, UserID: member.ID, Role: api.RoleMember, SigningKey: access.SigningKey},
+	}
 	servertest.ExpectEqual(t, expected, actual)
 }

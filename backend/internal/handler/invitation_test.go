@@ -21,7 +21,9 @@ func acceptInvitation(client servertest.Client, code string) servertest.Response
 	return client.Post("/invitations/accept", api.InvitationAcceptance{Code: code})
 }
 
-func startInvitation(t *testing.T) (server *servertest.Server, home *servertest.Home, invitee *servertest.User, code string) {
+func startInvitation(
+	t *testing.T,
+) (server *servertest.Server, home *servertest.Home, invitee *servertest.User, code string) {
 	server = servertest.Start(t)
 	home = server.CreateHome()
 	return server, home, server.RegisterUser(memberEmail), home.InviteUser(memberEmail)
@@ -104,7 +106,9 @@ func TestAcceptInvitation_CodeWorksOnceUnderConcurrency(t *testing.T) {
 	server, _, _, code := startInvitation(t)
 	clients := createClaimants(server, 6)
 
-	actual := countConcurrentStatuses(6, func(index int) servertest.Response { return acceptInvitation(clients[index], code) })
+	actual := countConcurrentStatuses(6, func(index int) servertest.Response {
+		return acceptInvitation(clients[index], code)
+	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusForbidden: 5}, actual)
 }
@@ -128,7 +132,9 @@ func TestAcceptInvitation_AMemberDoesNotUseTheCode(t *testing.T) {
 func TestAcceptInvitation_ThrottlesConcurrentGuesses(t *testing.T) {
 	_, _, invitee, code := startInvitation(t)
 
-	actual := countConcurrentStatuses(25, func(int) servertest.Response { return acceptInvitation(invitee.Client, wrongCode) })
+	actual := countConcurrentStatuses(25, func(int) servertest.Response {
+		return acceptInvitation(invitee.Client, wrongCode)
+	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusForbidden: 10, http.StatusTooManyRequests: 15}, actual)
 	acceptInvitation(invitee.Client, code).ExpectError(api.ErrorCodeRateLimited)

@@ -50,7 +50,11 @@ func TestLogin_ThrottleHoldsForConcurrentGuessesOnTwoReplicas(t *testing.T) {
 		return postLogin(replicas[index%2].NewAnonymousClient(), ownerEmail, wrongPassword)
 	})
 
-	servertest.ExpectEqual(t, map[int]int{http.StatusBadRequest: maxLoginFailures, http.StatusTooManyRequests: 23}, actual)
+	servertest.ExpectEqual(
+		t,
+		map[int]int{http.StatusBadRequest: maxLoginFailures, http.StatusTooManyRequests: 23},
+		actual,
+	)
 }
 
 func TestLogin_DoesNotThrottleConcurrentSuccesses(t *testing.T) {
@@ -85,7 +89,8 @@ func TestLogin_IgnoresAddressesBeforeTheOneThatTheProxyAdded(t *testing.T) {
 	server := servertest.Start(t, trustLoopback)
 	exhaustLoginAttempts(forwardFor(server, "203.0.113.1"))
 
-	postLogin(forwardFor(server, "198.51.100.9, 203.0.113.1"), ownerEmail, wrongPassword).ExpectError(api.ErrorCodeRateLimited)
+	postLogin(forwardFor(server, "198.51.100.9, 203.0.113.1"), ownerEmail, wrongPassword).
+		ExpectError(api.ErrorCodeRateLimited)
 }
 
 func TestLogin_IgnoresForwardedForFromAnUntrustedPeer(t *testing.T) {

@@ -33,7 +33,8 @@ func TestRemoveMember_RevokesAnInvitation(t *testing.T) {
 
 	home.Owner.Delete(home.GetPath("/members/" + invitation.ID.String())).ExpectStatus(http.StatusNoContent)
 
-	acceptInvitation(server.RegisterUser(memberEmail).Client, server.GetMailedCode(memberEmail)).ExpectError(api.ErrorCodeInvitationCodeRejected)
+	acceptInvitation(server.RegisterUser(memberEmail).Client, server.GetMailedCode(memberEmail)).
+		ExpectError(api.ErrorCodeInvitationCodeRejected)
 }
 
 func TestRemoveMember_MakesTheHubDropTheKeyAtItsNextSync(t *testing.T) {

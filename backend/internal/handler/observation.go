@@ -70,8 +70,14 @@ func (h *handler) recordRequest(r *http.Request, level slog.Level, statusCode in
 	if statusCode >= http.StatusBadRequest && statusCode != statusClientClosedRequest {
 		level = slog.LevelInfo
 	}
-	h.service.Logger.LogAttrs(r.Context(), level, "request",
-		slog.String("route", r.Pattern), slog.Int("status", statusCode), slog.Int64("duration_ms", duration.Milliseconds()))
+	h.service.Logger.LogAttrs(
+		r.Context(),
+		level,
+		"request",
+		slog.String("route", r.Pattern),
+		slog.Int("status", statusCode),
+		slog.Int64("duration_ms", duration.Milliseconds()),
+	)
 }
 
 // recoverPanics turns a panic into a logged 500.

@@ -49,10 +49,12 @@ func setDatabaseReachable(t *testing.T, server *servertest.Server, isReachable b
 		t.Fatal(err)
 	}
 	defer connection.Close(t.Context())
-	if _, err := connection.Exec(t.Context(), fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", name, isReachable)); err != nil {
+	alterSQL := fmt.Sprintf("ALTER DATABASE %s ALLOW_CONNECTIONS %t", name, isReachable)
+	if _, err := connection.Exec(t.Context(), alterSQL); err != nil {
 		t.Fatal(err)
 	}
-	if _, err := connection.Exec(t.Context(), "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1 AND NOT $2", name, isReachable); err != nil {
+	const terminateSQL = "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = $1 AND NOT $2"
+	if _, err := connection.Exec(t.Context(), terminateSQL, name, isReachable); err != nil {
 		t.Fatal(err)
 	}
 }
@@ -64,7 +66,9 @@ func TestDatabaseOutage_IsUnavailableAndNotUnauthenticated(t *testing.T) {
 	setDatabaseReachable(t, server, false)
 
 	for _, response := range []servertest.Response{
-		home.Owner.Get("/me"), home.Hub.Get("/hub/sync"), postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password),
+		home.Owner.Get("/me"),
+		home.Hub.Get("/hub/sync"),
+		postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password),
 	} {
 		response.ExpectError(api.ErrorCodeUnavailable)
 		servertest.ExpectEqual(t, "2", response.Header.Get("Retry-After"))
@@ -85,7 +89,10 @@ func TestDatabaseOutage_FailsReadinessButNotLiveness(t *testing.T) {
 func TestOverload_RefusesALongPollPastTheLimitAndServesOtherRoutes(t *testing.T) {
 	server := servertest.Start(t, func(_ *service.Dependencies, options *handler.Options) { options.MaxLongPolls = 1 })
 	home := server.CreateHome()
-	path := fmt.Sprintf("/hub/sync?afterVersion=%d", servertest.Decode[api.HubSync](home.Hub.Get("/hub/sync")).SyncVersion)
+	path := fmt.Sprintf(
+		"/hub/sync?afterVersion=%d",
+		servertest.Decode[api.HubSync](home.Hub.Get("/hub/sync")).SyncVersion,
+	)
 	responses := make(chan servertest.Response)
 	for range 2 {
 		go func() { responses <- home.Hub.Get(path) }()

@@ -20,7 +20,9 @@ func requestResetCode(server *servertest.Server) string {
 }
 
 func confirmReset(client servertest.Client, email, code string) servertest.Response {
-	return client.Post("/auth/password-reset/confirm", api.PasswordResetConfirmation{Email: email, Code: code, Password: newPassword})
+	return client.Post("/auth/password-reset/confirm", api.PasswordResetConfirmation{
+		Email: email, Code: code, Password: newPassword,
+	})
 }
 
 func startReset(t *testing.T, options ...servertest.Option) (server *servertest.Server, code string) {
@@ -32,7 +34,8 @@ func startReset(t *testing.T, options ...servertest.Option) (server *servertest.
 func TestPasswordReset_ReplacesThePassword(t *testing.T) {
 	server, code := startReset(t)
 
-	confirmReset(server.NewAnonymousClient(), ownerEmail, strings.ToLower(code[:4]+"-"+code[4:])).ExpectStatus(http.StatusOK)
+	confirmReset(server.NewAnonymousClient(), ownerEmail, strings.ToLower(code[:4]+"-"+code[4:])).
+		ExpectStatus(http.StatusOK)
 
 	postLogin(server.NewAnonymousClient(), ownerEmail, newPassword).ExpectStatus(http.StatusOK)
 	postLogin(server.NewAnonymousClient(), ownerEmail, servertest.Password).ExpectError(api.ErrorCodeInvalidCredentials)
@@ -59,7 +62,9 @@ func TestPasswordReset_SendsNothingToAnUnknownAddress(t *testing.T) {
 func TestPasswordReset_CodeWorksOnceUnderConcurrency(t *testing.T) {
 	server, code := startReset(t)
 
-	actual := countConcurrentStatuses(4, func(int) servertest.Response { return confirmReset(server.NewAnonymousClient(), ownerEmail, code) })
+	actual := countConcurrentStatuses(4, func(int) servertest.Response {
+		return confirmReset(server.NewAnonymousClient(), ownerEmail, code)
+	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusOK: 1, http.StatusForbidden: 3}, actual)
 }
@@ -100,7 +105,9 @@ func TestPasswordReset_InvalidPasswordDoesNotUseTheCode(t *testing.T) {
 func TestPasswordReset_ThrottlesConcurrentGuesses(t *testing.T) {
 	server, code := startReset(t)
 
-	actual := countConcurrentStatuses(20, func(int) servertest.Response { return confirmReset(server.NewAnonymousClient(), ownerEmail, wrongCode) })
+	actual := countConcurrentStatuses(20, func(int) servertest.Response {
+		return confirmReset(server.NewAnonymousClient(), ownerEmail, wrongCode)
+	})
 
 	servertest.ExpectEqual(t, map[int]int{http.StatusForbidden: 5, http.StatusTooManyRequests: 15}, actual)
 	confirmReset(server.NewAnonymousClient(), ownerEmail, code).ExpectError(api.ErrorCodeRateLimited)

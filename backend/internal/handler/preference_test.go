@@ -8,7 +8,11 @@ import (
 	"mainstay/internal/api"
 )
 
-func disableNotifications(home *servertest.Home, user *servertest.User, eventTypes ...api.EventType) servertest.Response {
+func disableNotifications(
+	home *servertest.Home,
+	user *servertest.User,
+	eventTypes ...api.EventType,
+) servertest.Response {
 	var update api.NotificationPreferences
 	for _, eventType := range eventTypes {
 		update.Preferences = append(update.Preferences, api.NotificationPreference{EventType: eventType})
@@ -16,8 +20,13 @@ func disableNotifications(home *servertest.Home, user *servertest.User, eventTyp
 	return user.Put(home.GetPath("/notification-preferences"), update)
 }
 
+func listPreferences(home *servertest.Home, user *servertest.User) []api.NotificationPreference {
+	response := user.Get(home.GetPath("/notification-preferences"))
+	return servertest.Decode[api.NotificationPreferences](response).Preferences
+}
+
 func listDisabledNotifications(home *servertest.Home, user *servertest.User) (eventTypes []api.EventType) {
-	for _, preference := range servertest.Decode[api.NotificationPreferences](user.Get(home.GetPath("/notification-preferences"))).Preferences {
+	for _, preference := range listPreferences(home, user) {
 		if !preference.Enabled {
 			eventTypes = append(eventTypes, preference.EventType)
 		}
@@ -29,7 +38,7 @@ func TestGetNotificationPreferences_MarksTheLockedTypes(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 
 	var actual []api.EventType
-	for _, preference := range servertest.Decode[api.NotificationPreferences](home.Owner.Get(home.GetPath("/notification-preferences"))).Preferences {
+	for _, preference := range listPreferences(home, home.Owner) {
 		if *preference.Locked {
 			actual = append(actual, preference.EventType)
 		}
@@ -51,7 +60,11 @@ func TestUpdateNotificationPreferences_AffectsOnlyTheCaller(t *testing.T) {
 func TestUpdateNotificationPreferences_StoresNothingWithALockedType(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 
-	expectInvalidField(t, disableNotifications(home, home.Owner, api.EventTypeSaltLow, api.EventTypeLeakDetected), "enabled")
+	expectInvalidField(
+		t,
+		disableNotifications(home, home.Owner, api.EventTypeSaltLow, api.EventTypeLeakDetected),
+		"enabled",
+	)
 
 	servertest.ExpectEqual(t, nil, listDisabledNotifications(home, home.Owner))
 }
@@ -65,5 +78,9 @@ func TestUpdateNotificationPreferences_RefusesATypeWithoutAnAlert(t *testing.T) 
 func TestUpdateNotificationPreferences_RequiresEnabled(t *testing.T) {
 	home := servertest.Start(t).CreateHome()
 
-	expectInvalidField(t, home.Owner.Put(home.GetPath("/notification-preferences"), `{"preferences":[{"eventType":"high_flow"}]}`), "enabled")
+	expectInvalidField(
+		t,
+		home.Owner.Put(home.GetPath("/notification-preferences"), `{"preferences":[{"eventType":"high_flow"}]}`),
+		"enabled",
+	)
 }

@@ -74,7 +74,11 @@ func TestPushToken_OldestAreDroppedPastTwenty(t *testing.T) {
 func TestRegisterPushToken_RefusesAnInvalidField(t *testing.T) {
 	user := servertest.Start(t).RegisterUser(ownerEmail)
 	for _, token := range []string{"", "a\x00b", strings.Repeat("a", 1025)} {
-		expectInvalidField(t, user.Post("/me/push-tokens", api.PushTokenRegistration{Token: token, Platform: api.PlatformIos}), "token")
+		expectInvalidField(
+			t,
+			user.Post("/me/push-tokens", api.PushTokenRegistration{Token: token, Platform: api.PlatformIos}),
+			"token",
+		)
 	}
 	expectInvalidField(t, user.Post("/me/push-tokens", `{"token":"phone","platform":"web"}`), "platform")
 }

@@ -34,7 +34,10 @@ var releases = map[string]struct {
 }
 
 // runForEachRelease runs check on a home with a member, once for each way of releasing it.
-func runForEachRelease(t *testing.T, check func(t *testing.T, server *servertest.Server, home *servertest.Home, name string)) {
+func runForEachRelease(
+	t *testing.T,
+	check func(t *testing.T, server *servertest.Server, home *servertest.Home, name string),
+) {
 	for name := range releases {
 		t.Run(name, func(t *testing.T) {
 			server := servertest.Start(t)
@@ -87,9 +90,21 @@ func TestRelease_LeavesTheNextOwnerNoHistory(t *testing.T) {
 
 func expectNoHistory(t *testing.T, home *servertest.Home) {
 	t.Helper()
-	servertest.ExpectEqual(t, []api.Event{}, servertest.Decode[api.EventPage](home.Owner.Get(home.GetPath("/events"))).Events)
-	servertest.ExpectEqual(t, []api.Alert{}, servertest.Decode[api.AlertList](home.Owner.Get(home.GetPath("/alerts"))).Alerts)
-	servertest.ExpectEqual(t, api.UsageTotals{}, servertest.Decode[api.Usage](home.Owner.Get(home.GetPath("/usage"))).Totals)
+	servertest.ExpectEqual(
+		t,
+		[]api.Event{},
+		servertest.Decode[api.EventPage](home.Owner.Get(home.GetPath("/events"))).Events,
+	)
+	servertest.ExpectEqual(
+		t,
+		[]api.Alert{},
+		servertest.Decode[api.AlertList](home.Owner.Get(home.GetPath("/alerts"))).Alerts,
+	)
+	servertest.ExpectEqual(
+		t,
+		api.UsageTotals{},
+		servertest.Decode[api.Usage](home.Owner.Get(home.GetPath("/usage"))).Totals,
+	)
 	home.Owner.Get(home.GetPath("/snapshots/latest")).ExpectError(api.ErrorCodeNotFound)
 }
 

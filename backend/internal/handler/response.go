@@ -17,7 +17,11 @@ const statusClientClosedRequest = 499
 
 var (
 	errInternal    = protocol.NewError(api.ErrorCodeInternal, "internal server error")
-	errUnavailable = protocol.NewRetryError(api.ErrorCodeUnavailable, 2*time.Second, "server is overloaded or its database is unreachable")
+	errUnavailable = protocol.NewRetryError(
+		api.ErrorCodeUnavailable,
+		2*time.Second,
+		"server is overloaded or its database is unreachable",
+	)
 )
 
 // writeResult responds with err if it is not nil, and with value otherwise.
@@ -58,7 +62,8 @@ func (h *handler) writeError(w http.ResponseWriter, r *http.Request, err error) 
 // writeParameterError responds to a path or query parameter that the generated code could not parse.
 func (h *handler) writeParameterError(w http.ResponseWriter, r *http.Request, err error) {
 	if formatError, isFormatError := errors.AsType[*api.InvalidParamFormatError](err); isFormatError {
-		h.writeError(w, r, protocol.NewFieldError(formatError.ParamName, "has an invalid format: %.200v", formatError.Err))
+		fieldError := protocol.NewFieldError(formatError.ParamName, "has an invalid format: %.200v", formatError.Err)
+		h.writeError(w, r, fieldError)
 		return
 	}
 	h.writeError(w, r, protocol.NewError(api.ErrorCodeInvalidArgument, "%.200v", err))

@@ -61,5 +61,8 @@ func (router *router) refuseUnknownRoute(w http.ResponseWriter, r *http.Request)
 	}
 	allowHeader := strings.Join(allowedMethods, ", ")
 	w.Header().Set("Allow", allowHeader)
-	httpjson.WriteError(w, protocol.NewError(api.ErrorCodeMethodNotAllowed, "method must be %s, got %.20q", allowHeader, r.Method))
+	httpjson.WriteError(
+		w,
+		protocol.NewError(api.ErrorCodeMethodNotAllowed, "method must be %s, got %.20q", allowHeader, r.Method),
+	)
 }

@@ -87,7 +87,9 @@ func TestRetention_DeletesExpiredAccountRows(t *testing.T) {
 
 	for _, table := range []string{"sessions", "password_resets", "invitations", "throttles"} {
 		var rowCount int
-		if err := server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+table).Scan(&rowCount); err != nil || rowCount != 0 {
+		if err := server.Pool.QueryRow(t.Context(), "SELECT count(*) FROM "+table).
+			Scan(&rowCount); err != nil ||
+			rowCount != 0 {
 			t.Errorf("%s: expected 0 rows, actual %d, error %v", table, rowCount, err)
 		}
 	}

@@ -22,7 +22,8 @@ func (h *handler) PostTelemetry(w http.ResponseWriter, r *http.Request) {
 // waiting goroutine from 16 to 8 KB only while its frames take less than about 3 KB.
 func (h *handler) SyncHub(w http.ResponseWriter, r *http.Request, params api.SyncHubParams) {
 	if params.AfterVersion != nil {
-		if err := h.service.WaitForSyncVersion(r.Context(), getAuthenticatedHubID(r), *params.AfterVersion); err != nil {
+		err := h.service.WaitForSyncVersion(r.Context(), getAuthenticatedHubID(r), *params.AfterVersion)
+		if err != nil {
 			h.writeError(w, r, err)
 			return
 		}

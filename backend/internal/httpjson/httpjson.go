@@ -64,5 +64,7 @@ func WriteError(w http.ResponseWriter, clientError *protocol.Error) {
 	if details != nil && details.RetryAfterSeconds != nil {
 		w.Header().Set("Retry-After", strconv.Itoa(*details.RetryAfterSeconds))
 	}
-	WriteValue(w, clientError.StatusCode(), api.Error{Code: clientError.Code, Message: clientError.Message, Details: details})
+	WriteValue(w, clientError.StatusCode(), api.Error{
+		Code: clientError.Code, Message: clientError.Message, Details: details,
+	})
 }

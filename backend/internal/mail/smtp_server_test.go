@@ -62,7 +62,9 @@ func requireValue[T any](value T, err error) T {
 func listenOnLoopback(t *testing.T) (net.Listener, mail.SMTPOptions) {
 	listener := requireValue(net.Listen("tcp", "127.0.0.1:0"))
 	t.Cleanup(func() { listener.Close() })
-	return listener, mail.SMTPOptions{Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Mainstay <mainstay@example.com>"}
+	return listener, mail.SMTPOptions{
+		Host: "127.0.0.1", Port: listener.Addr().(*net.TCPAddr).Port, From: "Mainstay <mainstay@example.com>",
+	}
 }
 
 func startSMTPServer(t *testing.T) (*smtpSession, mail.SMTPOptions) {
@@ -89,7 +91,9 @@ func parseMessage(data []byte) (mail.Message, netmail.Header) {
 	_, parameters, _ := mime.ParseMediaType(received.Header.Get("Content-Type"))
 	parts := multipart.NewReader(received.Body, parameters["boundary"])
 	readPart := func() string {
-		return string(bytes.ReplaceAll(requireValue(io.ReadAll(requireValue(parts.NextPart()))), []byte("\r\n"), []byte("\n")))
+		return string(
+			bytes.ReplaceAll(requireValue(io.ReadAll(requireValue(parts.NextPart()))), []byte("\r\n"), []byte("\n")),
+		)
 	}
 	return mail.Message{
 		To:      requireValue(netmail.ParseAddress(received.Header.Get("To"))).Address,

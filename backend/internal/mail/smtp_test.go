@@ -17,7 +17,12 @@ import (
 const homeNameWithMarkup = "<b>Café</b>\r\nBcc: other-user@example.com\r\n.\r\n"
 
 func composeInvitation(homeName string) mail.Message {
-	return requireValue(mail.Compose("member@example.com", mail.DescribeInvitation("owner@example.com", homeName, "7KQ2M9XA", 7*24*time.Hour)))
+	return requireValue(
+		mail.Compose(
+			"member@example.com",
+			mail.DescribeInvitation("owner@example.com", homeName, "7KQ2M9XA", 7*24*time.Hour),
+		),
+	)
 }
 
 func sendInvitation(t *testing.T, options mail.SMTPOptions, homeName string) {
@@ -44,7 +49,8 @@ func TestSMTPSender_KeepsLineBreaksOfAHomeNameOutOfTheHeaders(t *testing.T) {
 	sendInvitation(t, options, homeNameWithMarkup)
 
 	actual, header := parseMessage(<-session.data)
-	if expected := "You’re invited to <b>Café</b> Bcc: other-user@example.com . on Mainstay"; actual.Subject != expected {
+	expected := "You’re invited to <b>Café</b> Bcc: other-user@example.com . on Mainstay"
+	if actual.Subject != expected {
 		t.Errorf("expected subject %q, actual %q", expected, actual.Subject)
 	}
 	if header.Get("Bcc") != "" || !slices.Equal(session.recipients, []string{"member@example.com"}) {

@@ -14,7 +14,10 @@ import (
 // NewRegistry returns a registry with the metrics of the runtime, the process and pool.
 func NewRegistry(pool *pgxpool.Pool) *prometheus.Registry {
 	registry := prometheus.NewRegistry()
-	registry.MustRegister(collectors.NewGoCollector(), collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}))
+	registry.MustRegister(
+		collectors.NewGoCollector(),
+		collectors.NewProcessCollector(collectors.ProcessCollectorOpts{}),
+	)
 	factory := promauto.With(registry)
 	factory.NewGaugeFunc(prometheus.GaugeOpts{
 		Name: "mainstay_database_connections_in_use",
@@ -30,6 +33,8 @@ func NewRegistry(pool *pgxpool.Pool) *prometheus.Registry {
 // NewHandler serves registry at GET /metrics.
 func NewHandler(registry *prometheus.Registry) http.Handler {
 	mux := http.NewServeMux()
-	mux.Handle("GET /metrics", promhttp.HandlerFor(registry, promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError}))
+	mux.Handle("GET /metrics", promhttp.HandlerFor(registry, promhttp.HandlerOpts{
+		ErrorHandling: promhttp.ContinueOnError,
+	}))
 	return mux
 }

@@ -13,7 +13,11 @@ import (
 // newQueue returns a Queue over rowCount due rows that are never due again.
 func newQueue(rowCount int32, send func(ctx context.Context) error) *Queue {
 	return &Queue{
-		Logger: slog.New(slog.DiscardHandler), Concurrency: 2, SendTimeout: 10 * time.Second, MinBackoff: time.Second, MaxBackoff: time.Minute,
+		Logger:      slog.New(slog.DiscardHandler),
+		Concurrency: 2,
+		SendTimeout: 10 * time.Second,
+		MinBackoff:  time.Second,
+		MaxBackoff:  time.Minute,
 		ClaimRows: func(_ context.Context, claim Claim) (deliveries []Delivery, err error) {
 			for range min(rowCount, claim.RowLimit) {
 				rowCount--

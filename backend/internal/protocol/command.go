@@ -40,7 +40,13 @@ func NormalizeCommand(request api.CommandRequest, createdBy uuid.UUID, now time.
 	if request.ExpiresAt != nil && request.ExpiresAt.Before(expiresAt) {
 		expiresAt = *request.ExpiresAt
 	}
-	return api.HubCommand{ID: request.ID, Kind: request.Kind, Args: args, CreatedBy: createdBy, ExpiresAt: expiresAt}, nil
+	return api.HubCommand{
+		ID:        request.ID,
+		Kind:      request.Kind,
+		Args:      args,
+		CreatedBy: createdBy,
+		ExpiresAt: expiresAt,
+	}, nil
 }
 
 // NormalizeCommandArgs validates the arguments of kind and returns them without any others.

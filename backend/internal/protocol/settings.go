@@ -68,7 +68,12 @@ func validateIrrigationSchedule(schedule *api.IrrigationSchedule) error {
 		return nil
 	}
 	if len(*schedule) > MaxIrrigationWindows {
-		return NewFieldError("irrigationSchedule", "must have at most %d windows, got %d", MaxIrrigationWindows, len(*schedule))
+		return NewFieldError(
+			"irrigationSchedule",
+			"must have at most %d windows, got %d",
+			MaxIrrigationWindows,
+			len(*schedule),
+		)
 	}
 	for index, window := range *schedule {
 		prefix := fmt.Sprintf("irrigationSchedule[%d].", index)

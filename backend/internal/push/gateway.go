@@ -51,7 +51,9 @@ type gorushResponse struct {
 
 // Send returns nil only if the gateway confirms that it sent the push.
 func (g *Gateway) Send(ctx context.Context, message Message) error {
-	result, err := g.postRequest(ctx, gorushRequest{Notifications: []gorushNotification{buildNotification(message, g.iosTopic)}})
+	result, err := g.postRequest(ctx, gorushRequest{
+		Notifications: []gorushNotification{buildNotification(message, g.iosTopic)},
+	})
 	if err != nil {
 		return fmt.Errorf("post to push gateway: %w", err)
 	}

@@ -14,8 +14,9 @@ import (
 
 const (
 	successResponse = `{"counts":1,"logs":[],"success":"ok"}`
-	dataFields      = `"hubId":"00000000-0000-0000-0000-000000000000","alertId":"00000000-0000-0000-0000-000000000000","eventType":"leak_detected"`
-	commonFields    = `"tokens":["phone"],"title":"Leak","message":"Water","priority":"high","sound":"default",
+	dataFields      = `"hubId":"00000000-0000-0000-0000-000000000000",` +
+		`"alertId":"00000000-0000-0000-0000-000000000000","eventType":"leak_detected"`
+	commonFields = `"tokens":["phone"],"title":"Leak","message":"Water","priority":"high","sound":"default",
 		"data":{` + dataFields + `,"body":{` + dataFields + `}}`
 )
 
@@ -63,7 +64,11 @@ func TestSend_PostsTheFieldsOfEachPlatform(t *testing.T) {
 		body, err := sendToGateway(t, message, http.StatusOK, successResponse)
 
 		var expected, actual any
-		if err := errors.Join(err, json.Unmarshal([]byte(expectedBody), &expected), json.Unmarshal(body, &actual)); err != nil {
+		if err := errors.Join(
+			err,
+			json.Unmarshal([]byte(expectedBody), &expected),
+			json.Unmarshal(body, &actual),
+		); err != nil {
 			t.Fatalf("%s: %v", name, err)
 		}
 		if difference := cmp.Diff(expected, actual); difference != "" {
@@ -88,13 +93,20 @@ func TestSend_FailsUnlessTheGatewayConfirmsThePush(t *testing.T) {
 		_, actual := sendToGateway(t, Message{}, testCase.statusCode, testCase.response)
 
 		if actual == nil || errors.Is(actual, ErrUnregistered) != testCase.expectedUnregistered {
-			t.Errorf("%s: expected an error with unregistered=%t, actual %v", name, testCase.expectedUnregistered, actual)
+			t.Errorf(
+				"%s: expected an error with unregistered=%t, actual %v",
+				name,
+				testCase.expectedUnregistered,
+				actual,
+			)
 		}
 	}
 }
 
 func TestSend_KeepsTheURLOutOfItsError(t *testing.T) {
-	server := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) { panic(http.ErrAbortHandler) }))
+	server := httptest.NewServer(http.HandlerFunc(func(http.ResponseWriter, *http.Request) {
+		panic(http.ErrAbortHandler)
+	}))
 	defer server.Close()
 
 	actual := NewGateway(server.URL+"/api/push?key=secret", "").Send(t.Context(), Message{})

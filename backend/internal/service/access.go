@@ -24,7 +24,12 @@ func requireMember(ctx context.Context, queries *db.Queries, caller Caller, hubI
 }
 
 // getMemberHub returns a hub that the caller belongs to, without a lock.
-func getMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Hub, db.Membership, error) {
+func getMemberHub(
+	ctx context.Context,
+	queries *db.Queries,
+	caller Caller,
+	hubID uuid.UUID,
+) (db.Hub, db.Membership, error) {
 	membership, err := requireMember(ctx, queries, caller, hubID)
 	if err != nil {
 		return db.Hub{}, membership, err
@@ -34,7 +39,12 @@ func getMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID
 }
 
 // lockMemberHub locks the hub's row and then checks membership, so a concurrent removal is seen.
-func lockMemberHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID) (db.Hub, db.Membership, error) {
+func lockMemberHub(
+	ctx context.Context,
+	queries *db.Queries,
+	caller Caller,
+	hubID uuid.UUID,
+) (db.Hub, db.Membership, error) {
 	hub, err := lockHub(ctx, queries, hubID)
 	if err != nil {
 		return hub, db.Membership{}, err

@@ -67,7 +67,9 @@ func (s *Service) AcknowledgeAlert(ctx context.Context, caller Caller, alertID u
 }
 
 func (c *hubChange) acknowledgeAlert(ctx context.Context, alertID, userID uuid.UUID) error {
-	index := slices.IndexFunc(c.alerts, func(alert *db.Alert) bool { return alert.ID == alertID && alert.State == api.AlertStateActive })
+	index := slices.IndexFunc(c.alerts, func(alert *db.Alert) bool {
+		return alert.ID == alertID && alert.State == api.AlertStateActive
+	})
 	if index < 0 {
 		return nil
 	}
@@ -93,7 +95,11 @@ func getAlertEvent(ctx context.Context, queries *db.Queries, alert db.Alert) (db
 	return event, nil
 }
 
-func listUnclearedAlerts(ctx context.Context, queries *db.Queries, hubID uuid.UUID) ([]db.ListUnclearedAlertsRow, error) {
+func listUnclearedAlerts(
+	ctx context.Context,
+	queries *db.Queries,
+	hubID uuid.UUID,
+) ([]db.ListUnclearedAlertsRow, error) {
 	rows, err := queries.ListUnclearedAlerts(ctx, hubID)
 	if err != nil {
 		return nil, fmt.Errorf("list alerts: hub_id=%s: %w", hubID, err)
@@ -102,7 +108,15 @@ func listUnclearedAlerts(ctx context.Context, queries *db.Queries, hubID uuid.UU
 }
 
 func buildAlert(alert db.Alert, event api.Event) api.Alert {
-	return api.Alert{ID: alert.ID, HubID: alert.HubID, EventID: event.ID, State: alert.State, AckBy: alert.AckBy, AckAt: alert.AckAt, Event: event}
+	return api.Alert{
+		ID:      alert.ID,
+		HubID:   alert.HubID,
+		EventID: event.ID,
+		State:   alert.State,
+		AckBy:   alert.AckBy,
+		AckAt:   alert.AckAt,
+		Event:   event,
+	}
 }
 
 func newAlertNotFoundError(alertID uuid.UUID) error {

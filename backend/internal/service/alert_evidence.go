@@ -23,7 +23,11 @@ func (c *hubChange) applyOutdatedEvidence(ctx context.Context, message *telemetr
 	})
 }
 
-func (c *hubChange) buildEvidence(alert *db.Alert, message *telemetry.Message, state *api.ReportedState) alerting.Evidence {
+func (c *hubChange) buildEvidence(
+	alert *db.Alert,
+	message *telemetry.Message,
+	state *api.ReportedState,
+) alerting.Evidence {
 	return alerting.Evidence{
 		EventType:      alert.EventType,
 		DeviceID:       alert.DeviceID,

@@ -39,13 +39,24 @@ func TestLeakAlert_AfterReopeningDependsOnTheDetector(t *testing.T) {
 		fields   object
 		expected []string
 	}{
-		"wet":     {object{"devices": buildDevices(kitchenID, object{"status": "alarm"})}, []string{"leak_detected active"}},
+		"wet": {
+			object{"devices": buildDevices(kitchenID, object{"status": "alarm"})},
+			[]string{"leak_detected active"},
+		},
 		"omitted": {object{}, []string{"leak_detected active"}},
 		"offline": {
 			object{"devices": buildDevices(kitchenID, object{"status": "offline"})},
 			[]string{"leak_detected active", "device_offline active"},
 		},
-		"ignored": {object{"devices": buildDevices(kitchenID, object{"status": "alarm", "alarmIgnoredUntil": "2026-01-15T12:00:00Z"})}, nil},
+		"ignored": {
+			object{
+				"devices": buildDevices(
+					kitchenID,
+					object{"status": "alarm", "alarmIgnoredUntil": "2026-01-15T12:00:00Z"},
+				),
+			},
+			nil,
+		},
 		"removed": {object{"events": []object{{"type": "device_removed", "deviceId": kitchenID}}}, nil},
 	}
 	for name, testCase := range cases {
@@ -87,13 +98,21 @@ func TestLeakAlert_IsNotClearedByTheStateThatArrivesWithIt(t *testing.T) {
 
 func TestLeakAlert_ThatEndedWhileTheHubWasOfflineIsPushedAndCleared(t *testing.T) {
 	home := startHome(t)
-	leak := object{"type": "leak_detected", "deviceId": kitchenID, "ts": home.Now(), "payload": object{"closesValve": true}}
+	leak := object{
+		"type": "leak_detected", "deviceId": kitchenID, "ts": home.Now(), "payload": object{"closesValve": true},
+	}
 	home.AdvanceClock(3 * time.Minute)
 
-	home.reportTelemetry(object{"valve": buildValve("open"), "devices": buildDevices(kitchenID, nil), "events": []object{leak}})
+	home.reportTelemetry(object{
+		"valve": buildValve("open"), "devices": buildDevices(kitchenID, nil), "events": []object{leak},
+	})
 
 	home.expectAlerts()
-	servertest.ExpectEqual(t, "Kitchen detected water. This alert has since cleared. The water is still on.", home.ListPushes()[0].Body)
+	servertest.ExpectEqual(
+		t,
+		"Kitchen detected water. This alert has since cleared. The water is still on.",
+		home.ListPushes()[0].Body,
+	)
 }
 
 func TestLeakAlert_IsJoinedByARepeat(t *testing.T) {

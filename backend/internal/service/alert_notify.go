@@ -18,7 +18,10 @@ import (
 func (c *hubChange) pushAlert(ctx context.Context, alert *db.Alert, isNew bool) error {
 	isCritical := protocol.GetSeverity(alert.EventType) == api.SeverityCritical
 	windowStart, err := c.queries.GetPushWindowStart(ctx, db.GetPushWindowStartParams{
-		HubID: c.hub.ID, EventType: alert.EventType, DeviceID: alert.DeviceID, NotifiedAfter: c.now.Add(-alerting.PushMergeWindow),
+		HubID:         c.hub.ID,
+		EventType:     alert.EventType,
+		DeviceID:      alert.DeviceID,
+		NotifiedAfter: c.now.Add(-alerting.PushMergeWindow),
 	})
 	if err == nil {
 		if isNew && isCritical {

@@ -17,14 +17,22 @@ func TestAlert_OfAHubEventClearsOnItsEvidence(t *testing.T) {
 		eventType         string
 		keeping, clearing object
 	}{
-		"high_flow by reopening":         {"high_flow", closed, open},
-		"long_flow by reopening":         {"long_flow", closed, open},
-		"long_flow by removal":           {"long_flow", open, object{"valve": nil}},
-		"shutoff_failed by closing":      {"shutoff_failed", open, closed},
-		"shutoff_failed by removal":      {"shutoff_failed", object{"valve": buildValve("fault")}, object{"valve": nil}},
+		"high_flow by reopening":    {"high_flow", closed, open},
+		"long_flow by reopening":    {"long_flow", closed, open},
+		"long_flow by removal":      {"long_flow", open, object{"valve": nil}},
+		"shutoff_failed by closing": {"shutoff_failed", open, closed},
+		"shutoff_failed by removal": {
+			"shutoff_failed",
+			object{"valve": buildValve("fault")},
+			object{"valve": nil},
+		},
 		"long_flow_warning by stopping":  {"long_flow_warning", flowing, object{"flowGpm": 0}},
 		"long_flow_warning by a shutoff": {"long_flow_warning", flowing, closed},
-		"long_flow_warning by a pause":   {"long_flow_warning", flowing, object{"flowLimits": object{"pausedUntil": later}}},
+		"long_flow_warning by a pause": {
+			"long_flow_warning",
+			flowing,
+			object{"flowLimits": object{"pausedUntil": later}},
+		},
 		"long_flow_warning by a reset": {
 			"long_flow_warning",
 			object{"flowLimits": object{"flowTimerStartedAt": later.Add(-time.Hour)}},
@@ -81,7 +89,13 @@ func TestAlert_IsNotRaisedJustAboveTheLimits(t *testing.T) {
 func TestAlert_IsRaisedOnceWhenHubAndReadingAgree(t *testing.T) {
 	home := startHome(t)
 
-	home.reportTelemetry(object{"devices": buildDevices(kitchenID, object{"battery": 5}), "events": []object{{"type": "low_battery", "deviceId": kitchenID}}})
+	home.reportTelemetry(object{
+		"devices": buildDevices(
+			kitchenID,
+			object{"battery": 5},
+		),
+		"events": []object{{"type": "low_battery", "deviceId": kitchenID}},
+	})
 
 	home.expectEvents("low_battery")
 }
@@ -100,7 +114,11 @@ func TestAlert_ClearsWhenTheRemovalOfItsDeviceArrivesLate(t *testing.T) {
 	home.reportTelemetry(object{"sequence": 9, "devices": buildDevices(uuid.Nil, nil)[1:]})
 	home.expectAlerts("device_offline active")
 
-	home.reportTelemetry(object{"sequence": 8, "ts": home.Now().Add(-time.Second), "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
+	home.reportTelemetry(object{
+		"sequence": 8,
+		"ts":       home.Now().Add(-time.Second),
+		"events":   []object{{"type": "device_removed", "deviceId": kitchenID}},
+	})
 
 	home.expectAlerts()
 }

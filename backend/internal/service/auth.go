@@ -16,7 +16,11 @@ import (
 var errEmailAlreadyRegistered = protocol.NewError(api.ErrorCodeEmailAlreadyRegistered, "email already has an account")
 
 // Register creates an account and its first session.
-func (s *Service) Register(ctx context.Context, clientAddress string, credentials api.Credentials) (session api.Session, err error) {
+func (s *Service) Register(
+	ctx context.Context,
+	clientAddress string,
+	credentials api.Credentials,
+) (session api.Session, err error) {
 	email, err := normalizeCredentials(credentials)
 	if err != nil {
 		return session, err
@@ -36,7 +40,9 @@ func (s *Service) Register(ctx context.Context, clientAddress string, credential
 		return session, err
 	}
 	err = db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
-		user, err := queries.CreateUser(ctx, db.CreateUserParams{ID: uuid.New(), Email: email, PasswordHash: passwordHash, Now: s.Now()})
+		user, err := queries.CreateUser(ctx, db.CreateUserParams{
+			ID: uuid.New(), Email: email, PasswordHash: passwordHash, Now: s.Now(),
+		})
 		if errors.Is(err, pgx.ErrNoRows) {
 			return errEmailAlreadyRegistered
 		}
@@ -50,7 +56,11 @@ func (s *Service) Register(ctx context.Context, clientAddress string, credential
 }
 
 // Login creates a session.
-func (s *Service) Login(ctx context.Context, clientAddress string, credentials api.Credentials) (session api.Session, err error) {
+func (s *Service) Login(
+	ctx context.Context,
+	clientAddress string,
+	credentials api.Credentials,
+) (session api.Session, err error) {
 	email, err := normalizeCredentials(credentials)
 	if err != nil {
 		return session, err

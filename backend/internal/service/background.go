@@ -28,7 +28,11 @@ func (s *Service) Run(ctx context.Context) {
 	loops.Wait()
 }
 
-func (s *Service) repeatJob(ctx context.Context, interval, timeout time.Duration, run func(ctx context.Context, now time.Time) error) {
+func (s *Service) repeatJob(
+	ctx context.Context,
+	interval, timeout time.Duration,
+	run func(ctx context.Context, now time.Time) error,
+) {
 	for ctx.Err() == nil {
 		runContext, cancel := context.WithTimeout(ctx, timeout)
 		if err := run(runContext, s.Now()); err != nil && ctx.Err() == nil {

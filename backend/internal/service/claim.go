@@ -91,7 +91,11 @@ func (s *Service) verifyClaim(ctx context.Context, queries *db.Queries, claim ap
 	case hub.ClaimID != nil:
 		return hub, protocol.NewError(api.ErrorCodeHubAlreadyClaimed, "hub %s has an owner", hub.Serial)
 	case hub.ClaimLockedUntil != nil && hub.ClaimLockedUntil.After(now):
-		return hub, protocol.NewRetryError(api.ErrorCodeClaimLocked, hub.ClaimLockedUntil.Sub(now), "too many wrong claim codes")
+		return hub, protocol.NewRetryError(
+			api.ErrorCodeClaimLocked,
+			hub.ClaimLockedUntil.Sub(now),
+			"too many wrong claim codes",
+		)
 	case subtle.ConstantTimeCompare(hub.ClaimCodeHash, hashClaimCode(hub.ID, claim.ClaimCode)) == 0:
 		return hub, rejectClaimCode(ctx, queries, hub, now)
 	default:
@@ -117,9 +121,20 @@ func rejectClaimCode(ctx context.Context, queries *db.Queries, hub db.Hub, now t
 	}
 }
 
-func (s *Service) assignOwner(ctx context.Context, queries *db.Queries, hubID uuid.UUID, caller Caller, claim api.HubClaim) (api.Hub, error) {
+func (s *Service) assignOwner(
+	ctx context.Context,
+	queries *db.Queries,
+	hubID uuid.UUID,
+	caller Caller,
+	claim api.HubClaim,
+) (api.Hub, error) {
 	hub, err := queries.ClaimHub(ctx, db.ClaimHubParams{
-		ID: hubID, ClaimID: uuid.New(), OwnerID: caller.UserID, Name: *claim.Name, Timezone: claim.Timezone, Now: s.Now(),
+		ID:       hubID,
+		ClaimID:  uuid.New(),
+		OwnerID:  caller.UserID,
+		Name:     *claim.Name,
+		Timezone: claim.Timezone,
+		Now:      s.Now(),
 	})
 	if err != nil {
 		return api.Hub{}, fmt.Errorf("claim hub: hub_id=%s: %w", hubID, err)

@@ -16,7 +16,12 @@ import (
 )
 
 // CreateCommand queues a command for the hub. A repeated request returns the stored command.
-func (s *Service) CreateCommand(ctx context.Context, caller Caller, hubID uuid.UUID, request api.CommandRequest) (api.Command, error) {
+func (s *Service) CreateCommand(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	request api.CommandRequest,
+) (api.Command, error) {
 	now := s.Now()
 	var stored db.Command
 	err := db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
@@ -53,7 +58,12 @@ func (s *Service) CreateCommand(ctx context.Context, caller Caller, hubID uuid.U
 	return s.expireIfDue(ctx, stored)
 }
 
-func getRepeatedCommand(ctx context.Context, queries *db.Queries, hubID uuid.UUID, command api.HubCommand) (db.Command, error) {
+func getRepeatedCommand(
+	ctx context.Context,
+	queries *db.Queries,
+	hubID uuid.UUID,
+	command api.HubCommand,
+) (db.Command, error) {
 	stored, err := getCommand(ctx, queries, command.ID)
 	if err != nil {
 		return stored, err
@@ -61,7 +71,11 @@ func getRepeatedCommand(ctx context.Context, queries *db.Queries, hubID uuid.UUI
 	isSameOrigin := stored.HubID == hubID && stored.CreatedBy == command.CreatedBy
 	isSameRequest := stored.Kind == command.Kind && reflect.DeepEqual(stored.Args, command.Args)
 	if !isSameOrigin || !isSameRequest {
-		return stored, protocol.NewError(api.ErrorCodeCommandIDConflict, "id belongs to a different command: id=%s", command.ID)
+		return stored, protocol.NewError(
+			api.ErrorCodeCommandIDConflict,
+			"id belongs to a different command: id=%s",
+			command.ID,
+		)
 	}
 	return stored, nil
 }
@@ -71,14 +85,23 @@ func requireRelayable(ctx context.Context, queries *db.Queries, hub db.Hub, kind
 		return protocol.NewError(api.ErrorCodeRemoteDisabled, "remoteEnabled is false: hubId=%s", hub.ID)
 	}
 	if !isHubOnline(hub, now) {
-		return protocol.NewError(api.ErrorCodeHubOffline, "no telemetry for %s: hubId=%s", protocol.OfflineTimeout, hub.ID)
+		return protocol.NewError(
+			api.ErrorCodeHubOffline,
+			"no telemetry for %s: hubId=%s",
+			protocol.OfflineTimeout,
+			hub.ID,
+		)
 	}
 	if kind != api.CommandKindStartCycle {
 		return nil
 	}
 	config, err := getHubConfig(ctx, queries, hub.ID)
 	if err == nil && config.LeakAlertActive {
-		return protocol.NewError(api.ErrorCodeLeakAlertActive, "%s is refused while a leak_detected alert is uncleared", kind)
+		return protocol.NewError(
+			api.ErrorCodeLeakAlertActive,
+			"%s is refused while a leak_detected alert is uncleared",
+			kind,
+		)
 	}
 	return err
 }
@@ -111,7 +134,11 @@ func (s *Service) expireIfDue(ctx context.Context, command db.Command) (api.Comm
 
 func getCommand(ctx context.Context, queries *db.Queries, commandID uuid.UUID) (db.Command, error) {
 	command, err := queries.GetCommand(ctx, commandID)
-	return command, wrapQueryError(err, "get command: command_id="+commandID.String(), newCommandNotFoundError(commandID))
+	return command, wrapQueryError(
+		err,
+		"get command: command_id="+commandID.String(),
+		newCommandNotFoundError(commandID),
+	)
 }
 
 func buildCommand(command db.Command) api.Command {

@@ -48,14 +48,18 @@ func TestCommand_MovesFromQueuedToSentToAcked(t *testing.T) {
 	sentState := home.getCommand(command).State
 	home.reportTelemetry(buildAck(command))
 
-	servertest.ExpectEqual(t, []api.CommandState{"queued", "sent", "acked"}, []api.CommandState{command.State, sentState, home.getCommand(command).State})
+	servertest.ExpectEqual(t, []api.CommandState{"queued", "sent", "acked"}, []api.CommandState{
+		command.State, sentState, home.getCommand(command).State,
+	})
 }
 
 func TestCommand_KeepsTheErrorCodeOfItsFirstResult(t *testing.T) {
 	home := startRemoteHome(t)
 	command := home.createCommand(object{"id": uuid.New(), "kind": "open_valve", "args": object{"closeCount": 0}})
 
-	home.reportTelemetry(object{"commands": []object{{"id": command.ID, "state": "failed", "errorCode": "stale_close_count"}}})
+	home.reportTelemetry(object{
+		"commands": []object{{"id": command.ID, "state": "failed", "errorCode": "stale_close_count"}},
+	})
 	home.reportTelemetry(buildAck(command))
 
 	servertest.ExpectEqual(t, new(api.CommandErrorCodeStaleCloseCount), home.getCommand(command).ErrorCode)
@@ -63,7 +67,9 @@ func TestCommand_KeepsTheErrorCodeOfItsFirstResult(t *testing.T) {
 
 func TestCommand_IsDeliveredInOrderUntilItHasAResult(t *testing.T) {
 	home := startRemoteHome(t)
-	first, second, third := home.createCommand(buildCloseCommand()), home.createCommand(buildCloseCommand()), home.createCommand(buildCloseCommand())
+	first := home.createCommand(buildCloseCommand())
+	second := home.createCommand(buildCloseCommand())
+	third := home.createCommand(buildCloseCommand())
 	home.syncHub()
 
 	home.reportTelemetry(buildAck(second))
@@ -125,7 +131,11 @@ func TestCommand_OfARemovedMemberIsNotDelivered(t *testing.T) {
 
 func TestCreateCommand_ReturnsTheStoredCommandForARetry(t *testing.T) {
 	home := startRemoteHome(t)
-	request := object{"id": uuid.New(), "kind": "update_settings", "args": object{"maxFlowGpm": 5.5, "irrigationSchedule": []object{}}}
+	request := object{
+		"id":   uuid.New(),
+		"kind": "update_settings",
+		"args": object{"maxFlowGpm": 5.5, "irrigationSchedule": []object{}},
+	}
 	command := home.createCommand(request)
 	home.reportTelemetry(buildAck(command))
 	home.updateHub(object{"remoteEnabled": false})
@@ -159,19 +169,22 @@ func TestCreateCommand_RefusesACycleDuringALeakAlert(t *testing.T) {
 	home := startRemoteHome(t)
 	home.reportTelemetry(buildLeak(kitchenID))
 
-	home.postCommand(object{"id": uuid.New(), "kind": "start_cycle", "args": object{"deviceId": softenerID, "startMode": "now"}}).
+	args := object{"deviceId": softenerID, "startMode": "now"}
+	home.postCommand(object{"id": uuid.New(), "kind": "start_cycle", "args": args}).
 		ExpectError(api.ErrorCodeLeakAlertActive)
 }
 
 func TestCreateCommand_RefusesASettingOutOfRange(t *testing.T) {
 	home := startRemoteHome(t)
 
-	home.postCommand(object{"id": uuid.New(), "kind": "update_settings", "args": object{"maxFlowGpm": 25}}).ExpectError(api.ErrorCodeInvalidArgument)
+	home.postCommand(object{"id": uuid.New(), "kind": "update_settings", "args": object{"maxFlowGpm": 25}}).
+		ExpectError(api.ErrorCodeInvalidArgument)
 }
 
 func TestCreateCommand_RefusesAnOwnerCommandFromAMember(t *testing.T) {
 	home := startRemoteHome(t)
 	request := object{"id": uuid.New(), "kind": "remove_device", "args": object{"deviceId": kitchenID}}
 
-	home.AddMember("member@example.com").Post(home.GetPath("/commands"), request).ExpectError(api.ErrorCodePermissionDenied)
+	home.AddMember("member@example.com").Post(home.GetPath("/commands"), request).
+		ExpectError(api.ErrorCodePermissionDenied)
 }

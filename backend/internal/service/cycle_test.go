@@ -16,7 +16,13 @@ var cycleID = uuid.MustParse("00000000-0000-4000-8000-0000000000c1")
 func (f *fixture) reportCycle(state string) {
 	f.t.Helper()
 	f.reportTelemetry(object{"cycles": []object{
-		{"id": cycleID, "deviceId": softenerID, "kind": "regeneration", "state": state, "estEndAt": servertest.StartTime.Add(time.Minute)},
+		{
+			"id":       cycleID,
+			"deviceId": softenerID,
+			"kind":     "regeneration",
+			"state":    state,
+			"estEndAt": servertest.StartTime.Add(time.Minute),
+		},
 	}})
 }
 
@@ -61,7 +67,9 @@ func TestCycle_FailsOnceWhenTheHubAlsoReportsTheOverrun(t *testing.T) {
 	home.reportCycle("running")
 	home.advanceOnline(31 * time.Minute)
 
-	home.reportEvent(object{"id": uuid.New(), "type": "cycle_failed", "deviceId": softenerID, "payload": object{"cycleId": cycleID}})
+	home.reportEvent(object{
+		"id": uuid.New(), "type": "cycle_failed", "deviceId": softenerID, "payload": object{"cycleId": cycleID},
+	})
 
 	home.expectEvents("cycle_failed")
 }

@@ -12,7 +12,11 @@ import (
 
 func (f *fixture) expectOwnerMails(expectedSubjects ...string) {
 	f.t.Helper()
-	servertest.ExpectEqual(f.t, expectedSubjects, mapSlice(f.ListMailsTo(f.Owner.Email), func(record devmail.Record) string { return record.Subject }))
+	servertest.ExpectEqual(
+		f.t,
+		expectedSubjects,
+		mapSlice(f.ListMailsTo(f.Owner.Email), func(record devmail.Record) string { return record.Subject }),
+	)
 }
 
 func TestEscalation_MailsAnUnacknowledgedCriticalAlertAfterFiveMinutes(t *testing.T) {
@@ -70,7 +74,8 @@ func TestEscalation_MailsAHubOfflineForADayEvenIfAcknowledged(t *testing.T) {
 }
 
 func TestEscalation_MailsOnlyAProtectiveDeviceOfflineForADay(t *testing.T) {
-	for deviceID, expectedSubjects := range map[uuid.UUID][]string{kitchenID: {"Device offline at Maple Street"}, softenerID: nil} {
+	cases := map[uuid.UUID][]string{kitchenID: {"Device offline at Maple Street"}, softenerID: nil}
+	for deviceID, expectedSubjects := range cases {
 		t.Run(deviceID.String(), func(t *testing.T) {
 			home := startHome(t)
 			home.reportDevice(deviceID, object{"status": "offline"})

@@ -32,7 +32,12 @@ var (
 )
 
 // ListEvents returns one page of events, newest first.
-func (s *Service) ListEvents(ctx context.Context, caller Caller, hubID uuid.UUID, params api.ListEventsParams) (api.EventPage, error) {
+func (s *Service) ListEvents(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	params api.ListEventsParams,
+) (api.EventPage, error) {
 	hub, _, err := getMemberHub(ctx, s.queries, caller, hubID)
 	if err != nil {
 		return api.EventPage{}, err
@@ -84,7 +89,9 @@ func selectEventTypes(requested *[]api.EventType) ([]string, error) {
 }
 
 func formatEventCursor(event db.Event) string {
-	return base64.RawURLEncoding.EncodeToString(fmt.Appendf(nil, eventCursorFormat, event.CreatedAt.UnixMicro(), event.Number))
+	return base64.RawURLEncoding.EncodeToString(
+		fmt.Appendf(nil, eventCursorFormat, event.CreatedAt.UnixMicro(), event.Number),
+	)
 }
 
 func parseEventCursor(cursor *string) (createdAt time.Time, number int64, err error) {
@@ -97,7 +104,11 @@ func parseEventCursor(cursor *string) (createdAt time.Time, number int64, err er
 		_, err = fmt.Sscanf(string(text), eventCursorFormat, &microseconds, &number)
 	}
 	if err != nil || microseconds < 0 || microseconds > maxCursorTime.UnixMicro() {
-		return createdAt, 0, protocol.NewFieldError("cursor", "must be the nextCursor of an earlier page, got %.60q", *cursor)
+		return createdAt, 0, protocol.NewFieldError(
+			"cursor",
+			"must be the nextCursor of an earlier page, got %.60q",
+			*cursor,
+		)
 	}
 	return time.UnixMicro(microseconds), number, nil
 }

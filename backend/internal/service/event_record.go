@@ -83,12 +83,24 @@ func (c *hubChange) recordServerEvent(ctx context.Context, event telemetry.Event
 }
 
 // insertEvent returns nil for a duplicate. previousState, which may be nil, names a removed device.
-func (c *hubChange) insertEvent(ctx context.Context, event telemetry.Event, previousState *api.ReportedState) (*db.Event, error) {
+func (c *hubChange) insertEvent(
+	ctx context.Context,
+	event telemetry.Event,
+	previousState *api.ReportedState,
+) (*db.Event, error) {
 	params := db.InsertEventParams{
-		HubID: c.hub.ID, ID: event.ID, EventType: event.Type, DeviceID: event.DeviceID, Payload: event.Payload, CreatedAt: event.TS,
+		HubID:     c.hub.ID,
+		ID:        event.ID,
+		EventType: event.Type,
+		DeviceID:  event.DeviceID,
+		Payload:   event.Payload,
+		CreatedAt: event.TS,
 	}
 	if event.DeviceID != nil {
-		device := cmp.Or(telemetry.FindDevice(c.hub.ReportedState, *event.DeviceID), telemetry.FindDevice(previousState, *event.DeviceID))
+		device := cmp.Or(
+			telemetry.FindDevice(c.hub.ReportedState, *event.DeviceID),
+			telemetry.FindDevice(previousState, *event.DeviceID),
+		)
 		params.DeviceName, params.DeviceType = telemetry.DescribeDevice(device, event.Payload)
 	}
 	stored, err := c.queries.InsertEvent(ctx, params)

@@ -45,7 +45,9 @@ func TestEvents_AreOrderedByTheirOwnTime(t *testing.T) {
 
 func TestEvents_AreFilteredByRepeatedTypes(t *testing.T) {
 	home := startHome(t)
-	home.reportTelemetry(object{"events": []object{{"type": "valve_closed"}, {"type": "cycle_started"}, {"type": "valve_opened"}}})
+	home.reportTelemetry(object{
+		"events": []object{{"type": "valve_closed"}, {"type": "cycle_started"}, {"type": "valve_opened"}},
+	})
 
 	page := home.getEventPage("type=valve_closed&type=valve_opened&type=valve_closed")
 
@@ -61,7 +63,9 @@ func TestEvents_IncludeEveryTypeOfTheContract(t *testing.T) {
 	}
 	eventTypes := contract.Components.Schemas["EventType"].Value.Enum
 
-	home.reportTelemetry(object{"events": mapSlice(eventTypes, func(eventType any) object { return object{"type": eventType} })})
+	home.reportTelemetry(object{
+		"events": mapSlice(eventTypes, func(eventType any) object { return object{"type": eventType} }),
+	})
 
 	servertest.ExpectEqual(t, len(eventTypes), len(home.listEvents()))
 }

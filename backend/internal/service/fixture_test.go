@@ -149,7 +149,11 @@ func (f *fixture) expectAlerts(expected ...string) {
 // expectEvents compares the types of the events, newest first.
 func (f *fixture) expectEvents(expected ...api.EventType) {
 	f.t.Helper()
-	servertest.ExpectEqual(f.t, expected, mapSlice(f.listEvents(), func(event api.Event) api.EventType { return event.Type }))
+	servertest.ExpectEqual(
+		f.t,
+		expected,
+		mapSlice(f.listEvents(), func(event api.Event) api.EventType { return event.Type }),
+	)
 }
 
 func (f *fixture) expectPushCount(expected int) {

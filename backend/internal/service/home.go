@@ -30,7 +30,12 @@ func (s *Service) ListHubs(ctx context.Context, caller Caller) (api.HubList, err
 }
 
 // UpdateHub sets the fields that update holds. Only the owner may set remoteEnabled.
-func (s *Service) UpdateHub(ctx context.Context, caller Caller, hubID uuid.UUID, input api.HubUpdate) (updatedHub api.Hub, err error) {
+func (s *Service) UpdateHub(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	input api.HubUpdate,
+) (updatedHub api.Hub, err error) {
 	err = db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		_, membership, err := lockMemberHub(ctx, queries, caller, hubID)
 		if err != nil {
@@ -63,7 +68,11 @@ func (s *Service) GetLocalAccess(ctx context.Context, caller Caller, hubID uuid.
 	if err != nil {
 		return api.LocalAccess{}, err
 	}
-	return api.LocalAccess{MemberID: membership.ID, SigningKey: hex.EncodeToString(membership.SigningKey), LocalAddress: hub.LocalAddress}, nil
+	return api.LocalAccess{
+		MemberID:     membership.ID,
+		SigningKey:   hex.EncodeToString(membership.SigningKey),
+		LocalAddress: hub.LocalAddress,
+	}, nil
 }
 
 func normalizeHubUpdate(update api.HubUpdate) (api.HubUpdate, error) {

@@ -22,7 +22,12 @@ type hubChange struct {
 }
 
 // changeHub locks the hub, calls apply and commits.
-func (s *Service) changeHub(ctx context.Context, hubID uuid.UUID, now time.Time, apply func(change *hubChange) error) error {
+func (s *Service) changeHub(
+	ctx context.Context,
+	hubID uuid.UUID,
+	now time.Time,
+	apply func(change *hubChange) error,
+) error {
 	return db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		hub, err := lockHub(ctx, queries, hubID)
 		if err != nil {
@@ -59,11 +64,15 @@ func (c *hubChange) loadAlerts(ctx context.Context) error {
 }
 
 func (c *hubChange) getUnclearedAlerts() []*db.Alert {
-	return slices.DeleteFunc(slices.Clone(c.alerts), func(alert *db.Alert) bool { return alert.State == api.AlertStateCleared })
+	return slices.DeleteFunc(slices.Clone(c.alerts), func(alert *db.Alert) bool {
+		return alert.State == api.AlertStateCleared
+	})
 }
 
 func (c *hubChange) hasLeakAlert() bool {
-	return slices.ContainsFunc(c.getUnclearedAlerts(), func(alert *db.Alert) bool { return alert.EventType == api.EventTypeLeakDetected })
+	return slices.ContainsFunc(c.getUnclearedAlerts(), func(alert *db.Alert) bool {
+		return alert.EventType == api.EventTypeLeakDetected
+	})
 }
 
 func (c *hubChange) isDue(deadline *time.Time) bool {

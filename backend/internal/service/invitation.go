@@ -19,7 +19,12 @@ const invitationLifetime = 7 * 24 * time.Hour
 var errAlreadyMember = protocol.NewError(api.ErrorCodeAlreadyMember, "the user is already a member of the hub")
 
 // InviteMember mails a code to request.Email. Inviting a pending address again replaces its code.
-func (s *Service) InviteMember(ctx context.Context, caller Caller, hubID uuid.UUID, request api.InvitationRequest) (member api.Member, err error) {
+func (s *Service) InviteMember(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	request api.InvitationRequest,
+) (member api.Member, err error) {
 	err = db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		hub, membership, err := lockMemberHub(ctx, queries, caller, hubID)
 		if err != nil {
@@ -53,24 +58,41 @@ func (s *Service) checkInvitee(ctx context.Context, queries *db.Queries, hubID u
 	if slices.ContainsFunc(members, func(member api.Member) bool { return member.Email == email }) {
 		return errAlreadyMember
 	}
-	invitationCount, err := queries.CountOtherValidInvitations(ctx, db.CountOtherValidInvitationsParams{HubID: hubID, Email: email, Now: s.Now()})
+	invitationCount, err := queries.CountOtherValidInvitations(ctx, db.CountOtherValidInvitationsParams{
+		HubID: hubID, Email: email, Now: s.Now(),
+	})
 	if err != nil {
 		return fmt.Errorf("count invitations: hub_id=%s: %w", hubID, err)
 	}
 	if len(members)+int(invitationCount) >= protocol.MaxMembers {
-		return protocol.NewError(api.ErrorCodeMemberLimitReached, "a hub has at most %d members, pending ones included", protocol.MaxMembers)
+		return protocol.NewError(
+			api.ErrorCodeMemberLimitReached,
+			"a hub has at most %d members, pending ones included",
+			protocol.MaxMembers,
+		)
 	}
 	return nil
 }
 
-func (s *Service) sendInvitation(ctx context.Context, queries *db.Queries, caller Caller, hub db.Hub, email string) (api.Member, error) {
+func (s *Service) sendInvitation(
+	ctx context.Context,
+	queries *db.Queries,
+	caller Caller,
+	hub db.Hub,
+	email string,
+) (api.Member, error) {
 	owner, err := requireUser(queries.GetUser(ctx, caller.UserID))
 	if err != nil {
 		return api.Member{}, err
 	}
 	code, now := generateCode(), s.Now()
 	invitation, err := queries.UpsertInvitation(ctx, db.UpsertInvitationParams{
-		ID: uuid.New(), HubID: hub.ID, Email: email, CodeHash: s.hashInvitationCode(code), Now: now, ExpiresAt: now.Add(invitationLifetime),
+		ID:        uuid.New(),
+		HubID:     hub.ID,
+		Email:     email,
+		CodeHash:  s.hashInvitationCode(code),
+		Now:       now,
+		ExpiresAt: now.Add(invitationLifetime),
 	})
 	if err != nil {
 		return api.Member{}, fmt.Errorf("upsert invitation: hub_id=%s: %w", hub.ID, err)

@@ -16,7 +16,12 @@ import (
 var errInvitationCodeRejected = protocol.NewError(api.ErrorCodeInvitationCodeRejected, "code is wrong, used or expired")
 
 // AcceptInvitation makes the caller a member. The code is the credential, whatever the caller's address.
-func (s *Service) AcceptInvitation(ctx context.Context, caller Caller, clientAddress string, acceptance api.InvitationAcceptance) (hub api.Hub, err error) {
+func (s *Service) AcceptInvitation(
+	ctx context.Context,
+	caller Caller,
+	clientAddress string,
+	acceptance api.InvitationAcceptance,
+) (hub api.Hub, err error) {
 	code, err := normalizeCode("code", acceptance.Code)
 	if err != nil {
 		return hub, err
@@ -36,7 +41,13 @@ func (s *Service) AcceptInvitation(ctx context.Context, caller Caller, clientAdd
 	return hub, err
 }
 
-func (s *Service) joinHub(ctx context.Context, queries *db.Queries, caller Caller, hubID uuid.UUID, code string) (api.Hub, error) {
+func (s *Service) joinHub(
+	ctx context.Context,
+	queries *db.Queries,
+	caller Caller,
+	hubID uuid.UUID,
+	code string,
+) (api.Hub, error) {
 	user, err := lockUser(ctx, queries, caller.UserID)
 	if err != nil {
 		return api.Hub{}, err

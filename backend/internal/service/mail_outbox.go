@@ -19,7 +19,13 @@ type mailRecipient struct {
 }
 
 // enqueueMail renders content and adds it to the outbox. It is sent after the transaction commits.
-func enqueueMail(ctx context.Context, queries *db.Queries, to mailRecipient, content mail.Content, now time.Time) error {
+func enqueueMail(
+	ctx context.Context,
+	queries *db.Queries,
+	to mailRecipient,
+	content mail.Content,
+	now time.Time,
+) error {
 	message, err := mail.Compose(to.email, content)
 	if err != nil {
 		return fmt.Errorf("compose mail: %w", err)
@@ -46,12 +52,18 @@ func (s *Service) newMailQueue() *outbox.Queue {
 }
 
 func (s *Service) claimMails(ctx context.Context, claim outbox.Claim) ([]outbox.Delivery, error) {
-	rows, err := s.queries.ClaimMails(ctx, db.ClaimMailsParams{Now: claim.Now, LeaseEnd: claim.LeaseEnd, RowLimit: claim.RowLimit})
+	rows, err := s.queries.ClaimMails(ctx, db.ClaimMailsParams{
+		Now: claim.Now, LeaseEnd: claim.LeaseEnd, RowLimit: claim.RowLimit,
+	})
 	deliveries := make([]outbox.Delivery, len(rows))
 	for index, row := range rows {
-		deliveries[index] = outbox.Delivery{ID: row.ID, AttemptCount: row.AttemptCount, Send: func(ctx context.Context) error {
-			return s.MailSender.Send(ctx, row.Message)
-		}}
+		deliveries[index] = outbox.Delivery{
+			ID:           row.ID,
+			AttemptCount: row.AttemptCount,
+			Send: func(ctx context.Context) error {
+				return s.MailSender.Send(ctx, row.Message)
+			},
+		}
 	}
 	return deliveries, err
 }

@@ -48,7 +48,11 @@ func (s *Service) RemoveMember(ctx context.Context, caller Caller, hubID, member
 				return err
 			}
 		} else if membership.Role == api.RoleOwner {
-			return protocol.NewError(api.ErrorCodePermissionDenied, "the owner cannot leave; DELETE /hubs/%s releases the hub", hubID)
+			return protocol.NewError(
+				api.ErrorCodePermissionDenied,
+				"the owner cannot leave; DELETE /hubs/%s releases the hub",
+				hubID,
+			)
 		}
 		invitationCount, err := queries.DeleteInvitation(ctx, hubID, memberID)
 		if err != nil {
@@ -61,9 +65,20 @@ func (s *Service) RemoveMember(ctx context.Context, caller Caller, hubID, member
 	})
 }
 
-func (s *Service) addMember(ctx context.Context, queries *db.Queries, hub db.Hub, memberID, userID uuid.UUID, role api.Role) (api.Hub, error) {
+func (s *Service) addMember(
+	ctx context.Context,
+	queries *db.Queries,
+	hub db.Hub,
+	memberID, userID uuid.UUID,
+	role api.Role,
+) (api.Hub, error) {
 	membership, err := queries.CreateMembership(ctx, db.CreateMembershipParams{
-		ID: memberID, HubID: hub.ID, UserID: userID, Role: role, SigningKey: generateRandomBytes(signingKeyByteCount), Now: s.Now(),
+		ID:         memberID,
+		HubID:      hub.ID,
+		UserID:     userID,
+		Role:       role,
+		SigningKey: generateRandomBytes(signingKeyByteCount),
+		Now:        s.Now(),
 	})
 	if err != nil {
 		return api.Hub{}, fmt.Errorf("create membership: hub_id=%s: %w", hub.ID, err)
@@ -91,7 +106,12 @@ func listActiveMembers(ctx context.Context, queries *db.Queries, hubID uuid.UUID
 	members := make([]api.Member, len(rows))
 	for index, row := range rows {
 		members[index] = api.Member{
-			ID: row.ID, UserID: &row.UserID, Email: row.Email, Role: row.Role, Status: api.MemberStatusActive, CreatedAt: row.CreatedAt.UTC(),
+			ID:        row.ID,
+			UserID:    &row.UserID,
+			Email:     row.Email,
+			Role:      row.Role,
+			Status:    api.MemberStatusActive,
+			CreatedAt: row.CreatedAt.UTC(),
 		}
 	}
 	return members, nil

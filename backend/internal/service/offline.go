@@ -44,13 +44,17 @@ func (s *Service) checkOfflineHubs(ctx context.Context, availableSince, now time
 	if availableSince.After(silenceStart) {
 		return nil
 	}
-	hubIDs, err := s.queries.ListSilentHubs(ctx, db.ListSilentHubsParams{Now: now, SeenBefore: silenceStart, RowLimit: jobBatchSize})
+	hubIDs, err := s.queries.ListSilentHubs(ctx, db.ListSilentHubsParams{
+		Now: now, SeenBefore: silenceStart, RowLimit: jobBatchSize,
+	})
 	if err != nil {
 		return fmt.Errorf("list silent hubs: %w", err)
 	}
 	var errs []error
 	for _, hubID := range hubIDs {
-		errs = append(errs, s.changeHub(ctx, hubID, now, func(change *hubChange) error { return change.markOffline(ctx) }))
+		errs = append(errs, s.changeHub(ctx, hubID, now, func(change *hubChange) error {
+			return change.markOffline(ctx)
+		}))
 	}
 	return errors.Join(errs...)
 }

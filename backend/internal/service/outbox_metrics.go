@@ -23,7 +23,7 @@ func newOutboxMetrics(registerer prometheus.Registerer) outboxMetrics {
 		}, []string{"kind"}),
 		leakToPush: factory.NewHistogram(prometheus.HistogramOpts{
 			Name:    "mainstay_leak_to_push_seconds",
-			Help:    "Time from the receipt of a leak, or the end of its merge window, until the gateway confirmed the push.",
+			Help:    "Time from a leak's receipt, or the end of its merge window, until the gateway confirmed the push.",
 			Buckets: []float64{0.01, 0.025, 0.05, 0.1, 0.25, 0.5, 1, 2.5, 10, 30, 60, 300},
 		}),
 	}

@@ -29,7 +29,12 @@ var (
 
 func validatePassword(field, password string) error {
 	if utf8.RuneCountInString(password) < minPasswordLength || len(password) > maxPasswordBytes {
-		return protocol.NewFieldError(field, "must have at least %d characters and at most %d bytes", minPasswordLength, maxPasswordBytes)
+		return protocol.NewFieldError(
+			field,
+			"must have at least %d characters and at most %d bytes",
+			minPasswordLength,
+			maxPasswordBytes,
+		)
 	}
 	return nil
 }

@@ -22,7 +22,11 @@ const (
 var errResetCodeRejected = protocol.NewError(api.ErrorCodeResetCodeRejected, "code is wrong, used or expired")
 
 // RequestPasswordReset mails a code that replaces any earlier one. An unknown address has the same result and duration.
-func (s *Service) RequestPasswordReset(ctx context.Context, clientAddress string, request api.PasswordResetRequest) error {
+func (s *Service) RequestPasswordReset(
+	ctx context.Context,
+	clientAddress string,
+	request api.PasswordResetRequest,
+) error {
 	email, err := normalizeEmail(request.Email)
 	if err != nil {
 		return err
@@ -37,7 +41,9 @@ func (s *Service) RequestPasswordReset(ctx context.Context, clientAddress string
 			return err
 		}
 		code := generateCode()
-		reset := db.UpsertPasswordResetParams{UserID: user.ID, CodeHash: s.hashResetCode(code), ExpiresAt: s.Now().Add(resetCodeLifetime)}
+		reset := db.UpsertPasswordResetParams{
+			UserID: user.ID, CodeHash: s.hashResetCode(code), ExpiresAt: s.Now().Add(resetCodeLifetime),
+		}
 		if err := queries.UpsertPasswordReset(ctx, reset); err != nil {
 			return fmt.Errorf("upsert password reset: user_id=%s: %w", user.ID, err)
 		}
@@ -49,7 +55,11 @@ func (s *Service) RequestPasswordReset(ctx context.Context, clientAddress string
 }
 
 // ConfirmPasswordReset sets the password, revokes every session and creates a new one.
-func (s *Service) ConfirmPasswordReset(ctx context.Context, clientAddress string, confirmation api.PasswordResetConfirmation) (session api.Session, err error) {
+func (s *Service) ConfirmPasswordReset(
+	ctx context.Context,
+	clientAddress string,
+	confirmation api.PasswordResetConfirmation,
+) (session api.Session, err error) {
 	email, err := normalizeCredentials(api.Credentials{Email: confirmation.Email, Password: confirmation.Password})
 	if err != nil {
 		return session, err
@@ -89,7 +99,9 @@ func (s *Service) ConfirmPasswordReset(ctx context.Context, clientAddress string
 }
 
 func (s *Service) verifyResetCode(ctx context.Context, queries *db.Queries, email, code string) (uuid.UUID, error) {
-	userID, err := queries.GetPasswordResetUserID(ctx, db.GetPasswordResetUserIDParams{Email: email, CodeHash: s.hashResetCode(code), Now: s.Now()})
+	userID, err := queries.GetPasswordResetUserID(ctx, db.GetPasswordResetUserIDParams{
+		Email: email, CodeHash: s.hashResetCode(code), Now: s.Now(),
+	})
 	return userID, wrapQueryError(err, "get password reset", errResetCodeRejected)
 }
 

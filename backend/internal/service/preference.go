@@ -13,7 +13,8 @@ import (
 	"mainstay/internal/protocol"
 )
 
-// PreferenceUpdate is api.NotificationPreferences with `enabled` as a pointer, so that leaving it out cannot disable an alert.
+// PreferenceUpdate is api.NotificationPreferences with `enabled` as a pointer, so that leaving it
+// out cannot disable an alert.
 type PreferenceUpdate struct {
 	Preferences []struct {
 		EventType api.EventType `json:"eventType"`
@@ -22,7 +23,11 @@ type PreferenceUpdate struct {
 }
 
 // GetNotificationPreferences returns the caller's preference for every alert type.
-func (s *Service) GetNotificationPreferences(ctx context.Context, caller Caller, hubID uuid.UUID) (api.NotificationPreferences, error) {
+func (s *Service) GetNotificationPreferences(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+) (api.NotificationPreferences, error) {
 	membership, err := requireMember(ctx, s.queries, caller, hubID)
 	if err != nil {
 		return api.NotificationPreferences{}, err
@@ -31,7 +36,12 @@ func (s *Service) GetNotificationPreferences(ctx context.Context, caller Caller,
 }
 
 // UpdateNotificationPreferences sets the listed preferences, or none if one is invalid, and returns all of them.
-func (s *Service) UpdateNotificationPreferences(ctx context.Context, caller Caller, hubID uuid.UUID, update PreferenceUpdate) (preferences api.NotificationPreferences, err error) {
+func (s *Service) UpdateNotificationPreferences(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	update PreferenceUpdate,
+) (preferences api.NotificationPreferences, err error) {
 	err = db.RunInTransaction(ctx, s.Pool, func(queries *db.Queries) error {
 		_, membership, err := lockMemberHub(ctx, queries, caller, hubID)
 		if err != nil {
@@ -42,7 +52,9 @@ func (s *Service) UpdateNotificationPreferences(ctx context.Context, caller Call
 			return err
 		}
 		for eventType, enabled := range enabledByType {
-			preference := db.UpsertNotificationPreferenceParams{MembershipID: membership.ID, EventType: eventType, Enabled: enabled}
+			preference := db.UpsertNotificationPreferenceParams{
+				MembershipID: membership.ID, EventType: eventType, Enabled: enabled,
+			}
 			if err := queries.UpsertNotificationPreference(ctx, preference); err != nil {
 				return fmt.Errorf("upsert preference: membership_id=%s: %w", membership.ID, err)
 			}
@@ -61,7 +73,11 @@ func indexPreferences(update PreferenceUpdate) (map[api.EventType]bool, error) {
 	enabledByType := map[api.EventType]bool{}
 	for _, preference := range update.Preferences {
 		if !slices.Contains(alerting.Types, preference.EventType) {
-			return nil, protocol.NewFieldError("eventType", "must be a type that raises an alert, got %.60q", string(preference.EventType))
+			return nil, protocol.NewFieldError(
+				"eventType",
+				"must be a type that raises an alert, got %.60q",
+				string(preference.EventType),
+			)
 		}
 		if preference.Enabled == nil {
 			return nil, protocol.NewFieldError("enabled", "is required")
@@ -74,7 +90,11 @@ func indexPreferences(update PreferenceUpdate) (map[api.EventType]bool, error) {
 	return enabledByType, nil
 }
 
-func listPreferences(ctx context.Context, queries *db.Queries, membershipID uuid.UUID) (api.NotificationPreferences, error) {
+func listPreferences(
+	ctx context.Context,
+	queries *db.Queries,
+	membershipID uuid.UUID,
+) (api.NotificationPreferences, error) {
 	disabledTypes, err := queries.ListDisabledEventTypes(ctx, membershipID)
 	if err != nil {
 		return api.NotificationPreferences{}, fmt.Errorf("list preferences: membership_id=%s: %w", membershipID, err)
@@ -82,7 +102,9 @@ func listPreferences(ctx context.Context, queries *db.Queries, membershipID uuid
 	preferences := make([]api.NotificationPreference, len(alerting.Types))
 	for index, eventType := range alerting.Types {
 		preferences[index] = api.NotificationPreference{
-			EventType: eventType, Enabled: !slices.Contains(disabledTypes, eventType), Locked: new(alerting.IsLocked(eventType)),
+			EventType: eventType,
+			Enabled:   !slices.Contains(disabledTypes, eventType),
+			Locked:    new(alerting.IsLocked(eventType)),
 		}
 	}
 	return api.NotificationPreferences{Preferences: preferences}, nil

@@ -34,9 +34,13 @@ func (s *Service) claimPushes(ctx context.Context, claim outbox.Claim, isCritica
 	})
 	deliveries := make([]outbox.Delivery, len(rows))
 	for index, row := range rows {
-		deliveries[index] = outbox.Delivery{ID: row.ID, AttemptCount: row.AttemptCount, Send: func(ctx context.Context) error {
-			return s.sendPush(ctx, row)
-		}}
+		deliveries[index] = outbox.Delivery{
+			ID:           row.ID,
+			AttemptCount: row.AttemptCount,
+			Send: func(ctx context.Context) error {
+				return s.sendPush(ctx, row)
+			},
+		}
 	}
 	return deliveries, err
 }

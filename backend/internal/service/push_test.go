@@ -56,7 +56,12 @@ func TestPush_UsesTheUnitsOfItsRecipient(t *testing.T) {
 	home := startHome(t)
 	home.Owner.Patch("/me", object{"units": "L"}).ExpectStatus(http.StatusOK)
 
-	home.reportTelemetry(object{"valve": buildValve("moving"), "events": []object{{"type": "high_flow", "payload": object{"flowGpm": 6, "maxFlowGpm": 5}}}})
+	home.reportTelemetry(object{
+		"valve": buildValve(
+			"moving",
+		),
+		"events": []object{{"type": "high_flow", "payload": object{"flowGpm": 6, "maxFlowGpm": 5}}},
+	})
 
 	expected := "Water was running at 22.7 L/min, above your limit of 18.9 L/min. The water is being shut off."
 	servertest.ExpectEqual(t, expected, home.ListPushes()[0].Body)

@@ -20,7 +20,11 @@ const (
 func (s *Service) RegisterPushToken(ctx context.Context, caller Caller, registration api.PushTokenRegistration) error {
 	token := strings.TrimSpace(registration.Token)
 	if token == "" || len(token) > maxPushTokenBytes || strings.ContainsFunc(token, unicode.IsControl) {
-		return protocol.NewFieldError("token", "must have between 1 and %d bytes and no control character", maxPushTokenBytes)
+		return protocol.NewFieldError(
+			"token",
+			"must have between 1 and %d bytes and no control character",
+			maxPushTokenBytes,
+		)
 	}
 	if !registration.Platform.Valid() {
 		return protocol.NewFieldError("platform", "must be ios or android, got %.60q", string(registration.Platform))
@@ -34,7 +38,11 @@ func (s *Service) RegisterPushToken(ctx context.Context, caller Caller, registra
 			return err
 		}
 		err := queries.UpsertPushToken(ctx, db.UpsertPushTokenParams{
-			Token: token, Platform: registration.Platform, UserID: caller.UserID, SessionID: &caller.SessionID, Now: s.Now(),
+			Token:     token,
+			Platform:  registration.Platform,
+			UserID:    caller.UserID,
+			SessionID: &caller.SessionID,
+			Now:       s.Now(),
 		})
 		if err != nil {
 			return fmt.Errorf("upsert push token: user_id=%s: %w", caller.UserID, err)

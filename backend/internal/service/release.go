@@ -40,7 +40,12 @@ func (s *Service) ReleaseHub(ctx context.Context, hubID uuid.UUID, claimID *uuid
 }
 
 // releaseLockedHub erases the household and its history, and leaves the hub unclaimed.
-func (s *Service) releaseLockedHub(ctx context.Context, queries *db.Queries, hub db.Hub, cause mail.ReleaseCause) error {
+func (s *Service) releaseLockedHub(
+	ctx context.Context,
+	queries *db.Queries,
+	hub db.Hub,
+	cause mail.ReleaseCause,
+) error {
 	if err := s.mailRelease(ctx, queries, hub, cause); err != nil {
 		return err
 	}

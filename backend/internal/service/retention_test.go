@@ -16,7 +16,9 @@ const day = 24 * time.Hour
 
 func TestRetention_DeletesBucketsOlderThan92Days(t *testing.T) {
 	home := startHome(t)
-	home.reportTelemetry(object{"usage": []object{buildMinute(home.Now().Add(-92*day-time.Hour), 1), buildMinute(home.Now().Add(-92*day), 1)}})
+	home.reportTelemetry(object{
+		"usage": []object{buildMinute(home.Now().Add(-92*day-time.Hour), 1), buildMinute(home.Now().Add(-92*day), 1)},
+	})
 
 	home.DrainOutbox()
 

@@ -55,6 +55,8 @@ func New(dependencies Dependencies) *Service {
 		shutdown:     make(chan struct{}),
 		metrics:      newOutboxMetrics(dependencies.Metrics),
 	}
-	s.outboxQueues = []*outbox.Queue{s.newPushQueue("critical_push", true), s.newPushQueue("warning_push", false), s.newMailQueue()}
+	s.outboxQueues = []*outbox.Queue{
+		s.newPushQueue("critical_push", true), s.newPushQueue("warning_push", false), s.newMailQueue(),
+	}
 	return s
 }

@@ -15,13 +15,24 @@ import (
 
 const sessionLifetime = 365 * 24 * time.Hour
 
-var errUnauthenticated = protocol.NewError(api.ErrorCodeUnauthenticated, "bearer token is missing, invalid, expired or revoked")
+var errUnauthenticated = protocol.NewError(
+	api.ErrorCodeUnauthenticated,
+	"bearer token is missing, invalid, expired or revoked",
+)
 
 // AuthenticateUser returns the caller behind a session token.
 func (s *Service) AuthenticateUser(ctx context.Context, token string) (Caller, error) {
 	var claims jwt.RegisteredClaims
-	_, err := jwt.ParseWithClaims(token, &claims, func(*jwt.Token) (any, error) { return s.JWTSecret, nil },
-		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Alg()}), jwt.WithExpirationRequired(), jwt.WithTimeFunc(s.Now))
+	_, err := jwt.ParseWithClaims(
+		token,
+		&claims,
+		func(*jwt.Token) (any, error) { return s.JWTSecret, nil },
+		jwt.WithValidMethods(
+			[]string{jwt.SigningMethodHS256.Alg()},
+		),
+		jwt.WithExpirationRequired(),
+		jwt.WithTimeFunc(s.Now),
+	)
 	if err != nil {
 		return Caller{}, errUnauthenticated
 	}
@@ -80,7 +91,9 @@ func (s *Service) createSession(ctx context.Context, queries *db.Queries, user d
 }
 
 func (s *Service) signSession(user db.User, sessionID uuid.UUID, expiresAt time.Time) (api.Session, error) {
-	claims := jwt.RegisteredClaims{ID: sessionID.String(), Subject: user.ID.String(), ExpiresAt: jwt.NewNumericDate(expiresAt)}
+	claims := jwt.RegisteredClaims{
+		ID: sessionID.String(), Subject: user.ID.String(), ExpiresAt: jwt.NewNumericDate(expiresAt),
+	}
 	token, err := jwt.NewWithClaims(jwt.SigningMethodHS256, claims).SignedString(s.JWTSecret)
 	if err != nil {
 		return api.Session{}, fmt.Errorf("sign token: user_id=%s: %w", user.ID, err)

@@ -26,7 +26,12 @@ type SnapshotFile struct {
 }
 
 // OpenSnapshot opens the snapshot with snapshotID, or the latest one if snapshotID is nil.
-func (s *Service) OpenSnapshot(ctx context.Context, caller Caller, hubID uuid.UUID, snapshotID *uuid.UUID) (SnapshotFile, error) {
+func (s *Service) OpenSnapshot(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	snapshotID *uuid.UUID,
+) (SnapshotFile, error) {
 	hub, _, err := getMemberHub(ctx, s.queries, caller, hubID)
 	if err != nil {
 		return SnapshotFile{}, err
@@ -89,7 +94,12 @@ func validateSnapshot(upload api.SnapshotUpload) error {
 		return protocol.NewFieldError("reason", "has the unknown value %.60q", string(*upload.Reason))
 	}
 	if len(upload.Samples) > protocol.MaxSnapshotSamples {
-		return protocol.NewFieldError("samples", "must have at most %d elements, got %d", protocol.MaxSnapshotSamples, len(upload.Samples))
+		return protocol.NewFieldError(
+			"samples",
+			"must have at most %d elements, got %d",
+			protocol.MaxSnapshotSamples,
+			len(upload.Samples),
+		)
 	}
 	return nil
 }
@@ -98,7 +108,11 @@ func validateSnapshot(upload api.SnapshotUpload) error {
 func (s *Service) insertSnapshot(ctx context.Context, hub db.Hub, snapshotID uuid.UUID, triggeredAt time.Time) error {
 	now := s.Now()
 	params := db.InsertSnapshotParams{
-		ClaimID: *hub.ClaimID, ID: snapshotID, TriggeredAt: triggeredAt, ReceivedAt: now, ExpiresAt: now.Add(historyRetention),
+		ClaimID:     *hub.ClaimID,
+		ID:          snapshotID,
+		TriggeredAt: triggeredAt,
+		ReceivedAt:  now,
+		ExpiresAt:   now.Add(historyRetention),
 	}
 	if triggeredAt.After(now) {
 		params.TriggeredAt = now

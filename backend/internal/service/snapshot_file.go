@@ -27,7 +27,11 @@ func (s *Service) getSnapshotPath(claimID, snapshotID uuid.UUID) string {
 func (s *Service) writeSnapshotFile(hub db.Hub, snapshotID uuid.UUID, upload api.SnapshotUpload) error {
 	location := getHubLocation(hub)
 	snapshot := api.Snapshot{
-		ID: snapshotID, HubID: hub.ID, TriggeredAt: upload.TriggeredAt.In(location), Reason: upload.Reason, Samples: []api.FlowSample{},
+		ID:          snapshotID,
+		HubID:       hub.ID,
+		TriggeredAt: upload.TriggeredAt.In(location),
+		Reason:      upload.Reason,
+		Samples:     []api.FlowSample{},
 	}
 	for _, sample := range upload.Samples {
 		isFlowValid := sample.Gpm >= 0 && sample.Gpm <= protocol.MaxReadingGpm

@@ -32,9 +32,15 @@ func TestSnapshot_IsServedByAnotherReplica(t *testing.T) {
 	home.putSnapshot(snapshotID, object{"reason": "high_flow"}).ExpectStatus(http.StatusNoContent)
 
 	expected := api.Snapshot{
-		ID: snapshotID, HubID: home.Hub.ID, TriggeredAt: home.Now(), Reason: new(api.CloseReasonHighFlow), Samples: []api.FlowSample{{T: home.Now(), Gpm: 6}},
+		ID:          snapshotID,
+		HubID:       home.Hub.ID,
+		TriggeredAt: home.Now(),
+		Reason:      new(api.CloseReasonHighFlow),
+		Samples:     []api.FlowSample{{T: home.Now(), Gpm: 6}},
 	}
-	actual := servertest.Decode[api.Snapshot](home.Owner.WithReplica(home.StartReplica()).Get(home.GetPath("/snapshots/" + snapshotID.String())))
+	actual := servertest.Decode[api.Snapshot](
+		home.Owner.WithReplica(home.StartReplica()).Get(home.GetPath("/snapshots/" + snapshotID.String())),
+	)
 	servertest.ExpectEqual(t, expected, actual)
 }
 
@@ -64,7 +70,8 @@ func TestSnapshot_HonorsItsETag(t *testing.T) {
 	home.putSnapshot(uuid.New(), nil).ExpectStatus(http.StatusNoContent)
 	etag := home.Owner.Get(home.GetPath("/snapshots/latest")).Header.Get("ETag")
 
-	home.Owner.WithHeader("If-None-Match", etag).Get(home.GetPath("/snapshots/latest")).ExpectStatus(http.StatusNotModified)
+	home.Owner.WithHeader("If-None-Match", etag).Get(home.GetPath("/snapshots/latest")).
+		ExpectStatus(http.StatusNotModified)
 }
 
 func TestSnapshot_IsNotServedThroughAnotherHome(t *testing.T) {
@@ -79,13 +86,15 @@ func TestSnapshot_IsNotServedThroughAnotherHome(t *testing.T) {
 func TestSnapshot_RefusesTooManySamples(t *testing.T) {
 	home := startHome(t)
 
-	home.putSnapshot(uuid.New(), object{"samples": slices.Repeat([]object{{"t": home.Now(), "gpm": 1}}, 361)}).ExpectError(api.ErrorCodeInvalidArgument)
+	home.putSnapshot(uuid.New(), object{"samples": slices.Repeat([]object{{"t": home.Now(), "gpm": 1}}, 361)}).
+		ExpectError(api.ErrorCodeInvalidArgument)
 }
 
 func TestSnapshot_DropsASampleOutOfRange(t *testing.T) {
 	home := startHome(t)
 
-	home.putSnapshot(uuid.New(), object{"samples": []object{{"t": home.Now(), "gpm": 201}, {"t": home.Now(), "gpm": 2}}}).ExpectStatus(http.StatusNoContent)
+	samples := []object{{"t": home.Now(), "gpm": 201}, {"t": home.Now(), "gpm": 2}}
+	home.putSnapshot(uuid.New(), object{"samples": samples}).ExpectStatus(http.StatusNoContent)
 
 	servertest.ExpectEqual(t, []api.FlowSample{{T: home.Now(), Gpm: 2}}, home.getLatestSnapshot().Samples)
 }

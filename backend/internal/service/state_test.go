@@ -99,7 +99,10 @@ func TestState_MarksADeviceThatIsNoLongerListedOffline(t *testing.T) {
 func TestState_RemovesADeviceOnItsEventWithoutAWarning(t *testing.T) {
 	home := startHome(t)
 
-	home.reportTelemetry(object{"devices": buildDevices(uuid.Nil, nil)[1:], "events": []object{{"type": "device_removed", "deviceId": kitchenID}}})
+	home.reportTelemetry(object{
+		"devices": buildDevices(uuid.Nil, nil)[1:],
+		"events":  []object{{"type": "device_removed", "deviceId": kitchenID}},
+	})
 
 	servertest.ExpectEqual(t, 2, len(home.getState().ReportedState.Devices))
 	home.expectAlerts()

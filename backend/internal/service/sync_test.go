@@ -27,7 +27,11 @@ func (f *fixture) startLongPolls(replica *servertest.Server, pollCount int) <-ch
 	for range pollCount {
 		go func() { responses <- f.Hub.WithReplica(replica).Get(path) }()
 	}
-	for stat := replica.Pool.Stat(); stat.AcquireCount() < expectedAcquireCount || stat.AcquiredConns() > 0; stat = replica.Pool.Stat() {
+	isEveryPollWaiting := func() bool {
+		stat := replica.Pool.Stat()
+		return stat.AcquireCount() >= expectedAcquireCount && stat.AcquiredConns() == 0
+	}
+	for !isEveryPollWaiting() {
 		if len(responses) > 0 {
 			f.t.Fatalf("expected the long poll to wait, actual response %s", (<-responses).Body)
 		}
@@ -56,7 +60,9 @@ func TestSync_ReturnsTheKeysOfTheMembers(t *testing.T) {
 	home := startHome(t)
 	access := servertest.Decode[api.LocalAccess](home.Owner.Get(home.GetPath("/local-access")))
 
-	expected := []api.HubMember{{MemberID: access.MemberID, UserID: home.Owner.ID, Role: "owner", SigningKey: access.SigningKey}}
+	expected := []api.HubMember{
+		{MemberID: access.MemberID, UserID: home.Owner.ID, Role: "owner", SigningKey: access.SigningKey},
+	}
 	servertest.ExpectEqual(t, expected, home.syncHub().Config.Members)
 }
 
@@ -64,7 +70,9 @@ func TestSync_ReturnsAtOnceForAnotherVersion(t *testing.T) {
 	home := startHome(t)
 	expected := home.syncHub()
 
-	actual := servertest.Decode[api.HubSync](home.Hub.Get(fmt.Sprintf("/hub/sync?afterVersion=%d", expected.SyncVersion+1)))
+	actual := servertest.Decode[api.HubSync](
+		home.Hub.Get(fmt.Sprintf("/hub/sync?afterVersion=%d", expected.SyncVersion+1)),
+	)
 
 	servertest.ExpectEqual(t, expected, actual)
 }
@@ -105,7 +113,11 @@ func TestSync_HoldsNoDatabaseConnection(t *testing.T) {
 	home.updateHub(object{"timezone": "Asia/Tokyo"})
 
 	for range pollCount {
-		servertest.ExpectEqual(t, "Asia/Tokyo", servertest.Decode[api.HubSync](receiveValue(t, responses)).Config.Timezone)
+		servertest.ExpectEqual(
+			t,
+			"Asia/Tokyo",
+			servertest.Decode[api.HubSync](receiveValue(t, responses)).Config.Timezone,
+		)
 	}
 }
 

@@ -22,7 +22,11 @@ func (s *Service) IngestTelemetry(ctx context.Context, hubID uuid.UUID, body []b
 		return api.TelemetryReceipt{}, err
 	}
 	if message.HubID != nil && *message.HubID != hubID {
-		return api.TelemetryReceipt{}, protocol.NewError(api.ErrorCodePermissionDenied, "hubId must be that of the token, got %s", *message.HubID)
+		return api.TelemetryReceipt{}, protocol.NewError(
+			api.ErrorCodePermissionDenied,
+			"hubId must be that of the token, got %s",
+			*message.HubID,
+		)
 	}
 	if len(message.Dropped) > 0 {
 		s.Logger.WarnContext(ctx, "telemetry parts dropped", "hub_id", hubID, "parts", message.Dropped)
@@ -35,7 +39,12 @@ func (s *Service) IngestTelemetry(ctx context.Context, hubID uuid.UUID, body []b
 		return err
 	})
 	if err == nil && message.EventCount > protocol.MaxEventsPerMessage {
-		err = protocol.NewFieldError("events", "must have at most %d elements, got %d", protocol.MaxEventsPerMessage, message.EventCount)
+		err = protocol.NewFieldError(
+			"events",
+			"must have at most %d elements, got %d",
+			protocol.MaxEventsPerMessage,
+			message.EventCount,
+		)
 	}
 	receipt.ServerTime = s.Now()
 	return receipt, err

@@ -22,7 +22,9 @@ func TestTelemetry_AcceptsTheMinimalMessage(t *testing.T) {
 		"flowGpm": 2.5,
 		"valve":   object{"position": "closed", "protectMode": true},
 		"devices": []object{{"id": kitchenID, "status": "alarm", "battery": 90, "rssi": -60}},
-		"events":  []object{{"type": "leak_detected", "deviceId": kitchenID, "severity": "critical", "payload": object{}}},
+		"events": []object{
+			{"type": "leak_detected", "deviceId": kitchenID, "severity": "critical", "payload": object{}},
+		},
 	})
 
 	state := home.getState()
@@ -34,7 +36,9 @@ func TestTelemetry_AcceptsTheMinimalMessage(t *testing.T) {
 func TestTelemetry_StoresALeakWhateverElseIsInvalid(t *testing.T) {
 	// Each case adds properties to the message and to its leak event.
 	cases := map[string]struct{ message, event string }{
-		"NUL in a name":            {event: `"deviceId":"` + uuid.NewString() + `","payload":{"deviceName":"Sink\u0000\u0000"},`},
+		"NUL in a name": {
+			event: `"deviceId":"` + uuid.NewString() + `","payload":{"deviceName":"Sink\u0000\u0000"},`,
+		},
 		"unescaped NUL":            {message: "\"firmware\":\"1.2\x00\x00\","},
 		"NUL in the payload":       {event: `"payload":{"note":"a\u0000b","\u0000":1},`},
 		"lone surrogate":           {message: `"firmware":"\ud800",`, event: `"payload":{"note":"\udc00"},`},
@@ -46,22 +50,33 @@ func TestTelemetry_StoresALeakWhateverElseIsInvalid(t *testing.T) {
 		"missing ts":               {},
 		"malformed ts":             {message: `"ts":"yesterday",`, event: `"ts":12,`},
 		"clock never set":          {message: `"ts":"1970-01-01T00:00:09Z",`},
-		"future clock":             {message: `"ts":"9999-12-31T23:59:59-23:59",`, event: `"ts":"2099-01-01T00:00:00Z",`},
-		"offset of 24 hours":       {event: `"payload":{"since":"2026-01-01T00:00:00+24:00"},`},
-		"wrong types":              {message: `"flowGpm":"high","valve":3,"devices":{},"usage":"none","sequence":1.5,"settings":[],`},
-		"readings out of range":    {message: `"flowGpm":1e999,"usage":[{"minuteStart":"2026-01-14T11:59:00Z","gallons":-4}],`},
+		"future clock": {
+			message: `"ts":"9999-12-31T23:59:59-23:59",`,
+			event:   `"ts":"2099-01-01T00:00:00Z",`,
+		},
+		"offset of 24 hours": {event: `"payload":{"since":"2026-01-01T00:00:00+24:00"},`},
+		"wrong types": {
+			message: `"flowGpm":"high","valve":3,"devices":{},"usage":"none","sequence":1.5,"settings":[],`,
+		},
+		"readings out of range": {
+			message: `"flowGpm":1e999,"usage":[{"minuteStart":"2026-01-14T11:59:00Z","gallons":-4}],`,
+		},
 		"payload that is an array": {event: `"payload":[1],`},
 		"payload with wrong types": {event: `"payload":{"snapshotId":5,"closesValve":"yes","reason":"flood"},`},
-		"oversized payload":        {event: `"payload":{"dump":` + strings.Repeat("[", 5000) + strings.Repeat("]", 5000) + `},`},
-		"severity info":            {event: `"severity":"info",`},
-		"unknown property":         {message: `"humidity":{"percent":80},`, event: `"zone":4,`},
+		"oversized payload": {
+			event: `"payload":{"dump":` + strings.Repeat("[", 5000) + strings.Repeat("]", 5000) + `},`,
+		},
+		"severity info":    {event: `"severity":"info",`},
+		"unknown property": {message: `"humidity":{"percent":80},`, event: `"zone":4,`},
 	}
 	for name, testCase := range cases {
 		t.Run(name, func(t *testing.T) {
 			home := startHome(t)
 
-			home.Hub.Post("/telemetry", fmt.Sprintf(`{%s"events":[null,7,{"type":"flood"},{%s"type":"leak_detected"}]}`, testCase.message, testCase.event)).
-				ExpectStatus(http.StatusOK)
+			const format = `{%s"events":[null,7,{"type":"flood"},{%s"type":"leak_detected"}]}`
+			body := fmt.Sprintf(format, testCase.message, testCase.event)
+
+			home.Hub.Post("/telemetry", body).ExpectStatus(http.StatusOK)
 
 			home.expectAlerts("leak_detected active")
 			home.expectPushCount(1)
@@ -82,7 +97,8 @@ func TestTelemetry_RefusesABodyThatIsNotAnObject(t *testing.T) {
 func TestTelemetry_RefusesTheIDOfAnotherHub(t *testing.T) {
 	home := startHome(t)
 
-	home.ProvisionHub().Post("/telemetry", home.buildMessage(buildLeak(kitchenID))).ExpectError(api.ErrorCodePermissionDenied)
+	home.ProvisionHub().Post("/telemetry", home.buildMessage(buildLeak(kitchenID))).
+		ExpectError(api.ErrorCodePermissionDenied)
 
 	home.expectAlerts()
 }
@@ -122,7 +138,8 @@ func TestTelemetry_IdentifiesAnEventWithoutAnIDByContentAndTime(t *testing.T) {
 func TestTelemetry_LetsTwoHubsUseOneEventID(t *testing.T) {
 	home := startHome(t)
 	event := object{"id": uuid.New(), "type": "leak_detected"}
-	home.Owner.ClaimHub(home.ProvisionHub()).Hub.Post("/telemetry", object{"events": []object{event}}).ExpectStatus(http.StatusOK)
+	home.Owner.ClaimHub(home.ProvisionHub()).Hub.Post("/telemetry", object{"events": []object{event}}).
+		ExpectStatus(http.StatusOK)
 
 	home.reportEvent(event)
 

@@ -61,7 +61,12 @@ func (s *Service) checkThrottles(ctx context.Context, throttles []throttle) erro
 }
 
 // incrementThrottles locks the counters and adds increment, or fails if one had reached its limit.
-func (s *Service) incrementThrottles(ctx context.Context, queries *db.Queries, throttles []throttle, increment int32) error {
+func (s *Service) incrementThrottles(
+	ctx context.Context,
+	queries *db.Queries,
+	throttles []throttle,
+	increment int32,
+) error {
 	now := s.Now()
 	for _, throttle := range throttles {
 		counter, err := queries.IncrementThrottle(ctx, db.IncrementThrottleParams{

@@ -24,7 +24,9 @@ func getRegistrationThrottles(clientAddress string) []throttle {
 
 // The subject is the session, so failed logins and other phones have no effect on it.
 func getPasswordCheckThrottles(caller Caller) []throttle {
-	return []throttle{{name: "password_check_session", subject: caller.SessionID.String(), limit: 7, window: throttleWindow}}
+	return []throttle{
+		{name: "password_check_session", subject: caller.SessionID.String(), limit: 7, window: throttleWindow},
+	}
 }
 
 func getResetRequestThrottles(email, clientAddress string) []throttle {

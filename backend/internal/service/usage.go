@@ -17,7 +17,12 @@ import (
 const usageHistoryDays = 90
 
 // GetUsage returns the daily or hourly usage of the requested dates, clamped to the last 90 days.
-func (s *Service) GetUsage(ctx context.Context, caller Caller, hubID uuid.UUID, params api.GetUsageParams) (api.Usage, error) {
+func (s *Service) GetUsage(
+	ctx context.Context,
+	caller Caller,
+	hubID uuid.UUID,
+	params api.GetUsageParams,
+) (api.Usage, error) {
 	hub, _, err := getMemberHub(ctx, s.queries, caller, hubID)
 	if err != nil {
 		return api.Usage{}, err

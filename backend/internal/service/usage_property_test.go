@@ -16,9 +16,23 @@ import (
 // Half of the draws come from these zones, which cover whole, half and quarter hour offsets, both ends
 // of the range, a half-hour clock change, and clock changes at midnight. The rest come from all zones.
 var boundaryZones = []string{
-	"UTC", "America/New_York", "America/St_Johns", "America/Havana", "America/Santiago", "Atlantic/Azores", "Europe/London",
-	"Africa/Cairo", "Asia/Beirut", "Asia/Kolkata", "Asia/Kathmandu", "Australia/Lord_Howe", "Australia/Eucla",
-	"Pacific/Chatham", "Pacific/Kiritimati", "Pacific/Marquesas", "Pacific/Pago_Pago",
+	"UTC",
+	"America/New_York",
+	"America/St_Johns",
+	"America/Havana",
+	"America/Santiago",
+	"Atlantic/Azores",
+	"Europe/London",
+	"Africa/Cairo",
+	"Asia/Beirut",
+	"Asia/Kolkata",
+	"Asia/Kathmandu",
+	"Australia/Lord_Howe",
+	"Australia/Eucla",
+	"Pacific/Chatham",
+	"Pacific/Kiritimati",
+	"Pacific/Marquesas",
+	"Pacific/Pago_Pago",
 }
 
 // The seed makes every run the same; `-rapid.seed` overrides it.
@@ -63,7 +77,10 @@ func TestUsage_DailyTotalsEqualTheMinutesSentInAnyZoneWithAnyRepetition(t *testi
 		}
 
 		for _, granularity := range []string{"day", "hour"} {
-			query := "granularity=" + granularity + "&from=" + server.Now().In(location).AddDate(0, 0, -11).Format(time.DateOnly)
+			query := "granularity=" + granularity + "&from=" + server.Now().
+				In(location).
+				AddDate(0, 0, -11).
+				Format(time.DateOnly)
 			if difference := cmp.Diff(expected, sumByDate(home.getUsage(query).Buckets)); difference != "" {
 				rapidT.Fatalf("granularity=%s: mismatch (-expected +actual):\n%s", granularity, difference)
 			}
@@ -71,7 +88,12 @@ func TestUsage_DailyTotalsEqualTheMinutesSentInAnyZoneWithAnyRepetition(t *testi
 	})
 }
 
-func claimInZone(t *testing.T, server *servertest.Server, owner *servertest.User, location *time.Location) *servertest.Home {
+func claimInZone(
+	t *testing.T,
+	server *servertest.Server,
+	owner *servertest.User,
+	location *time.Location,
+) *servertest.Home {
 	t.Helper()
 	home := owner.ClaimHub(server.ProvisionHub())
 	owner.Patch(home.GetPath(""), object{"timezone": location.String()}).ExpectStatus(http.StatusOK)

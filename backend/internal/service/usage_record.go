@@ -20,7 +20,9 @@ import (
 func (c *hubChange) recordUsage(ctx context.Context, message *telemetry.Message) error {
 	minutes := message.Usage
 	if !c.hub.HasReportedUsage && message.FlowGpm != nil {
-		minutes = []api.UsageMinute{{MinuteStart: message.TS.Truncate(time.Minute), Gallons: *message.FlowGpm, PeakGpm: *message.FlowGpm}}
+		minutes = []api.UsageMinute{
+			{MinuteStart: message.TS.Truncate(time.Minute), Gallons: *message.FlowGpm, PeakGpm: *message.FlowGpm},
+		}
 	}
 	minutes = usage.SelectNewMinutes(minutes, c.hub.UsageAcceptedThrough, c.now)
 	if len(minutes) == 0 {
@@ -46,7 +48,9 @@ func (c *hubChange) detectAbnormalUsage(ctx context.Context, minutes []api.Usage
 	c.hub.AnomalyDetector = cmp.Or(c.hub.AnomalyDetector, &anomaly.Detector{})
 	for _, minute := range minutes {
 		result := c.hub.AnomalyDetector.ObserveMinute(anomaly.Minute{
-			Start: minute.MinuteStart, Gallons: minute.Gallons, LimitsPaused: minute.LimitsPaused != nil && *minute.LimitsPaused,
+			Start:        minute.MinuteStart,
+			Gallons:      minute.Gallons,
+			LimitsPaused: minute.LimitsPaused != nil && *minute.LimitsPaused,
 		})
 		var err error
 		switch {
@@ -63,13 +67,18 @@ func (c *hubChange) detectAbnormalUsage(ctx context.Context, minutes []api.Usage
 }
 
 func (c *hubChange) raiseAbnormalUsage(ctx context.Context, episode anomaly.Episode) error {
-	event := telemetry.Event{ID: uuid.New(), Type: api.EventTypeAbnormalUsage, TS: episode.DetectedAt, Payload: api.EventPayload{
-		Pattern:       new(api.UsagePattern(episode.Pattern)),
-		LikelyCause:   new(api.LikelyCause(episode.LikelyCause)),
-		Since:         new(episode.Since.In(getHubLocation(c.hub))),
-		FlowGpm:       &episode.AverageGpm,
-		GallonsPerDay: &episode.EstimatedGallonsPerDay,
-	}}
+	event := telemetry.Event{
+		ID:   uuid.New(),
+		Type: api.EventTypeAbnormalUsage,
+		TS:   episode.DetectedAt,
+		Payload: api.EventPayload{
+			Pattern:       new(api.UsagePattern(episode.Pattern)),
+			LikelyCause:   new(api.LikelyCause(episode.LikelyCause)),
+			Since:         new(episode.Since.In(getHubLocation(c.hub))),
+			FlowGpm:       &episode.AverageGpm,
+			GallonsPerDay: &episode.EstimatedGallonsPerDay,
+		},
+	}
 	stored, err := c.insertEvent(ctx, event, nil)
 	if err != nil {
 		return err

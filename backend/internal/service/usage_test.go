@@ -71,7 +71,11 @@ func TestUsage_HasOneBarPerHourOfAClockChangeDay(t *testing.T) {
 
 			hours, days := home.getUsage(query+"&granularity=hour").Buckets, home.getUsage(query).Buckets
 
-			servertest.ExpectEqual(t, slices.Repeat([]*float64{new(1.0)}, expectedHourCount), mapSlice(hours, getGallons))
+			servertest.ExpectEqual(
+				t,
+				slices.Repeat([]*float64{new(1.0)}, expectedHourCount),
+				mapSlice(hours, getGallons),
+			)
 			servertest.ExpectEqual(t, []*float64{new(float64(expectedHourCount))}, mapSlice(days, getGallons))
 		})
 	}
@@ -82,9 +86,18 @@ func TestUsage_StartsBucketsOnTheLocalHourAfterAZoneChange(t *testing.T) {
 	home.reportTelemetry(object{"usage": []object{buildMinute(parseTime(t, "2026-01-13T18:10:00Z"), 1)}})
 	home.updateHub(object{"timezone": "Asia/Kolkata"})
 
-	home.reportTelemetry(object{"usage": []object{buildMinute(parseTime(t, "2026-01-13T18:29:00Z"), 2), buildMinute(parseTime(t, "2026-01-13T18:30:00Z"), 4)}})
+	home.reportTelemetry(object{
+		"usage": []object{
+			buildMinute(parseTime(t, "2026-01-13T18:29:00Z"), 2),
+			buildMinute(parseTime(t, "2026-01-13T18:30:00Z"), 4),
+		},
+	})
 
-	servertest.ExpectEqual(t, []*float64{new(3.0), new(4.0)}, mapSlice(home.getUsage("from=2026-01-13").Buckets, getGallons))
+	servertest.ExpectEqual(
+		t,
+		[]*float64{new(3.0), new(4.0)},
+		mapSlice(home.getUsage("from=2026-01-13").Buckets, getGallons),
+	)
 }
 
 func TestUsage_CountsEachMinuteOfARepeatedBacklogOnce(t *testing.T) {
@@ -103,7 +116,9 @@ func TestUsage_AcceptsNoFutureMinute(t *testing.T) {
 	home := startHome(t)
 	lastMinute := home.Now().Add(-time.Minute)
 
-	receipt := home.reportTelemetry(object{"usage": []object{buildMinute(lastMinute, 1), buildMinute(home.Now().Add(time.Hour), 2)}})
+	receipt := home.reportTelemetry(object{
+		"usage": []object{buildMinute(lastMinute, 1), buildMinute(home.Now().Add(time.Hour), 2)},
+	})
 
 	servertest.ExpectEqual(t, &lastMinute, receipt.UsageAcceptedThrough)
 	servertest.ExpectEqual(t, 1, home.getState().TodayGallons)
@@ -143,7 +158,11 @@ func TestUsage_IsLimitedToTheLast90Days(t *testing.T) {
 	home.reportGallonEvery(day, home.Now().Add(-100*day-time.Hour))
 
 	for _, query := range []string{"", "from=2020-01-01&to=2030-01-01"} {
-		servertest.ExpectEqual(t, slices.Repeat([]*float64{new(1.0)}, 90), mapSlice(home.getUsage(query).Buckets, getGallons))
+		servertest.ExpectEqual(
+			t,
+			slices.Repeat([]*float64{new(1.0)}, 90),
+			mapSlice(home.getUsage(query).Buckets, getGallons),
+		)
 	}
 	servertest.ExpectEqual(t, 0, len(home.getUsage("from=2025-10-10&to=2025-10-16").Buckets))
 }
@@ -152,7 +171,11 @@ func TestUsage_TotalsTheDayWeekAndMonthWhateverTheRange(t *testing.T) {
 	home := startHome(t)
 	home.reportGallonEvery(day, home.Now().Add(-40*day-time.Hour))
 
-	servertest.ExpectEqual(t, api.UsageTotals{Day: 1, Week: 3, Month: 14}, home.getUsage("from=2025-12-20&to=2025-12-20").Totals)
+	servertest.ExpectEqual(
+		t,
+		api.UsageTotals{Day: 1, Week: 3, Month: 14},
+		home.getUsage("from=2025-12-20&to=2025-12-20").Totals,
+	)
 }
 
 func TestUsage_ComparesTodayWithTheUsualByNow(t *testing.T) {

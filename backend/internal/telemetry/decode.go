@@ -42,7 +42,11 @@ func Decode(body []byte, now time.Time) (*Message, error) {
 	body = bytes.TrimSpace(bytes.ReplaceAll(body, []byte{0}, nil))
 	raw := decodeObject[envelope](d, "body", body)
 	if raw == nil {
-		return nil, protocol.NewError(api.ErrorCodeInvalidArgument, "body must be a JSON object: %s", strings.Join(d.dropped, "; "))
+		return nil, protocol.NewError(
+			api.ErrorCodeInvalidArgument,
+			"body must be a JSON object: %s",
+			strings.Join(d.dropped, "; "),
+		)
 	}
 
 	message := &Message{
@@ -87,7 +91,12 @@ func (d *decoder) decodeUsageMinute(raw json.RawMessage) *api.UsageMinute {
 		d.recordDrop("usage", "minuteStart and gallons are required")
 		return nil
 	}
-	result := api.UsageMinute{MinuteStart: start.Truncate(time.Minute), Gallons: *gallons, PeakGpm: *gallons, LimitsPaused: minute.LimitsPaused}
+	result := api.UsageMinute{
+		MinuteStart:  start.Truncate(time.Minute),
+		Gallons:      *gallons,
+		PeakGpm:      *gallons,
+		LimitsPaused: minute.LimitsPaused,
+	}
 	assignIfPresent(&result.PeakGpm, filterRange(d, "usage.peakGpm", minute.PeakGpm, 0, protocol.MaxReadingGpm))
 	return &result
 }

@@ -35,7 +35,9 @@ func (d *decoder) decodeEvents(raw *envelope, messageTS time.Time) []Event {
 	}
 	elements := raw.Events
 	if len(elements) > protocol.MaxEventsPerMessage {
-		elements = slices.DeleteFunc(slices.Clone(elements), func(element json.RawMessage) bool { return !isCriticalEvent(element) })
+		elements = slices.DeleteFunc(slices.Clone(elements), func(element json.RawMessage) bool {
+			return !isCriticalEvent(element)
+		})
 	}
 	return decodeElements(d, "events", elements, protocol.MaxEventsPerMessage, func(element json.RawMessage) *Event {
 		return d.decodeEvent(element, messageTS, identityTS)

@@ -34,7 +34,10 @@ func expectEqual[T any](t *testing.T, expected, actual T) {
 }
 
 func TestDecode_DropsOnlyTheInvalidReadingsOfADevice(t *testing.T) {
-	message := mustDecode(t, `{"devices":[{"id":"DEVICE","status":"alarm","battery":140,"rssi":"weak","saltPercent":40}]}`)
+	message := mustDecode(
+		t,
+		`{"devices":[{"id":"DEVICE","status":"alarm","battery":140,"rssi":"weak","saltPercent":40}]}`,
+	)
 
 	expected := api.DeviceReport{ID: uuid.MustParse(deviceID), Status: "alarm", SaltPercent: new(40)}
 	expectEqual(t, []DeviceReport{{DeviceReport: expected}}, message.Devices)
@@ -93,10 +96,15 @@ func TestDecode_DerivesOneEventIDWhateverTheOrderOfProperties(t *testing.T) {
 }
 
 func TestDecode_IdentifiesAnEventByAnIDThatIsNoUUID(t *testing.T) {
-	first := mustDecode(t, `{"ts":"2026-01-14T11:00:00Z","events":[{"id":7,"type":"leak_detected"},{"id":8,"type":"leak_detected"}]}`)
+	first := mustDecode(
+		t,
+		`{"ts":"2026-01-14T11:00:00Z","events":[{"id":7,"type":"leak_detected"},{"id":8,"type":"leak_detected"}]}`,
+	)
 	second := mustDecode(t, `{"ts":"2026-01-14T11:01:00Z","events":[{"id":7,"type":"leak_detected"}]}`)
 
-	expectEqual(t, []bool{true, false}, []bool{first.Events[0].ID == second.Events[0].ID, first.Events[1].ID == second.Events[0].ID})
+	expectEqual(t, []bool{true, false}, []bool{
+		first.Events[0].ID == second.Events[0].ID, first.Events[1].ID == second.Events[0].ID,
+	})
 }
 
 func TestDecode_DistinguishesEqualEventsOfMessagesWithoutATime(t *testing.T) {

@@ -34,8 +34,12 @@ func FindDevice(state *api.ReportedState, id uuid.UUID) *api.Device {
 
 // RemoveDevice removes a device and its cycle without modifying the slices that state held.
 func RemoveDevice(state *api.ReportedState, id uuid.UUID) {
-	state.Devices = slices.DeleteFunc(slices.Clone(state.Devices), func(device api.Device) bool { return device.ID == id })
-	state.Cycles = slices.DeleteFunc(slices.Clone(state.Cycles), func(cycle api.Cycle) bool { return cycle.DeviceID == id })
+	state.Devices = slices.DeleteFunc(slices.Clone(state.Devices), func(device api.Device) bool {
+		return device.ID == id
+	})
+	state.Cycles = slices.DeleteFunc(slices.Clone(state.Cycles), func(cycle api.Cycle) bool {
+		return cycle.DeviceID == id
+	})
 }
 
 // FindRemoval returns the message's last device_removed event for id, or nil if there is none or

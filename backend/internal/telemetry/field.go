@@ -89,7 +89,13 @@ func convertProperties[T any](properties map[string]json.RawMessage) (*T, error)
 
 // decodeElements keeps up to maxCount elements for which decodeElement returns a value.
 // The result is nil only if elements is nil.
-func decodeElements[T any](d *decoder, field string, elements []json.RawMessage, maxCount int, decodeElement func(json.RawMessage) *T) []T {
+func decodeElements[T any](
+	d *decoder,
+	field string,
+	elements []json.RawMessage,
+	maxCount int,
+	decodeElement func(json.RawMessage) *T,
+) []T {
 	if elements == nil {
 		return nil
 	}

@@ -13,11 +13,15 @@ var fuzzSeeds = []string{
 	`{}`,
 	addDetector,
 	allSettings,
-	`{"ts":"2026-01-14T11:00:00+24:00","sequence":4,"flowGpm":1e999,"firmware":"1\u0000\ud800","localAddress":"[::1]:80"}`,
-	`{"valve":{"position":"closed","changedAt":"0000-01-01T00:00:00+23:59"},"flowLimits":{"pausedUntil":"9999-12-31T23:59:59-23:59"}}`,
-	`{"pairing":{"deviceType":"valve","state":"found","expiresAt":"2026-01-14T12:00:00Z"},"commands":[{"id":"DEVICE","state":"failed"}]}`,
+	`{"ts":"2026-01-14T11:00:00+24:00","sequence":4,"flowGpm":1e999,"firmware":"1\u0000\ud800",
+		"localAddress":"[::1]:80"}`,
+	`{"valve":{"position":"closed","changedAt":"0000-01-01T00:00:00+23:59"},
+		"flowLimits":{"pausedUntil":"9999-12-31T23:59:59-23:59"}}`,
+	`{"pairing":{"deviceType":"valve","state":"found","expiresAt":"2026-01-14T12:00:00Z"},
+		"commands":[{"id":"DEVICE","state":"failed"}]}`,
 	`{"cycles":[{"id":"DEVICE","deviceId":"DEVICE","kind":"backwash","state":"running","steps":[{"name":"rinse"}]}]}`,
-	`{"usage":[{"minuteStart":"2026-01-14T11:59:00Z","gallons":1}],"events":[{"id":3,"type":"device_removed","deviceId":"DEVICE"}]}`,
+	`{"usage":[{"minuteStart":"2026-01-14T11:59:00Z","gallons":1}],
+		"events":[{"id":3,"type":"device_removed","deviceId":"DEVICE"}]}`,
 	`{"type":"high_flow","payload":{"since":"2026-01-14T11:00:00Z","settings":{"maxFlowGpm":3},"deviceName":"\u0000"}}`,
 }
 
@@ -62,7 +66,11 @@ func FuzzDecodeLeak(f *testing.F) {
 			return
 		}
 		message, err := Decode([]byte(strings.ReplaceAll(template, "V", string(value))), now)
-		if err != nil || !slices.ContainsFunc(message.Events, func(event Event) bool { return event.Type == api.EventTypeLeakDetected }) {
+		if err != nil ||
+			!slices.ContainsFunc(
+				message.Events,
+				func(event Event) bool { return event.Type == api.EventTypeLeakDetected },
+			) {
 			t.Errorf("expected a leak event, actual %+v, error %v", message, err)
 		}
 	})

@@ -7,7 +7,8 @@ import (
 )
 
 const runningCycle = `{"cycles":[{
-	"id":"DEVICE","deviceId":"DEVICE","kind":"backwash","state":"running","step":"rest","estEndAt":"2026-01-14T13:00:00Z"
+	"id":"DEVICE","deviceId":"DEVICE","kind":"backwash","state":"running","step":"rest",
+	"estEndAt":"2026-01-14T13:00:00Z"
 }]}`
 
 func TestMergeState_KeepsTheOmittedFieldsOfARunningCycle(t *testing.T) {

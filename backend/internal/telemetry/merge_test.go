@@ -20,7 +20,16 @@ func mergeBodies(t *testing.T, bodies ...string) (state *api.ReportedState) {
 }
 
 func TestMergeState_AddsADeviceWithADefaultName(t *testing.T) {
-	expected := []api.Device{{ID: uuid.MustParse(deviceID), Type: "leak_detector", Name: "Leak detector", Status: "ok", Battery: new(80), AddedAt: &now}}
+	expected := []api.Device{
+		{
+			ID:      uuid.MustParse(deviceID),
+			Type:    "leak_detector",
+			Name:    "Leak detector",
+			Status:  "ok",
+			Battery: new(80),
+			AddedAt: &now,
+		},
+	}
 
 	expectEqual(t, expected, mergeBodies(t, addDetector).Devices)
 }
@@ -36,7 +45,11 @@ func TestMergeState_AddsNoDevicePastTheLimit(t *testing.T) {
 }
 
 func TestMergeState_KeepsAnOmittedReading(t *testing.T) {
-	expectEqual(t, new(80), mergeBodies(t, addDetector, `{"devices":[{"id":"DEVICE","status":"ok"}]}`).Devices[0].Battery)
+	expectEqual(
+		t,
+		new(80),
+		mergeBodies(t, addDetector, `{"devices":[{"id":"DEVICE","status":"ok"}]}`).Devices[0].Battery,
+	)
 }
 
 func TestMergeState_KeepsTheStatusWhenTheListIsOmitted(t *testing.T) {
@@ -61,7 +74,11 @@ func TestMergeState_KeepsTheCloseReasonOnlyWhileClosed(t *testing.T) {
 	closed := `{"valve":{"position":"closed","protectMode":true,"closeCount":3,"closeReason":"high_flow"}}`
 
 	expectEqual(t, mergeBodies(t, closed).Valve, mergeBodies(t, closed, `{"valve":{"position":"closed"}}`).Valve)
-	expectEqual(t, &api.Valve{Position: "moving", ProtectMode: true, CloseCount: new(3)}, mergeBodies(t, closed, `{"valve":{"position":"moving"}}`).Valve)
+	expectEqual(
+		t,
+		&api.Valve{Position: "moving", ProtectMode: true, CloseCount: new(3)},
+		mergeBodies(t, closed, `{"valve":{"position":"moving"}}`).Valve,
+	)
 }
 
 func TestMergeState_DropsABatteryThatIsReportedAsNull(t *testing.T) {

@@ -45,7 +45,12 @@ func GroupByHour(minutes []api.UsageMinute, location *time.Location) []Bucket {
 // BuildSeries returns one element per day or hour of the inclusive dates. A bucket belongs to
 // the element in which it starts, also if it was stored under another time zone. buckets must
 // be sorted.
-func BuildSeries(buckets []Bucket, from, to Date, granularity api.Granularity, location *time.Location) []api.UsageBucket {
+func BuildSeries(
+	buckets []Bucket,
+	from, to Date,
+	granularity api.Granularity,
+	location *time.Location,
+) []api.UsageBucket {
 	series := []api.UsageBucket{}
 	seriesEnd := to.AddDays(1).GetStart(location)
 	for start := from.GetStart(location); start.Before(seriesEnd); {

@@ -53,7 +53,13 @@ func TestGetHourStart_FollowsTheLocalClock(t *testing.T) {
 func TestBuildSeries_TellsZeroFromUnrecorded(t *testing.T) {
 	midnight := parseInZone(t, "UTC", "2026-01-14T00:00:00Z")
 
-	actual := BuildSeries([]Bucket{{BucketStart: midnight}}, GetDate(midnight), GetDate(midnight), api.GranularityHour, time.UTC)
+	actual := BuildSeries(
+		[]Bucket{{BucketStart: midnight}},
+		GetDate(midnight),
+		GetDate(midnight),
+		api.GranularityHour,
+		time.UTC,
+	)
 
 	if len(actual) != 24 || actual[0].Gallons == nil || actual[1].Gallons != nil {
 		t.Errorf("expected 24 hours of which only the first is recorded, actual %+v", actual)

@@ -39,7 +39,8 @@ func expectDailyTotalsAround(t *testing.T, center time.Time) {
 
 	for _, granularity := range []api.Granularity{api.GranularityDay, api.GranularityHour} {
 		actual := map[usage.Date]float64{}
-		for _, element := range usage.BuildSeries(buckets, usage.GetDate(start), usage.GetDate(end), granularity, location) {
+		series := usage.BuildSeries(buckets, usage.GetDate(start), usage.GetDate(end), granularity, location)
+		for _, element := range series {
 			if element.Gallons != nil {
 				actual[usage.GetDate(element.BucketStart)] += *element.Gallons
 			}
