@@ -37,12 +37,12 @@ type home struct {
 	connectOnce sync.Once
 }
 
-func createHomes(ctx context.Context, bed *testbed.Testbed, homeCount int) ([]*home, error) {
-	seededHomes, err := bed.CreateHomes(ctx, 0, homeCount)
+func createHomes(ctx context.Context, environment *testbed.Testbed, homeCount int) ([]*home, error) {
+	seededHomes, err := environment.CreateHomes(ctx, 0, homeCount)
 	if err != nil {
 		return nil, err
 	}
-	balancer := bed.NewBalancer()
+	balancer := environment.NewBalancer()
 	var homes []*home
 	for _, seeded := range seededHomes {
 		created := &home{Home: seeded, usage: newUsageRecorder(balancer)}
@@ -93,16 +93,16 @@ func (h *home) createHub(ctx context.Context) (err error) {
 	return nil
 }
 
-// isSettled reports whether the hub has uploaded everything and no command can still run.
-func (h *home) isSettled() (isSettled bool) {
+// isIdle reports whether the hub has uploaded everything and no command can still run.
+func (h *home) isIdle() (isIdle bool) {
 	h.hub.Update(func(controller *controller.Controller, _ *hardware.Simulator) {
 		queue := controller.Queue
-		isSettled = len(queue.Events)+len(queue.Results)+len(queue.Snapshots) == 0
+		isIdle = len(queue.Events)+len(queue.Results)+len(queue.Snapshots) == 0
 	})
 	for _, command := range h.commands {
-		isSettled = isSettled && time.Now().After(command.expiresAt)
+		isIdle = isIdle && time.Now().After(command.expiresAt)
 	}
-	return isSettled
+	return isIdle
 }
 
 // inviteMember puts a mail in the outbox, unless a fault refuses the request.

@@ -13,7 +13,7 @@ import (
 	"time"
 )
 
-type options struct {
+type commandOptions struct {
 	seed          uint64
 	hubCount      int
 	roundCount    int
@@ -24,29 +24,29 @@ type options struct {
 }
 
 func main() {
-	var opts options
-	flag.Uint64Var(&opts.seed, "seed", 1, "seed of the schedule of leaks, commands and faults")
-	flag.IntVar(&opts.hubCount, "hubs", 200, fmt.Sprintf("simulated hubs, each of which reports %d leaks", leaksPerHub))
-	flag.IntVar(&opts.roundCount, "rounds", 12, "rounds, each of which injects every fault once")
-	flag.DurationVar(&opts.roundDuration, "round-duration", 15*time.Second, "length of a round")
-	flag.DurationVar(&opts.outageDuration, "outage", 330*time.Second, "time without any replica after the last round; over 5m tests the offline check")
-	flag.StringVar(&opts.logPath, "log", "", "`file` for the replicas' log")
+	var options commandOptions
+	flag.Uint64Var(&options.seed, "seed", 1, "seed of the schedule of leaks, commands and faults")
+	flag.IntVar(&options.hubCount, "hubs", 200, fmt.Sprintf("simulated hubs, each of which reports %d leaks", leaksPerHub))
+	flag.IntVar(&options.roundCount, "rounds", 12, "rounds, each of which injects every fault once")
+	flag.DurationVar(&options.roundDuration, "round-duration", 15*time.Second, "length of a round")
+	flag.DurationVar(&options.outageDuration, "outage", 330*time.Second, "time without any replica after the last round; over 5m tests the offline check")
+	flag.StringVar(&options.logPath, "log", "", "`file` for the replicas' log")
 	flag.Parse()
 
-	if err := printFaultRun(opts); err != nil {
+	if err := printFaultRun(options); err != nil {
 		fmt.Fprintln(os.Stderr, err)
 		os.Exit(1)
 	}
 }
 
-func printFaultRun(opts options) error {
-	if opts.hubCount < 1 || opts.roundCount < 1 || opts.roundDuration < time.Second {
+func printFaultRun(options commandOptions) error {
+	if options.hubCount < 1 || options.roundCount < 1 || options.roundDuration < time.Second {
 		return fmt.Errorf("-hubs and -rounds must be 1 or more and -round-duration 1s or more, got %d, %d and %s",
-			opts.hubCount, opts.roundCount, opts.roundDuration)
+			options.hubCount, options.roundCount, options.roundDuration)
 	}
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
-	result, err := runFaults(ctx, opts)
+	result, err := runFaults(ctx, options)
 	if err != nil {
 		return err
 	}

@@ -23,7 +23,7 @@ func TestCheckPushes_PermitsARepeatOnlyAfterAnUnknownOutcome(t *testing.T) {
 		"after another one was killed":  {[]testbed.Push{createPush(testbed.PushAccepted, 1, killedAt), last}, 1},
 		"long before the sender's kill": {[]testbed.Push{createPush(testbed.PushAccepted, 0, killedAt.Add(-time.Minute)), last}, 1},
 		"never accepted":                {[]testbed.Push{createPush(testbed.PushUnanswered, 1, killedAt)}, 1},
-		"to a stranger":                 {[]testbed.Push{{Token: "stranger", Outcome: testbed.PushAccepted}, last}, 1},
+		"to a non-member":               {[]testbed.Push{{Token: "non-member", Outcome: testbed.PushAccepted}, last}, 1},
 	} {
 		t.Run(name, func(t *testing.T) {
 			var actual result

@@ -33,34 +33,34 @@ type faultRun struct {
 }
 
 // runFaults returns an error if the run could not be completed, and violated invariants in its result.
-func runFaults(ctx context.Context, opts options) (_ *result, err error) {
-	bed, err := testbed.Start(ctx, testbed.Options{ReplicaCount: replicaCount, PoolSize: poolSize, LogPath: opts.logPath})
+func runFaults(ctx context.Context, options commandOptions) (_ *result, err error) {
+	environment, err := testbed.Start(ctx, testbed.Options{ReplicaCount: replicaCount, PoolSize: poolSize, LogPath: options.logPath})
 	if err != nil {
 		return nil, err
 	}
-	defer func() { err = errors.Join(err, bed.Close()) }()
+	defer func() { err = errors.Join(err, environment.Close()) }()
 
-	run := &faultRun{Testbed: bed}
-	if run.homes, err = createHomes(ctx, bed, opts.hubCount); err != nil {
+	run := &faultRun{Testbed: environment}
+	if run.homes, err = createHomes(ctx, environment, options.hubCount); err != nil {
 		return nil, err
 	}
-	if err := run.runHubs(ctx, opts); err != nil {
+	if err := run.runHubs(ctx, options); err != nil {
 		return nil, err
 	}
 	return run.checkInvariants(ctx)
 }
 
 // runHubs keeps the hubs running from the first fault until the system has recovered from the last.
-func (r *faultRun) runHubs(ctx context.Context, opts options) error {
+func (r *faultRun) runHubs(ctx context.Context, options commandOptions) error {
 	var stopHubs context.CancelFunc
 	r.hubContext, stopHubs = context.WithCancel(ctx)
 	defer r.background.Wait()
 	defer stopHubs()
 
-	schedule := createSchedule(opts, r.listFaults(), r.homes)
+	schedule := createSchedule(options, r.listFaults(), r.homes)
 	for _, round := range schedule.rounds {
 		group, roundContext := errgroup.WithContext(ctx)
-		group.Go(func() error { return testbed.Sleep(roundContext, opts.roundDuration) })
+		group.Go(func() error { return testbed.Sleep(roundContext, options.roundDuration) })
 		for _, injection := range round {
 			group.Go(func() error { return r.runInjection(roundContext, injection) })
 		}
@@ -122,7 +122,7 @@ func (r *faultRun) waitForRecovery(ctx context.Context) error {
 		}
 		isRecovered := true
 		for _, home := range r.homes {
-			isRecovered = isRecovered && home.isSettled()
+			isRecovered = isRecovered && home.isIdle()
 		}
 		var hasQueuedPushes bool
 		if err := r.Pool.QueryRow(ctx, "SELECT EXISTS (SELECT FROM push_outbox)").Scan(&hasQueuedPushes); err != nil {

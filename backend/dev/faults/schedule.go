@@ -39,26 +39,26 @@ type leak struct {
 	detectorID uuid.UUID
 }
 
-func createSchedule(opts options, faults faultSet, homes []*home) *schedule {
-	random := rand.New(rand.NewPCG(opts.seed, 0))
+func createSchedule(options commandOptions, faults faultSet, homes []*home) *schedule {
+	random := rand.New(rand.NewPCG(options.seed, 0))
 	drawDuration := func(limit time.Duration) time.Duration { return time.Duration(random.Int64N(int64(limit))) }
 
-	plan := &schedule{rounds: make([][]injection, opts.roundCount)}
+	plan := &schedule{rounds: make([][]injection, options.roundCount)}
 	var activities []*activity
 	for roundIndex := range plan.rounds {
 		round := make([]injection, len(faults.perRound))
 		for index, fault := range faults.perRound {
 			round[index] = injection{
 				fault:    fault,
-				offset:   drawDuration(opts.roundDuration * 2 / 3),
+				offset:   drawDuration(options.roundDuration * 2 / 3),
 				leadTime: drawDuration(maxLeadTime),
-				duration: drawDuration(opts.roundDuration / 3),
+				duration: drawDuration(options.roundDuration / 3),
 			}
 			activities = append(activities, &round[index].before, &round[index].during)
 		}
 		plan.rounds[roundIndex] = round
 	}
-	plan.outage = injection{fault: faults.outage, leadTime: drawDuration(maxLeadTime), duration: opts.outageDuration}
+	plan.outage = injection{fault: faults.outage, leadTime: drawDuration(maxLeadTime), duration: options.outageDuration}
 	activities = append(activities, &plan.outage.before, &plan.outage.during)
 
 	var leaks []leak
