@@ -21,6 +21,6 @@ export type DevControls = {
   openLink: (url: string) => void;
   getPushToken: () => Promise<string>;
   getSharedFiles: () => SharedFile[];
-  /** Stands in for the system's text size; 2 is 200%. */
+  /** Simulates the system's text size; 2 is 200%. */
   setFontScale: (scale: number) => void;
 };

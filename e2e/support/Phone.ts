@@ -8,7 +8,7 @@ declare const mainstayDev: DevControls;
 
 type TabName = 'Home' | 'Usage' | 'Cycle' | 'Events' | 'Settings';
 
-/** One installation of the app, with the controls of its device stand-ins. */
+/** One installation of the app, with the controls of its fake device services. */
 export class Phone {
   constructor(
     readonly page: Page,

@@ -27,7 +27,7 @@ func GetURL() string {
 
 // Prepare creates the database of databaseURL if it is missing, and migrates it.
 func Prepare(ctx context.Context, databaseURL string) error {
-	err := administer(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
+	err := runWithAdminConnection(ctx, databaseURL, func(connection *pgx.Conn, name string) error {
 		var exists bool
 		err := connection.QueryRow(ctx, "SELECT EXISTS (SELECT FROM pg_database WHERE datname = $1)", name).Scan(&exists)
 		if err == nil && !exists {
@@ -51,7 +51,7 @@ func CreateTemporary(ctx context.Context) (databaseURL string, drop func() error
 	drop = func() error {
 		// An interrupt cancels ctx, and the database must be dropped then too.
 		ctx := context.WithoutCancel(ctx)
-		return administer(ctx, parsed.String(), func(connection *pgx.Conn, name string) error {
+		return runWithAdminConnection(ctx, parsed.String(), func(connection *pgx.Conn, name string) error {
 			_, err := connection.Exec(ctx, "DROP DATABASE IF EXISTS "+pgx.Identifier{name}.Sanitize()+" WITH (FORCE)")
 			return err
 		})
@@ -63,8 +63,8 @@ func CreateTemporary(ctx context.Context) (databaseURL string, drop func() error
 	return parsed.String(), drop, nil
 }
 
-// administer calls run with the database's name and a connection to its server.
-func administer(ctx context.Context, databaseURL string, run func(connection *pgx.Conn, name string) error) error {
+// runWithAdminConnection calls run with the database's name and a connection to its server.
+func runWithAdminConnection(ctx context.Context, databaseURL string, run func(connection *pgx.Conn, name string) error) error {
 	parsed, err := parseURL(databaseURL)
 	if err != nil {
 		return err
@@ -80,7 +80,7 @@ func administer(ctx context.Context, databaseURL string, run func(connection *pg
 	}
 	defer connection.Close(ctx)
 	if err := run(connection, name); err != nil {
-		return fmt.Errorf("administer database: name=%s: %w", name, err)
+		return fmt.Errorf("runWithAdminConnection database: name=%s: %w", name, err)
 	}
 	return nil
 }

@@ -38,7 +38,7 @@ func (h *Hub) NewLocalHandler() http.Handler {
 		case faults.IsUnplugged || faults.RefusesLocal:
 			panic(http.ErrAbortHandler)
 		case faults.HangsLocal || (faults.IgnoresCommands && r.Method == http.MethodPost):
-			// net/http notices that the client has left only after the body was read.
+			// net/http detects a client disconnect only after the body was read.
 			_, _ = io.Copy(io.Discard, r.Body)
 			<-r.Context().Done()
 			panic(http.ErrAbortHandler)

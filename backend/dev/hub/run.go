@@ -38,7 +38,7 @@ func (h *Hub) Run(ctx context.Context) {
 	group.Wait()
 }
 
-// backOffOnError waits for a random time, so that hubs do not all return together.
+// backOffOnError waits for a random time, so that hubs do not all retry at once.
 func (h *Hub) backOffOnError(ctx context.Context, err error) {
 	if err != nil {
 		h.logFailure(err)
@@ -52,7 +52,7 @@ func (h *Hub) logFailure(err error) {
 	}
 }
 
-// waitForTimer returns after duration or a signal, and reports whether ctx is still alive.
+// waitForTimer returns after duration or a signal, and reports whether ctx is not done.
 func waitForTimer(ctx context.Context, duration time.Duration, signal <-chan struct{}) bool {
 	select {
 	case <-ctx.Done():

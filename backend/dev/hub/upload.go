@@ -108,7 +108,7 @@ func (h *Hub) sendDueRelease(ctx context.Context) error {
 	return err
 }
 
-// uploadSnapshots drops a snapshot that the server calls invalid, and keeps it after any other failure.
+// uploadSnapshots drops a snapshot that the server rejects as invalid, and keeps it after any other failure.
 func (h *Hub) uploadSnapshots(ctx context.Context) error {
 	unlock := h.lock()
 	snapshots := slices.Clone(h.controller.Queue.Snapshots)

@@ -11,7 +11,7 @@ function downloadFile({ name, mimeType, content }: SharedFile) {
   link.click();
 }
 
-/** Stand-ins for the device services that a browser lacks. */
+/** Fakes of the device services that a browser lacks. */
 export function createBrowserServices() {
   const sharedFiles: SharedFile[] = [];
   const links = createChannel<string>();

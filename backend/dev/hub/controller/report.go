@@ -94,7 +94,7 @@ func (c *Controller) reportDevice(device *Device) api.Device {
 	if _, isTreatmentDevice := cycleKindByDeviceType[device.Type]; isTreatmentDevice {
 		report.CanCancelCycle = &reading.CanCancelCycle
 	}
-	if reading.Status == api.DeviceStatusOk && c.Valve.Position == api.ValvePositionFault && c.isValveLagging(device) {
+	if reading.Status == api.DeviceStatusOk && c.Valve.Position == api.ValvePositionFault && c.isValveOffTarget(device) {
 		report.Status = api.DeviceStatusFault
 	}
 	return report

@@ -85,30 +85,30 @@ func (c *Controller) startValveMove(target api.ValvePosition, userID *uuid.UUID)
 
 // updateValve keeps driving every valve toward the target, also after a fault.
 func (c *Controller) updateValve() {
-	var laggingValve *Device
+	var offTargetValve *Device
 	for _, device := range c.Devices {
 		if device.Type == api.DeviceTypeValve {
 			c.hardware.MoveValve(device.ID, c.Valve.Target)
 		}
-		if c.isValveLagging(device) {
-			laggingValve = device
+		if c.isValveOffTarget(device) {
+			offTargetValve = device
 		}
 	}
 	switch {
-	case laggingValve == nil:
+	case offTargetValve == nil:
 		c.endValveMove()
 	case c.Valve.MoveStartedAt.IsZero():
 		c.setValvePosition(api.ValvePositionFault)
 	case c.now.Sub(c.Valve.MoveStartedAt) < valveTravelTimeout:
 		c.setValvePosition(api.ValvePositionMoving)
 	default:
-		c.failValveMove(laggingValve)
+		c.failValveMove(offTargetValve)
 	}
 }
 
-// isValveLagging reports whether device is a valve that is not known to be at the target. An
+// isValveOffTarget reports whether device is a valve that is not known to be at the target. An
 // offline valve may count as open, but never as closed.
-func (c *Controller) isValveLagging(device *Device) bool {
+func (c *Controller) isValveOffTarget(device *Device) bool {
 	if device.Type != api.DeviceTypeValve {
 		return false
 	}
@@ -131,13 +131,13 @@ func (c *Controller) endValveMove() {
 	c.recordEvent(eventType, new(c.findValve().ID), api.EventPayload{Reason: valve.CloseReason, UserID: valve.MovedBy})
 }
 
-func (c *Controller) failValveMove(laggingValve *Device) {
+func (c *Controller) failValveMove(offTargetValve *Device) {
 	valve := &c.Valve
 	c.setValvePosition(api.ValvePositionFault)
 	if valve.Target == api.ValvePositionClosed && !valve.IsFailureReported {
 		valve.IsFailureReported = true
 		payload := api.EventPayload{Reason: valve.CloseReason, UserID: valve.MovedBy}
-		c.recordEvent(api.EventTypeShutoffFailed, new(laggingValve.ID), payload)
+		c.recordEvent(api.EventTypeShutoffFailed, new(offTargetValve.ID), payload)
 	}
 }
 

@@ -10,8 +10,8 @@ const (
 	slotsPerHour = int(time.Hour / slotDuration)
 )
 
-// fixture is a kind of draw, which starts near one of peakHours.
-type fixture struct {
+// plumbingFixture is a kind of water use, which starts near one of peakHours.
+type plumbingFixture struct {
 	gpm          float64
 	duration     time.Duration
 	weekdayCount float64
@@ -20,8 +20,8 @@ type fixture struct {
 	spreadHours  float64
 }
 
-// fixtures add up to about 140 gallons a day.
-var fixtures = []fixture{
+// plumbingFixtures add up to about 140 gallons a day.
+var plumbingFixtures = []plumbingFixture{
 	{2.1, 8 * time.Minute, 2.6, 3, []float64{6.8, 7.4, 21}, 0.6},             // shower
 	{1.1, 45 * time.Second, 34, 44, []float64{7.5, 12.5, 18, 19, 21.5}, 1.1}, // sink
 	{2.4, 40 * time.Second, 14, 19, []float64{7, 10, 14, 18, 22}, 1.4},       // toilet
@@ -49,7 +49,7 @@ func generateDay(seed uint64, date time.Time) []float64 {
 	random := rand.New(rand.NewPCG(seed, uint64(date.Unix())))
 	gpmBySlot := make([]float64, 24*slotsPerHour)
 	activity := 0.75 + random.Float64()/2
-	for _, fixture := range fixtures {
+	for _, fixture := range plumbingFixtures {
 		count, delayHours := fixture.weekdayCount, 0.0
 		if date.Weekday() == time.Saturday || date.Weekday() == time.Sunday {
 			count, delayHours = fixture.weekendCount, 0.8
