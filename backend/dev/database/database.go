@@ -64,7 +64,11 @@ func CreateTemporary(ctx context.Context) (databaseURL string, drop func() error
 }
 
 // runWithAdminConnection calls run with the database's name and a connection to its server.
-func runWithAdminConnection(ctx context.Context, databaseURL string, run func(connection *pgx.Conn, name string) error) error {
+func runWithAdminConnection(
+	ctx context.Context,
+	databaseURL string,
+	run func(connection *pgx.Conn, name string) error,
+) error {
 	parsed, err := parseURL(databaseURL)
 	if err != nil {
 		return err
@@ -76,7 +80,11 @@ func runWithAdminConnection(ctx context.Context, databaseURL string, run func(co
 	connection, err := pgx.Connect(connectCtx, parsed.String())
 	if err != nil {
 		cause, _, _ := strings.Cut(strings.ReplaceAll(err.Error(), ":\n\t", ": "), "\n")
-		return fmt.Errorf("cannot connect to PostgreSQL at %s: start it, or set DATABASE_URL in .env (%s)", parsed.Host, cause)
+		return fmt.Errorf(
+			"cannot connect to PostgreSQL at %s: start it, or set DATABASE_URL in .env (%s)",
+			parsed.Host,
+			cause,
+		)
 	}
 	defer connection.Close(ctx)
 	if err := run(connection, name); err != nil {

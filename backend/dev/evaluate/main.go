@@ -23,14 +23,28 @@ type commandOptions struct {
 
 func main() {
 	var options commandOptions
-	flag.Func("leaking", "comma-separated `names` of the traces that contain a leak, without extension", func(value string) error {
-		options.leakingNames = strings.FieldsFunc(value, func(r rune) bool { return r == ',' || r == ' ' })
-		return nil
-	})
+	flag.Func(
+		"leaking",
+		"comma-separated `names` of the traces that contain a leak, without extension",
+		func(value string) error {
+			options.leakingNames = strings.FieldsFunc(value, func(r rune) bool { return r == ',' || r == ' ' })
+			return nil
+		},
+	)
 	flag.IntVar(&options.trialCount, "trials", 600, "injected leaks of each kind")
 	flag.Uint64Var(&options.seed, "seed", 1, "seed of the injected leaks")
-	flag.Float64Var(&options.pulseGallons, "pulse-gallons", 0, "round every trace to a meter with this pulse (default: each trace's smallest reading)")
-	flag.IntVar(&options.householdCount, "households", 1, "simulate a busier home by summing this many consecutive days of each trace")
+	flag.Float64Var(
+		&options.pulseGallons,
+		"pulse-gallons",
+		0,
+		"round every trace to a meter with this pulse (default: each trace's smallest reading)",
+	)
+	flag.IntVar(
+		&options.householdCount,
+		"households",
+		1,
+		"simulate a busier home by summing this many consecutive days of each trace",
+	)
 	flag.Parse()
 	options.directory = flag.Arg(0)
 

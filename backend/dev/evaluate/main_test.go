@@ -34,7 +34,13 @@ func createTraceDirectory(t *testing.T) string {
 func assertReportContains(t *testing.T, leakingNames []string, expectedTexts ...string) {
 	t.Helper()
 	var actual strings.Builder
-	options := commandOptions{directory: createTraceDirectory(t), leakingNames: leakingNames, trialCount: 9, seed: 1, householdCount: 1}
+	options := commandOptions{
+		directory:      createTraceDirectory(t),
+		leakingNames:   leakingNames,
+		trialCount:     9,
+		seed:           1,
+		householdCount: 1,
+	}
 	if err := runEvaluation(&actual, options); err != nil {
 		t.Fatal(err)
 	}
@@ -46,7 +52,11 @@ func assertReportContains(t *testing.T, leakingNames []string, expectedTexts ...
 }
 
 func TestRunEvaluation_RoundsInjectedLeaksToTheMeterPulse(t *testing.T) {
-	assertReportContains(t, []string{"leaky"}, "| Flow in every minute for 2 h | 0.00 | 0% | 0% | 100%, 2.0 h | 100%, 2.0 h | 0% | 1 of 1 |")
+	assertReportContains(
+		t,
+		[]string{"leaky"},
+		"| Flow in every minute for 2 h | 0.00 | 0% | 0% | 100%, 2.0 h | 100%, 2.0 h | 0% | 1 of 1 |",
+	)
 }
 
 func TestRunEvaluation_CountsAlertsInAHomeThatIsNotListedAsLeakingAsFalse(t *testing.T) {
@@ -55,7 +65,10 @@ func TestRunEvaluation_CountsAlertsInAHomeThatIsNotListedAsLeakingAsFalse(t *tes
 }
 
 func TestRunEvaluation_RejectsALeakingNameWithoutATrace(t *testing.T) {
-	actual := runEvaluation(&strings.Builder{}, commandOptions{directory: createTraceDirectory(t), leakingNames: []string{"laeky"}, trialCount: 1, householdCount: 1})
+	actual := runEvaluation(
+		&strings.Builder{},
+		commandOptions{directory: createTraceDirectory(t), leakingNames: []string{"laeky"}, trialCount: 1, householdCount: 1},
+	)
 
 	if expected := `"laeky"`; actual == nil || !strings.Contains(actual.Error(), expected) {
 		t.Errorf("error: actual %v, expected one that names %s", actual, expected)

@@ -41,8 +41,12 @@ func formatRuleTable(homes []home, trials []trial) string {
 		}
 		rows = append(rows, append(row, fmt.Sprintf("%d of %d", flaggedCount, len(homes)-len(leakFreeHomes))))
 	}
-	return fmt.Sprintf("False alerts over %.1f leak-free home-months; recall within 48 h and median time to detect over %d leaks of each kind.\n\n%s",
-		monthCount, len(trials), markdown.FormatTable(header, rows))
+	return fmt.Sprintf(
+		"False alerts over %.1f leak-free home-months; recall within 48 h and median time to detect over %d leaks of each kind.\n\n%s",
+		monthCount,
+		len(trials),
+		markdown.FormatTable(header, rows),
+	)
 }
 
 func formatRecall(rule rule, leak leak, trials []trial) string {

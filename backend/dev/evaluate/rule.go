@@ -27,7 +27,8 @@ func findEpisodes(minutes []trace.Minute) []anomaly.Episode {
 	var detector anomaly.Detector
 	var episodes []anomaly.Episode
 	for _, minute := range minutes {
-		if change := detector.ObserveMinute(anomaly.Minute{Start: minute.Start, Gallons: minute.Gallons}); change.Started != nil {
+		change := detector.ObserveMinute(anomaly.Minute{Start: minute.Start, Gallons: minute.Gallons})
+		if change.Started != nil {
 			episodes = append(episodes, *change.Started)
 		}
 	}

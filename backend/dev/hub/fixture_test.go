@@ -46,14 +46,20 @@ func newFixture(t testing.TB) *fixture {
 	f.response.Config = api.HubConfig{ClaimID: new(uuid.New()), Timezone: "UTC", Members: []api.HubMember{owner, member}}
 	server := httptest.NewServer(f)
 	t.Cleanup(server.Close)
-	f.config = hub.Config{HubID: uuid.New(), Serial: "MS-204817", ServerURL: server.URL, HTTPClient: server.Client(), Now: f.getNow}
+	f.config = hub.Config{
+		HubID:      uuid.New(),
+		Serial:     "MS-204817",
+		ServerURL:  server.URL,
+		HTTPClient: server.Client(),
+		Now:        f.getNow,
+	}
 
 	f.restart(nil)
 	_, err := f.AddDevice(api.DeviceTypeValve, "")
-	f.check(err)
+	f.requireNoError(err)
 	f.detectorID, err = f.AddDevice(api.DeviceTypeLeakDetector, "")
-	f.check(err)
-	f.check(f.Sync(t.Context()))
+	f.requireNoError(err)
+	f.requireNoError(f.Sync(t.Context()))
 	f.upload()
 	return f
 }
@@ -86,7 +92,7 @@ func (f *fixture) ServeHTTP(w http.ResponseWriter, r *http.Request) {
 	}
 }
 
-func (f *fixture) check(err error) {
+func (f *fixture) requireNoError(err error) {
 	f.t.Helper()
 	if err != nil {
 		f.t.Fatal(err)
@@ -110,7 +116,7 @@ func (f *fixture) upload() []api.Telemetry {
 	f.t.Helper()
 	f.telemetry = nil
 	_, err := f.Upload(f.t.Context())
-	f.check(err)
+	f.requireNoError(err)
 	return f.telemetry
 }
 
@@ -118,5 +124,5 @@ func (f *fixture) restart(savedState []byte) {
 	var err error
 	f.config.SavedState = savedState
 	f.Hub, err = hub.New(f.config)
-	f.check(err)
+	f.requireNoError(err)
 }

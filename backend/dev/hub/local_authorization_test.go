@@ -42,7 +42,10 @@ var alterationByName = map[string]func(*localRequest){
 }
 
 // forEachRoute runs test for every route of hub.yaml, with a new hub that knows knownCommandID.
-func forEachRoute(t *testing.T, test func(t *testing.T, f *fixture, sign func(api.HubMember) localRequest, expected expectation)) {
+func forEachRoute(
+	t *testing.T,
+	test func(t *testing.T, f *fixture, sign func(api.HubMember) localRequest, expected expectation),
+) {
 	loader := openapi3.NewLoader()
 	loader.IsExternalRefsAllowed = true
 	contract, err := loader.LoadFromFile("../../api/hub.yaml")
@@ -59,7 +62,12 @@ func forEachRoute(t *testing.T, test func(t *testing.T, f *fixture, sign func(ap
 				f := newFixture(t)
 				f.send(f.signRequest(owner, http.MethodPost, "/commands", formatCommand(knownCommandID, "reset_flow_timer")))
 				test(t, f, func(caller api.HubMember) localRequest {
-					return f.signRequest(caller, method, strings.ReplaceAll(path, "{commandId}", knownCommandID.String()), expected.body)
+					return f.signRequest(
+						caller,
+						method,
+						strings.ReplaceAll(path, "{commandId}", knownCommandID.String()),
+						expected.body,
+					)
 				}, expected)
 			})
 		}
@@ -91,7 +99,7 @@ func TestLocalInterface_RejectsANonMember(t *testing.T) {
 func TestLocalInterface_RejectsARemovedMemberAfterTheNextSync(t *testing.T) {
 	forEachRoute(t, func(t *testing.T, f *fixture, sign func(api.HubMember) localRequest, expected expectation) {
 		f.response.Config.Members = []api.HubMember{owner}
-		f.check(f.Sync(t.Context()))
+		f.requireNoError(f.Sync(t.Context()))
 		servertest.ExpectEqual(t, expected.unauthorized, f.describeResponse(member, sign(member)))
 	})
 }

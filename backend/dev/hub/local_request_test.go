@@ -27,7 +27,7 @@ func formatCommand(id uuid.UUID, kind api.CommandKind) string {
 
 func (f *fixture) getKey(caller api.HubMember) signing.Key {
 	key, err := signing.ParseKey(caller.SigningKey)
-	f.check(err)
+	f.requireNoError(err)
 	return key
 }
 
@@ -52,7 +52,7 @@ func (f *fixture) send(request localRequest) *httptest.ResponseRecorder {
 func (f *fixture) describeResponse(caller api.HubMember, request localRequest) string {
 	response := f.send(request)
 	var body api.Error
-	f.check(json.Unmarshal(response.Body.Bytes(), &body))
+	f.requireNoError(json.Unmarshal(response.Body.Bytes(), &body))
 	description := strings.TrimSpace(fmt.Sprintf("%d %s", response.Code, body.Code))
 	switch response.Header().Get(signing.SignatureHeader) {
 	case "":

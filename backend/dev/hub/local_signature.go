@@ -62,7 +62,10 @@ func (h *Hub) authenticateRequest(w http.ResponseWriter, r *http.Request) (api.H
 	key, err := signing.ParseKey(member.SigningKey)
 	expected := key.SignRequest(r.Method, r.URL.EscapedPath(), r.Header.Get(signing.TimestampHeader), body)
 	if !isMember || err != nil || !hmac.Equal([]byte(expected), []byte(r.Header.Get(signing.SignatureHeader))) {
-		return api.HubMember{}, nil, protocol.NewError(api.ErrorCodeSignatureInvalid, "member is unknown or signature does not match")
+		return api.HubMember{}, nil, protocol.NewError(
+			api.ErrorCodeSignatureInvalid,
+			"member is unknown or signature does not match",
+		)
 	}
 	return member, key, nil
 }
@@ -73,7 +76,11 @@ func (h *Hub) checkTimestamp(timestamp string) error {
 	if err == nil && hubTime.Sub(time.UnixMilli(milliseconds)).Abs() <= maxTimestampError {
 		return nil
 	}
-	clientError := protocol.NewError(api.ErrorCodeTimestampOutOfRange, "timestamp must be within %v of hubTime", maxTimestampError)
+	clientError := protocol.NewError(
+		api.ErrorCodeTimestampOutOfRange,
+		"timestamp must be within %v of hubTime",
+		maxTimestampError,
+	)
 	clientError.Details = &api.ErrorDetails{HubTime: &hubTime}
 	return clientError
 }

@@ -32,7 +32,11 @@ func TestLocalCommand_RespondsToBadRequestsWithAnError(t *testing.T) {
 		`{"id":`:                                  "400 invalid_argument, signed",
 		strings.Repeat(" ", 64<<10+1):             "413 payload_too_large, unsigned",
 	} {
-		servertest.ExpectEqual(t, expected, f.describeResponse(member, f.signRequest(member, http.MethodPost, "/commands", body)))
+		servertest.ExpectEqual(
+			t,
+			expected,
+			f.describeResponse(member, f.signRequest(member, http.MethodPost, "/commands", body)),
+		)
 	}
 }
 
@@ -41,7 +45,7 @@ func TestLocalInterface_SendsItsTimeWithATimestampError(t *testing.T) {
 	request := f.signRequest(member, http.MethodGet, "/state", "")
 	f.advance(time.Hour)
 	var body api.Error
-	f.check(json.Unmarshal(f.send(request).Body.Bytes(), &body))
+	f.requireNoError(json.Unmarshal(f.send(request).Body.Bytes(), &body))
 	servertest.ExpectEqual(t, f.getNow(), *body.Details.HubTime)
 }
 
@@ -64,9 +68,10 @@ func FuzzSignedLocalRequest(f *testing.F) {
 
 	fixture := newFixture(f)
 	savedState, err := fixture.SaveState()
-	fixture.check(err)
+	fixture.requireNoError(err)
 	f.Fuzz(func(t *testing.T, method, path, timestamp, body, forgedSignature string) {
-		if strings.Trim(path, "abcdefghijklmnopqrstuvwxyz0123456789-/") != "" || strings.Contains("/"+path, "//") || path == "info" {
+		if strings.Trim(path, "abcdefghijklmnopqrstuvwxyz0123456789-/") != "" || strings.Contains("/"+path, "//") ||
+			path == "info" {
 			t.Skip("net/http escapes or redirects the path, or it is public")
 		}
 		fixture.t = t

@@ -32,7 +32,7 @@ func TestUpload_ReportsEveryMinute(t *testing.T) {
 func TestUpload_ReportsEvery5SecondsForTheRequestedTime(t *testing.T) {
 	f := newFixture(t)
 	f.response.HighRateTelemetrySeconds = 31
-	f.check(f.Sync(t.Context()))
+	f.requireNoError(f.Sync(t.Context()))
 	servertest.ExpectEqual(t, 6, countReports(f, time.Minute))
 }
 
@@ -52,12 +52,12 @@ func TestUpload_KeepsAnEventThroughAFailureAndARestart(t *testing.T) {
 		w.WriteHeader(http.StatusServiceUnavailable)
 		return true
 	}
-	f.check(f.SetWet(f.detectorID, true))
+	f.requireNoError(f.SetWet(f.detectorID, true))
 	if _, err := f.Upload(t.Context()); err == nil {
 		t.Fatal("actual no error, expected status 503")
 	}
 	savedState, err := f.SaveState()
-	f.check(err)
+	f.requireNoError(err)
 	f.restart(savedState)
 	f.intercept = nil
 	servertest.ExpectEqual(t, api.EventTypeLeakDetected, f.upload()[0].Events[0].Type)
@@ -79,7 +79,7 @@ func TestUpload_SetsTheClockOnlyFromAFastResponse(t *testing.T) {
 func TestSequence_RisesAfterARestartFromAnOutdatedState(t *testing.T) {
 	f := newFixture(t)
 	savedState, err := f.SaveState()
-	f.check(err)
+	f.requireNoError(err)
 	f.advance(time.Second)
 	previous := *f.GetState().Sequence
 	f.advance(time.Second)
@@ -92,7 +92,7 @@ func TestSequence_RisesAfterARestartFromAnOutdatedState(t *testing.T) {
 func TestHub_DoesNotProtectWhileUnplugged(t *testing.T) {
 	f := newFixture(t)
 	f.SetFaults(hub.Faults{IsUnplugged: true})
-	f.check(f.SetWet(f.detectorID, true))
+	f.requireNoError(f.SetWet(f.detectorID, true))
 	f.advance(time.Minute)
 	servertest.ExpectEqual(t, api.ValvePositionOpen, f.GetState().Valve.Position)
 }
@@ -120,7 +120,7 @@ func TestRun_ProtectsAndServesLocallyWhileTheServerHangs(t *testing.T) {
 	<-hangingPaths
 	<-hangingPaths
 
-	f.check(f.SetWet(f.detectorID, true))
+	f.requireNoError(f.SetWet(f.detectorID, true))
 	f.advance(5 * time.Second)
 	body := f.send(f.signRequest(member, http.MethodGet, "/state", "")).Body.String()
 	if !strings.Contains(body, `"position":"closed"`) {
@@ -131,7 +131,9 @@ func TestRun_ProtectsAndServesLocallyWhileTheServerHangs(t *testing.T) {
 func TestRun_RunsACommandFromTheLongPoll(t *testing.T) {
 	f := newFixture(t)
 	f.response.SyncVersion = 7
-	f.response.Commands = []api.HubCommand{{ID: uuid.New(), Kind: "close_valve", CreatedBy: member.UserID, ExpiresAt: f.now.Add(time.Minute)}}
+	f.response.Commands = []api.HubCommand{
+		{ID: uuid.New(), Kind: "close_valve", CreatedBy: member.UserID, ExpiresAt: f.now.Add(time.Minute)},
+	}
 	nextPoll := make(chan struct{})
 	f.intercept = func(_ http.ResponseWriter, r *http.Request) bool {
 		if r.URL.Query().Get("afterVersion") != "7" {

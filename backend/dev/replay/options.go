@@ -32,11 +32,15 @@ func parseOptions(arguments []string) (commandOptions, error) {
 	flags.BoolVar(&settings.ProtectMode, "protect-mode", settings.ProtectMode, "close the valve when a limit is exceeded")
 	flags.Float64Var(&settings.MaxFlowGpm, "max-flow-gpm", settings.MaxFlowGpm, "maximum flow rate")
 	flags.IntVar(&settings.MaxDurationMin, "max-duration-min", settings.MaxDurationMin, "maximum continuous flow time")
-	flags.Func("irrigation", "irrigation `window` as 'DAYS HH:MM MINUTES', where DAYS is daily or a list such as mon,thu; may be repeated", func(text string) error {
-		window, err := parseIrrigationWindow(text)
-		settings.IrrigationSchedule = append(settings.IrrigationSchedule, window)
-		return err
-	})
+	flags.Func(
+		"irrigation",
+		"irrigation `window` as 'DAYS HH:MM MINUTES', where DAYS is daily or a list such as mon,thu; may be repeated",
+		func(text string) error {
+			window, err := parseIrrigationWindow(text)
+			settings.IrrigationSchedule = append(settings.IrrigationSchedule, window)
+			return err
+		},
+	)
 	if err := flags.Parse(arguments); err != nil {
 		return options, err
 	}

@@ -66,7 +66,12 @@ func replayTrace(ctx context.Context, options commandOptions) (_ *result, err er
 	if err != nil {
 		return nil, err
 	}
-	r := &result{minutes: minutes, location: location, gallonsByDay: map[int64]float64{}, pushesByEmail: map[string][]push.Record{}}
+	r := &result{
+		minutes:       minutes,
+		location:      location,
+		gallonsByDay:  map[int64]float64{},
+		pushesByEmail: map[string][]push.Record{},
+	}
 	if err := r.playMinutes(ctx, simulator, home); err != nil {
 		return nil, err
 	}

@@ -31,7 +31,10 @@ func formatReport(r *result) string {
 	for _, email := range slices.Sorted(maps.Keys(r.pushesByEmail)) {
 		var pushes []string
 		for _, push := range r.pushesByEmail[email] {
-			pushes = append(pushes, fmt.Sprintf("%s %s: %s. %s", r.formatTime(push.SentAt), push.Data.EventType, push.Title, push.Body))
+			pushes = append(
+				pushes,
+				fmt.Sprintf("%s %s: %s. %s", r.formatTime(push.SentAt), push.Data.EventType, push.Title, push.Body),
+			)
 		}
 		report += formatList("Pushes to "+email, pushes)
 	}
@@ -59,7 +62,11 @@ func (r *result) formatValve() string {
 	if valve.CloseReason == nil {
 		return fmt.Sprintf("Valve at the end: %s\n", valve.Position)
 	}
-	return fmt.Sprintf("Valve at the end: %s by %s; nobody reopens it in a replay, so later usage is zero\n", valve.Position, *valve.CloseReason)
+	return fmt.Sprintf(
+		"Valve at the end: %s by %s; nobody reopens it in a replay, so later usage is zero\n",
+		valve.Position,
+		*valve.CloseReason,
+	)
 }
 
 func (r *result) formatUsage() string {

@@ -31,7 +31,8 @@ func SignIn(ctx context.Context, simulator *simulation.Simulation, email string)
 	var session api.Session
 	anonymous, credentials := simulator.NewClient(""), api.Credentials{Email: email, Password: Password}
 	err := anonymous.Call(ctx, http.MethodPost, "/auth/register", credentials, &session)
-	if statusError, ok := errors.AsType[*apiclient.StatusError](err); ok && statusError.Body.Code == api.ErrorCodeEmailAlreadyRegistered {
+	statusError, hasStatus := errors.AsType[*apiclient.StatusError](err)
+	if hasStatus && statusError.Body.Code == api.ErrorCodeEmailAlreadyRegistered {
 		err = anonymous.Call(ctx, http.MethodPost, "/auth/login", credentials, &session)
 	}
 	if err != nil {
@@ -41,7 +42,13 @@ func SignIn(ctx context.Context, simulator *simulation.Simulation, email string)
 }
 
 // addMember goes through the invitation: mail, sign-in and code.
-func addMember(ctx context.Context, simulator *simulation.Simulation, owner Account, hubID uuid.UUID, email string) (Account, error) {
+func addMember(
+	ctx context.Context,
+	simulator *simulation.Simulation,
+	owner Account,
+	hubID uuid.UUID,
+	email string,
+) (Account, error) {
 	member, err := SignIn(ctx, simulator, email)
 	if err != nil {
 		return member, err

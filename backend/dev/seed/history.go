@@ -27,7 +27,12 @@ type backdatedHub struct {
 
 // simulateHistory returns the saved state of a hub that was installed as spec describes and has
 // run until now.
-func simulateHistory(ctx context.Context, config hub.Config, spec HomeSpec, accounts []Account) (savedState []byte, err error) {
+func simulateHistory(
+	ctx context.Context,
+	config hub.Config,
+	spec HomeSpec,
+	accounts []Account,
+) (savedState []byte, err error) {
 	now := config.Now()
 	// Usage is generated up to restartedAt, and measured by the hub from then on.
 	installedAt, restartedAt := now.Add(-time.Duration(spec.UsageDays)*day), now

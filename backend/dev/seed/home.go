@@ -84,12 +84,22 @@ func validateSpec(spec HomeSpec) error {
 	return protocol.ValidateSettingsUpdate(spec.Settings)
 }
 
-func claimHub(ctx context.Context, simulator *simulation.Simulation, identity service.ProvisionedHub, spec HomeSpec) ([]Account, error) {
+func claimHub(
+	ctx context.Context,
+	simulator *simulation.Simulation,
+	identity service.ProvisionedHub,
+	spec HomeSpec,
+) ([]Account, error) {
 	owner, err := SignIn(ctx, simulator, spec.Owner)
 	if err != nil {
 		return nil, err
 	}
-	claim := api.HubClaim{Serial: identity.Serial, ClaimCode: identity.ClaimCode, Timezone: spec.Timezone, Name: &spec.Name}
+	claim := api.HubClaim{
+		Serial:    identity.Serial,
+		ClaimCode: identity.ClaimCode,
+		Timezone:  spec.Timezone,
+		Name:      &spec.Name,
+	}
 	if err := owner.Client.Call(ctx, http.MethodPost, "/hubs/claim", claim, nil); err != nil {
 		return nil, err
 	}

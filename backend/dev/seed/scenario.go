@@ -97,7 +97,11 @@ func (s *scenario) applyFlow(gpm float64, duration time.Duration) {
 }
 
 func (s *scenario) startCycle(userID uuid.UUID, deviceType api.DeviceType, startMode api.StartMode) {
-	s.runCommand(userID, api.CommandKindStartCycle, api.CommandArgs{DeviceID: s.findDeviceID(deviceType), StartMode: &startMode})
+	s.runCommand(
+		userID,
+		api.CommandKindStartCycle,
+		api.CommandArgs{DeviceID: s.findDeviceID(deviceType), StartMode: &startMode},
+	)
 }
 
 func (s *scenario) openValve(userID uuid.UUID) {

@@ -31,11 +31,31 @@ type commandOptions struct {
 
 func main() {
 	var options commandOptions
-	flag.StringVar(&options.listenAddress, "listen", "127.0.0.1:8080", "`address` of the API and the control page; port 0 selects a free port")
-	flag.StringVar(&options.stateDirectory, "state-directory", "../.local", "`directory` of the clock offset, simulator state and snapshots")
-	flag.BoolVar(&options.isTemporary, "temporary", false, "use a new database and state directory, and delete both on exit")
+	flag.StringVar(
+		&options.listenAddress,
+		"listen",
+		"127.0.0.1:8080",
+		"`address` of the API and the control page; port 0 selects a free port",
+	)
+	flag.StringVar(
+		&options.stateDirectory,
+		"state-directory",
+		"../.local",
+		"`directory` of the clock offset, simulator state and snapshots",
+	)
+	flag.BoolVar(
+		&options.isTemporary,
+		"temporary",
+		false,
+		"use a new database and state directory, and delete both on exit",
+	)
 	flag.BoolVar(&options.skipsSeed, "no-seed", false, "create no accounts and no hubs")
-	flag.TextVar(&options.startTime, "start-time", time.Time{}, "RFC 3339 `time` at which a new simulation's clock starts; the zero time means now")
+	flag.TextVar(
+		&options.startTime,
+		"start-time",
+		time.Time{},
+		"RFC 3339 `time` at which a new simulation's clock starts; the zero time means now",
+	)
 	flag.Parse()
 
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)

@@ -96,9 +96,20 @@ func TestDevServer_NamesTheVariableWhenTheDatabaseIsUnreachable(t *testing.T) {
 func TestControlRoutes_RejectAnInvalidBodyAndChangeNothing(t *testing.T) {
 	server := startDevServer(t, commandOptions{isTemporary: true, skipsSeed: true})
 	var hub hubView
-	server.call(http.MethodPost, "/dev/hubs", map[string]any{"devices": []any{map[string]any{"type": "leak_detector"}}}, &hub)
+	server.call(
+		http.MethodPost,
+		"/dev/hubs",
+		map[string]any{"devices": []any{map[string]any{"type": "leak_detector"}}},
+		&hub,
+	)
 	for _, body := range []map[string]any{{"battery": 5, "wett": true}, {"battery": 5, "status": "broken"}} {
-		err := server.client.Call(t.Context(), http.MethodPatch, "/dev/hubs/"+hub.HubID+"/devices/"+hub.Devices[0].ID, body, nil)
+		err := server.client.Call(
+			t.Context(),
+			http.MethodPatch,
+			"/dev/hubs/"+hub.HubID+"/devices/"+hub.Devices[0].ID,
+			body,
+			nil,
+		)
 		if err == nil || !strings.Contains(err.Error(), "status 400") {
 			t.Errorf("body %v: actual error %v, expected status 400", body, err)
 		}

@@ -31,7 +31,14 @@ func openStorage(ctx context.Context, options commandOptions) (*storage, error) 
 		return nil, err
 	}
 	directory := filepath.Join(options.stateDirectory, config.Database)
-	return &storage{databaseURL: databaseURL, directory: directory, close: func() error { return nil }}, os.MkdirAll(directory, 0o700)
+	return &storage{
+			databaseURL: databaseURL,
+			directory:   directory,
+			close:       func() error { return nil },
+		}, os.MkdirAll(
+			directory,
+			0o700,
+		)
 }
 
 func openTemporaryStorage(ctx context.Context) (*storage, error) {

@@ -24,8 +24,11 @@ func (h *Hub) ChangeAddress(reassignsOldAddress bool) error {
 		return fmt.Errorf("listen on the old address: address=%s: %w", oldAddress, err)
 	}
 	state := h.GetState()
-	h.oldAddressServers = append(h.oldAddressServers, serveHTTP(listener, http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
-		httpjson.WriteValue(w, http.StatusOK, state)
-	})))
+	h.oldAddressServers = append(
+		h.oldAddressServers,
+		serveHTTP(listener, http.HandlerFunc(func(w http.ResponseWriter, _ *http.Request) {
+			httpjson.WriteValue(w, http.StatusOK, state)
+		})),
+	)
 	return nil
 }

@@ -68,7 +68,12 @@ func (s *system) postLocalCommand(access api.LocalAccess, command api.CommandReq
 	s.requireNoError(err)
 	body, err := json.Marshal(command)
 	s.requireNoError(err)
-	request, err := http.NewRequestWithContext(s.t.Context(), http.MethodPost, "http://"+*access.LocalAddress+"/commands", bytes.NewReader(body))
+	request, err := http.NewRequestWithContext(
+		s.t.Context(),
+		http.MethodPost,
+		"http://"+*access.LocalAddress+"/commands",
+		bytes.NewReader(body),
+	)
 	s.requireNoError(err)
 	timestamp := strconv.FormatInt(s.simulator.Clock.Now().UnixMilli(), 10)
 	request.Header.Set(signing.MemberHeader, access.MemberID.String())

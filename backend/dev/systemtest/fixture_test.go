@@ -57,7 +57,13 @@ func startSystemAt(t *testing.T, startTime time.Time, spec seed.HomeSpec) *syste
 	t.Cleanup(simulator.Close)
 
 	spec.Owner, spec.Members, spec.RemoteEnabled = seed.OwnerEmail, []string{seed.MemberEmail}, true
-	spec.Devices = []seed.DeviceSpec{{Type: "valve"}, {Type: "leak_detector"}, {Type: "leak_detector"}, {Type: "softener"}, {Type: "filter"}}
+	spec.Devices = []seed.DeviceSpec{
+		{Type: "valve"},
+		{Type: "leak_detector"},
+		{Type: "leak_detector"},
+		{Type: "softener"},
+		{Type: "filter"},
+	}
 	s.Home, err = seed.CreateHome(t.Context(), simulator, spec)
 	s.requireNoError(err)
 	s.requireNoError(s.RegisterPushTokens(t.Context()))

@@ -16,7 +16,12 @@ func claimAsNextOwner(s *system) {
 	s.requireNoError(err)
 	s.Accounts = []seed.Account{nextOwner}
 	s.requireNoError(s.RegisterPushTokens(s.t.Context()))
-	s.callAsOwner(http.MethodPost, "/hubs/claim", api.HubClaim{Serial: s.Serial, ClaimCode: s.ClaimCode, Timezone: "UTC"}, nil)
+	s.callAsOwner(
+		http.MethodPost,
+		"/hubs/claim",
+		api.HubClaim{Serial: s.Serial, ClaimCode: s.ClaimCode, Timezone: "UTC"},
+		nil,
+	)
 }
 
 func TestRelease_TheNextOwnerGetsNoQueuedHistory(t *testing.T) {

@@ -121,7 +121,10 @@ func (c *columns) parseRow(record []string) (Minute, error) {
 	// RFC 3339 permits a space in place of the T.
 	start, err := time.Parse(time.RFC3339, strings.Replace(timestamp, " ", "T", 1))
 	if err != nil || !start.Equal(start.Truncate(time.Minute)) {
-		return Minute{}, fmt.Errorf("timestamp must be the start of a minute with its zone, such as 2015-03-07T16:27:00Z, got %q", timestamp)
+		return Minute{}, fmt.Errorf(
+			"timestamp must be the start of a minute with its zone, such as 2015-03-07T16:27:00Z, got %q",
+			timestamp,
+		)
 	}
 	volume := strings.TrimSpace(record[c.gallonsIndex])
 	gallons, err := strconv.ParseFloat(volume, 64)

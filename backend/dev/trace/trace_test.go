@@ -80,7 +80,8 @@ func TestReadFile_NamesTheLineAndValueOfAnError(t *testing.T) {
 		t.Run(name, func(t *testing.T) {
 			_, actual := trace.ReadFile(writeTrace(t, name, test.content))
 
-			if actual == nil || !strings.Contains(actual.Error(), test.expectedLine) || !strings.Contains(actual.Error(), test.expectedValue) {
+			if actual == nil || !strings.Contains(actual.Error(), test.expectedLine) ||
+				!strings.Contains(actual.Error(), test.expectedValue) {
 				t.Errorf("error: actual %v, expected one with %s and %s", actual, test.expectedLine, test.expectedValue)
 			}
 		})

@@ -14,7 +14,11 @@ func TestClaimChange_DropsTheHistoryOfThePreviousClaim(t *testing.T) {
 	f.setWet(true)
 	f.setWet(false)
 	f.ApplyConfig(newConfig("UTC"))
-	servertest.ExpectEqual(t, []int{0, 0, 0, 0}, []int{len(f.Queue.Usage), len(f.Queue.Events), len(f.Queue.Snapshots), len(f.Meter.Samples)})
+	servertest.ExpectEqual(
+		t,
+		[]int{0, 0, 0, 0},
+		[]int{len(f.Queue.Usage), len(f.Queue.Events), len(f.Queue.Snapshots), len(f.Meter.Samples)},
+	)
 }
 
 func TestClaimChange_ReportsCurrentAlarmsAgain(t *testing.T) {

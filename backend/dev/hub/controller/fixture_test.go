@@ -88,7 +88,13 @@ func (f *fixture) setWet(isWet bool) {
 }
 
 func (f *fixture) newCommand(kind api.CommandKind, args api.CommandArgs) api.HubCommand {
-	return api.HubCommand{ID: uuid.New(), Kind: kind, Args: args, CreatedBy: ownerID, ExpiresAt: f.GetWallTime().Add(30 * time.Second)}
+	return api.HubCommand{
+		ID:        uuid.New(),
+		Kind:      kind,
+		Args:      args,
+		CreatedBy: ownerID,
+		ExpiresAt: f.GetWallTime().Add(30 * time.Second),
+	}
 }
 
 // getOutcome returns the error code of a failed command, and otherwise its state.

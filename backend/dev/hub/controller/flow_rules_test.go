@@ -86,6 +86,9 @@ func TestMeter_RecordsEveryCompletedMinute(t *testing.T) {
 	f := newFixture(t)
 	f.applyFlow(6, 30*time.Second)
 	f.applyFlow(0, 2*time.Minute)
-	expected := []api.UsageMinute{{MinuteStart: startTime, Gallons: 3, PeakGpm: 6}, {MinuteStart: startTime.Add(time.Minute)}}
+	expected := []api.UsageMinute{
+		{MinuteStart: startTime, Gallons: 3, PeakGpm: 6},
+		{MinuteStart: startTime.Add(time.Minute)},
+	}
 	servertest.ExpectEqual(t, expected, f.Queue.Usage)
 }

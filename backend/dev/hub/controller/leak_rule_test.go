@@ -13,7 +13,11 @@ func TestLeakRule_ClosesTheValve(t *testing.T) {
 	f.setWet(true)
 	f.expectEvents("leak_detected", "valve_closed")
 	valve := f.ReportState().Valve
-	servertest.ExpectEqual(t, []any{api.ValvePositionClosed, api.CloseReasonLeakDetected, f.detector.ID}, []any{valve.Position, *valve.CloseReason, *valve.CloseDeviceID})
+	servertest.ExpectEqual(
+		t,
+		[]any{api.ValvePositionClosed, api.CloseReasonLeakDetected, f.detector.ID},
+		[]any{valve.Position, *valve.CloseReason, *valve.CloseDeviceID},
+	)
 }
 
 func TestLeakRule_SavesTheLast30MinutesOfFlow(t *testing.T) {

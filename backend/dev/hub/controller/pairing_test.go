@@ -18,7 +18,11 @@ func TestPairing_AddsTheDeviceWhoseButtonIsPressed(t *testing.T) {
 	f.step()
 	state := f.ReportState()
 	added := state.Devices[3]
-	servertest.ExpectEqual(t, []any{api.PairingStateFound, added.ID, "Leak detector 2"}, []any{state.Pairing.State, *state.Pairing.DeviceID, added.Name})
+	servertest.ExpectEqual(
+		t,
+		[]any{api.PairingStateFound, added.ID, "Leak detector 2"},
+		[]any{state.Pairing.State, *state.Pairing.DeviceID, added.Name},
+	)
 	f.expectEvents("device_added")
 }
 

@@ -16,13 +16,23 @@ func (c *Controller) UpdateSettings(update api.SettingsUpdate, userID *uuid.UUID
 	changed.AwayMode, previous.AwayMode = replaceSetting(&settings.AwayMode, update.AwayMode)
 	changed.MaxFlowGpm, previous.MaxFlowGpm = replaceSetting(&settings.MaxFlowGpm, update.MaxFlowGpm)
 	changed.MaxDurationMin, previous.MaxDurationMin = replaceSetting(&settings.MaxDurationMin, update.MaxDurationMin)
-	changed.NightlyCycleTime, previous.NightlyCycleTime = replaceSetting(&settings.NightlyCycleTime, update.NightlyCycleTime)
+	changed.NightlyCycleTime, previous.NightlyCycleTime = replaceSetting(
+		&settings.NightlyCycleTime,
+		update.NightlyCycleTime,
+	)
 	changed.HardnessGrains, previous.HardnessGrains = replaceSetting(&settings.HardnessGrains, update.HardnessGrains)
-	changed.IrrigationSchedule, previous.IrrigationSchedule = replaceSetting(&settings.IrrigationSchedule, update.IrrigationSchedule)
+	changed.IrrigationSchedule, previous.IrrigationSchedule = replaceSetting(
+		&settings.IrrigationSchedule,
+		update.IrrigationSchedule,
+	)
 	if changed == (api.SettingsUpdate{}) {
 		return
 	}
-	c.recordEvent(api.EventTypeSettingsChanged, nil, api.EventPayload{Settings: &changed, PreviousSettings: &previous, UserID: userID})
+	c.recordEvent(
+		api.EventTypeSettingsChanged,
+		nil,
+		api.EventPayload{Settings: &changed, PreviousSettings: &previous, UserID: userID},
+	)
 
 	if changed.AwayMode != nil && settings.AwayMode && !c.FlowRules.PausedUntil.IsZero() {
 		c.pauseFlowLimits(0, userID)

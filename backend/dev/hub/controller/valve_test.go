@@ -33,7 +33,11 @@ func TestValve_RecordsWhoMovedIt(t *testing.T) {
 	f := newFixture(t)
 	closeValve(f)
 	f.advance(5 * time.Second)
-	servertest.ExpectEqual(t, api.EventPayload{UserID: &ownerID, Reason: new(api.CloseReasonManual)}, *f.Queue.Events[0].Payload)
+	servertest.ExpectEqual(
+		t,
+		api.EventPayload{UserID: &ownerID, Reason: new(api.CloseReasonManual)},
+		*f.Queue.Events[0].Payload,
+	)
 }
 
 func TestValve_ReportsAFailedShutoffOnce(t *testing.T) {

@@ -44,7 +44,12 @@ func (c routes) advanceClock(r *http.Request) (any, error) {
 		return nil, err
 	}
 	if body.Seconds < 0 || body.Seconds > maxAdvance.Seconds() {
-		return nil, protocol.NewFieldError("seconds", "must be between 0 and %.0f, got %v", maxAdvance.Seconds(), body.Seconds)
+		return nil, protocol.NewFieldError(
+			"seconds",
+			"must be between 0 and %.0f, got %v",
+			maxAdvance.Seconds(),
+			body.Seconds,
+		)
 	}
 	if err := c.simulator.Advance(r.Context(), time.Duration(body.Seconds*float64(time.Second))); err != nil {
 		return nil, err
