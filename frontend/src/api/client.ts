@@ -59,7 +59,7 @@ export async function requestServer<Data>(
     if (response.status === 401 && usesSession) {
       endSession(options.signOutNotice ?? 'Sign in again to continue.');
     }
-    if (!response.ok) throw createResponseError(response.status, error);
+    if (!response.ok) throw createResponseError(response, error);
     setServerStatus('reachable');
     return data as Data;
   } catch (error) {

@@ -35,10 +35,20 @@ function isErrorBody(body: unknown): body is ErrorBody {
 }
 
 /** A body without a `code` comes from a proxy, so the server is treated as unavailable. */
-export function createResponseError(status: number, body: unknown): ApiError {
-  return isErrorBody(body)
-    ? new ApiError(body.code, body.message, status, body.details)
-    : new ApiError('unavailable', `no error body: status=${status}`, status);
+export function createResponseError(
+  { status, headers }: Response,
+  body: unknown,
+): ApiError {
+  const { code, message, details }: ErrorBody = isErrorBody(body)
+    ? body
+    : { code: 'unavailable', message: `no error body: status=${status}` };
+  const retryAfterSeconds = Number(headers.get('Retry-After'));
+  return new ApiError(
+    code,
+    message,
+    status,
+    retryAfterSeconds > 0 ? { ...details, retryAfterSeconds } : details,
+  );
 }
 
 export function hasErrorCode(

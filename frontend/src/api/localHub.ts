@@ -55,7 +55,7 @@ async function sendSignedRequest(hub: LocalHub, request: LocalRequest) {
     );
   }
   const responseBody: unknown = JSON.parse(text);
-  if (!response.ok) throw createResponseError(response.status, responseBody);
+  if (!response.ok) throw createResponseError(response, responseBody);
   return responseBody;
 }
 

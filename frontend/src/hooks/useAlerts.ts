@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { createPollInterval } from '../api/pollInterval';
 import { getAlertsQuery } from '../connection/hubQueries';
 import { useConnectionStore } from '../stores/connection';
 import { deriveAlerts, mergeAlerts } from '../utils/derivedAlerts';
@@ -22,7 +23,7 @@ export function useAlerts() {
   const isLocal = useHubRoute() === 'local';
   const query = useScreenQuery({
     ...getAlertsQuery(hub.id),
-    refetchInterval: ALERT_POLL_INTERVAL_MS,
+    refetchInterval: createPollInterval(ALERT_POLL_INTERVAL_MS),
   });
   const isServerCurrent = useConnectionStore(
     (state) =>

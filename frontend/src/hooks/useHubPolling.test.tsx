@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { errorReply } from '../../test/fakeBackend';
 import { DETECTOR_ID, HUB_ID } from '../../test/fixtures';
 import {
   advanceTime,
@@ -104,6 +105,29 @@ describe('requests', () => {
 
     expect(backend.requests).toEqual([]);
   });
+
+  it.each([
+    [20, 20_000],
+    [3_600, 60_000],
+  ])(
+    'after a Retry-After of %i s, polls again in %i ms',
+    async (retryAfterSeconds, expectedDelayMs) => {
+      const { backend } = await renderApp({ network: 'cellular' });
+      backend.on('GET /hubs.*', () =>
+        errorReply(503, 'unavailable', { retryAfterSeconds }),
+      );
+      await advanceTime(5_000);
+      backend.requests = [];
+      const countPolls = () =>
+        backend.requests.filter(({ path }) => path.endsWith('/state')).length;
+
+      await advanceTime(expectedDelayMs - 1_000);
+      const earlyCount = countPolls();
+      await advanceTime(2_000);
+
+      expect([earlyCount, countPolls()]).toEqual([0, 1]);
+    },
+  );
 
   it('sends none in the background', async () => {
     const { backend } = await renderApp();

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 
+import { createPollInterval } from '../api/pollInterval';
 import { refreshHubQueries } from '../api/queryClient';
 import {
   getAlertsQuery,
@@ -31,9 +32,9 @@ export function useHubPolling(): () => Promise<void> {
   );
   const pollOptions = {
     enabled: networkKind !== 'none',
-    refetchInterval: isValveMovingLive
-      ? MOVING_VALVE_POLL_INTERVAL_MS
-      : POLL_INTERVAL_MS,
+    refetchInterval: createPollInterval(
+      isValveMovingLive ? MOVING_VALVE_POLL_INTERVAL_MS : POLL_INTERVAL_MS,
+    ),
     notifyOnChangeProps: [],
   };
 

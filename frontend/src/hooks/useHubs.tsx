@@ -1,6 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 
+import { createPollInterval } from '../api/pollInterval';
 import type { Hub } from '../api/types';
 import { hubsQuery } from '../connection/homes';
 import { useConnectionStore } from '../stores/connection';
@@ -35,7 +36,8 @@ export function HubsProvider({ children }: { children: ReactNode }) {
   const query = useQuery({
     ...hubsQuery,
     enabled: isSignedIn,
-    refetchInterval: shouldProbeServer && SERVER_PROBE_INTERVAL_MS,
+    refetchInterval:
+      shouldProbeServer && createPollInterval(SERVER_PROBE_INTERVAL_MS),
   });
   const { data: hubs, refetch } = query;
   const error = useLastError(query);

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { createPollInterval } from '../api/pollInterval';
 import { inviteMember, listMembers, removeMember } from '../api/members';
 import { getHubQueryKey, queryClient } from '../api/queryClient';
 import { useCurrentHub } from './useHubs';
@@ -18,9 +19,9 @@ export function useMembers() {
   return useScreenQuery({
     queryKey: getMembersKey(hubId),
     queryFn: () => listMembers(hubId),
-    refetchInterval: ({ state }) =>
-      !!state.data?.some(({ status }) => status === 'pending') &&
-      INVITATION_POLL_INTERVAL_MS,
+    refetchInterval: (query) =>
+      !!query.state.data?.some(({ status }) => status === 'pending') &&
+      createPollInterval(INVITATION_POLL_INTERVAL_MS)(query),
   });
 }
 

@@ -1,3 +1,4 @@
+import { createPollInterval } from '../api/pollInterval';
 import { getHubQueryKey } from '../api/queryClient';
 import { getLatestSnapshot, getSnapshot } from '../api/snapshots';
 import { useCurrentHub } from './useHubs';
@@ -22,7 +23,7 @@ export function useSnapshot(snapshotId: string) {
     queryKey: getHubQueryKey(hub.id, 'snapshots', snapshotId, hub.timezone),
     queryFn: () => getSnapshot(hub.id, snapshotId),
     staleTime: ({ state }) => (state.data ? Infinity : 0),
-    refetchInterval: ({ state }) =>
-      state.data ? false : UPLOAD_POLL_INTERVAL_MS,
+    refetchInterval: (query) =>
+      !query.state.data && createPollInterval(UPLOAD_POLL_INTERVAL_MS)(query),
   });
 }

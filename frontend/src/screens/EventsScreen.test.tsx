@@ -94,6 +94,32 @@ it('lists each event once when a new one shifts the pages', async () => {
   expect(getListedRooms()).toEqual(['Room 1', 'Room 2', 'Room 3', 'Room 4']);
 });
 
+it('requests only the first page to refresh a long list', async () => {
+  const backend = createPagingBackend(['Room 3', 'Room 2', 'Room 1']);
+  await renderEvents([], { backend });
+  await advanceTime(500);
+  backend.events.unshift(buildEvent({ id: 'Room 4', deviceName: 'Room 4' }));
+  backend.requests = [];
+  await advanceTime(10_000);
+  const actual = backend.requests
+    .filter(({ path }) => path.endsWith('/events'))
+    .map(({ query }) => query.get('cursor'));
+  expect(actual).toEqual([null]);
+});
+
+it('leaves no gap when more than a page of events is new', async () => {
+  const backend = createPagingBackend(['Room 3', 'Room 2', 'Room 1']);
+  await renderEvents([], { backend });
+  await advanceTime(500);
+  for (const name of ['Room 4', 'Room 5', 'Room 6']) {
+    backend.events.unshift(buildEvent({ id: name, deviceName: name }));
+  }
+  await advanceTime(11_000);
+  expect(getListedRooms()).toEqual(
+    expect.arrayContaining(['Room 3', 'Room 4', 'Room 5', 'Room 6']),
+  );
+});
+
 it('retries a page that failed to load', async () => {
   const failingCursors = ['Room 2'];
   const backend = createPagingBackend(
