@@ -1,6 +1,11 @@
+import { act, screen } from '@testing-library/react-native';
+
 import { createFakeBackend } from '../../test/fakeBackend';
 import { buildHub, HUB_ID, NOW } from '../../test/fixtures';
 import { advanceTime, renderApp } from '../../test/renderApp';
+import { pressButton } from '../../test/userActions';
+import { selectHub } from '../stores/home';
+import { endSession } from '../stores/session';
 import { deliverCommand } from './commands';
 
 type Backend = ReturnType<typeof createFakeBackend>;
@@ -104,4 +109,34 @@ it('tries the hub again when the relay is off and one local request is lost', as
   setTimeout(() => (backend.hub = 'up'), 500);
 
   expect(await closeValve(1_500)).toBe('local');
+});
+
+it('stops sending a command after sign-out', async () => {
+  const { backend } = await renderApp({ network: 'cellular' });
+  backend.server = 'down';
+  const outcome = deliverCommand(HUB_ID, 'close_valve').catch(
+    ({ code }) => code,
+  );
+  await advanceTime();
+
+  act(() => endSession());
+  backend.server = 'up';
+  await advanceTime(2_000);
+
+  expect(await outcome).toBe('unauthenticated');
+  expect(backend.commands).toEqual([]);
+});
+
+it('names the home of a result that arrives after a switch of homes', async () => {
+  const hubs = [buildHub(), buildHub({ id: 'hub-2', name: 'Cabin' })];
+  const backend = createFakeBackend({ hubs, commandOutcome: 'ignored' });
+  await renderApp({ backend, network: 'cellular' });
+  await pressButton('Close valve');
+  await pressButton('Close valve');
+
+  act(() => selectHub('hub-2'));
+  await advanceTime(31_000);
+
+  expect(screen.getByText("Hub didn't respond")).toBeOnTheScreen();
+  expect(screen.getByText('Maple Street')).toBeOnTheScreen();
 });

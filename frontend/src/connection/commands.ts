@@ -1,12 +1,18 @@
 import { uuid } from 'expo-modules-core';
 
 import { createCommand, getCommand } from '../api/commands';
-import { CommandError, hasErrorCode, isUnreachableError } from '../api/errors';
+import {
+  ApiError,
+  CommandError,
+  hasErrorCode,
+  isUnreachableError,
+} from '../api/errors';
 import { createLocalCommand } from '../api/localHub';
 import type { Command, CommandArgs, CommandKind } from '../api/types';
 import { getHubNow, getNow } from '../stores/clock';
 import { useConnectionStore, type RouteName } from '../stores/connection';
 import { getLocalHub } from '../stores/localAccess';
+import { useSessionStore } from '../stores/session';
 
 const COMMAND_LIFETIME_MS = 30_000;
 const POLL_INTERVAL_MS = 1_000;
@@ -99,7 +105,11 @@ export async function deliverCommand(
     isSentLocally: false,
     isRelayed: false,
   };
+  const { generation } = useSessionStore.getState();
   for (;;) {
+    if (useSessionStore.getState().generation !== generation) {
+      throw new ApiError('unauthenticated', 'session ended before delivery');
+    }
     // The relay is read once more after the deadline, which may have passed in the background.
     const isLastAttempt = Date.now() >= delivery.deadline;
     const localResult = isLastAttempt ? null : await tryLocalRoute(delivery);

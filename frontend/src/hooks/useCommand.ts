@@ -6,13 +6,14 @@ import {
   queryClient,
   refreshHubQueries,
 } from '../api/queryClient';
-import type { Command, CommandArgs, CommandKind } from '../api/types';
+import type { Command, CommandArgs, CommandKind, Hub } from '../api/types';
 import { deliverCommand } from '../connection/commands';
 import {
   getLocalStateQuery,
   getServerStateQuery,
 } from '../connection/hubQueries';
 import type { RouteName } from '../stores/connection';
+import { useHomeStore } from '../stores/home';
 import { getErrorText } from '../utils/errorText';
 import { showToast } from '../utils/toast';
 import { useCurrentHub } from './useHubs';
@@ -48,15 +49,21 @@ async function refreshState(hubId: string, route: RouteName): Promise<void> {
 }
 
 async function runCommand(
-  hubId: string,
+  { id: hubId, name: homeName }: Hub,
   { kind, args, successMessage, handledErrorCodes }: CommandInput,
 ): Promise<CommandOutcome> {
+  const { selectedHubId } = useHomeStore.getState();
+  // A result that arrives after a switch of homes names the home that it concerns.
+  const getToastMessage = () =>
+    useHomeStore.getState().selectedHubId === selectedHubId
+      ? undefined
+      : homeName;
   try {
     const { command, route } = await deliverCommand(hubId, kind, args);
     await refreshState(hubId, route);
     void refreshHubQueries(hubId, 'alerts');
     void refreshHubQueries(hubId, 'events');
-    if (successMessage) showToast('success', successMessage);
+    if (successMessage) showToast('success', successMessage, getToastMessage());
     return { isAcked: true, command };
   } catch (error) {
     const isCoded = error instanceof CommandError || error instanceof ApiError;
@@ -64,7 +71,8 @@ async function runCommand(
     // Sign in explains an ended session.
     const isExplained =
       errorCode === 'unauthenticated' || handledErrorCodes?.includes(errorCode);
-    if (!isExplained) showToast('error', getErrorText(error));
+    if (!isExplained)
+      showToast('error', getErrorText(error), getToastMessage());
     void refreshHubQueries(hubId);
     return { isAcked: false, errorCode };
   }
@@ -72,9 +80,9 @@ async function runCommand(
 
 /** `sendCommand` never throws. It toasts the result and resolves after the state is refreshed. */
 export function useCommand() {
-  const hubId = useCurrentHub().id;
+  const hub = useCurrentHub();
   const { mutateAsync, isPending } = useMutation({
-    mutationFn: (input: CommandInput) => runCommand(hubId, input),
+    mutationFn: (input: CommandInput) => runCommand(hub, input),
   });
   return { sendCommand: mutateAsync, isPending };
 }
