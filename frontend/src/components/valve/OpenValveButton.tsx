@@ -5,6 +5,7 @@ import { REOPEN_ADVICE } from '../../utils/valveText';
 import {
   Button,
   ConfirmSheet,
+  Sheet,
   type ButtonVariant,
   type IconName,
 } from '../common';
@@ -24,11 +25,6 @@ export function OpenValveButton({ label, variant, icon }: Props) {
   const closeReason =
     useReportedState(({ valve }) => valve?.closeReason) ?? 'manual';
   const opening = useOpenValve();
-  const sheetProps = {
-    disabled: !isHubReachable,
-    onConfirm: opening.confirmStep,
-    onDismiss: opening.cancelOpening,
-  };
   const detectorPronoun =
     opening.wetDetectorNames.length > 1 ? 'these detectors' : 'this detector';
 
@@ -43,23 +39,32 @@ export function OpenValveButton({ label, variant, icon }: Props) {
         onPress={opening.startOpening}
       />
       <ConfirmSheet
-        {...sheetProps}
         visible={opening.step === 'confirm'}
         icon="water"
         title="Turn the water back on?"
         message={`Water will reach ${hub.name} again. ${REOPEN_ADVICE[closeReason]}`.trim()}
         confirmLabel="Open valve"
+        disabled={!isHubReachable}
+        onConfirm={opening.confirmStep}
+        onDismiss={opening.cancelOpening}
       />
-      <ConfirmSheet
-        {...sheetProps}
-        destructive
+      <Sheet
+        tone="error"
         visible={opening.step === 'confirmIgnoringLeak'}
         icon="water-alert"
         title={getWetTitle(opening.wetDetectorNames)}
         message={`If you open the valve now, ${detectorPronoun} won't shut off the water for the next 24 hours.`}
-        confirmLabel="Open anyway"
-        cancelLabel="Keep it closed"
-      />
+        onDismiss={opening.cancelOpening}
+      >
+        {/* This order keeps a double tap on the first sheet's button from confirming both. */}
+        <Button label="Keep it closed" onPress={opening.cancelOpening} />
+        <Button
+          label="Open anyway"
+          variant="dangerOutlined"
+          disabled={!isHubReachable}
+          onPress={opening.confirmStep}
+        />
+      </Sheet>
     </>
   );
 }

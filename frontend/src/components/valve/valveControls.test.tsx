@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { createFakeBackend } from '../../../test/fakeBackend';
 import { createErrorReply } from '../../../test/fakeHttp';
@@ -136,6 +136,20 @@ describe('opening', () => {
       closeCount: 1,
       ignoreLeakAlarm: true,
     });
+  });
+
+  it('keeps the valve closed after a double tap on the first confirmation', async () => {
+    const { backend } = await renderApp({ backend: createLeakBackend() });
+    await openValve();
+
+    // The first button of each sheet is at the same position.
+    const [firstButton] = screen.getAllByRole('button', {
+      name: /^(Open anyway|Keep it closed)$/,
+    });
+    fireEvent.press(firstButton);
+    await advanceTime();
+
+    expect(backend.commands).toEqual([]);
   });
 
   it('shows the ignored alarm on the card of the detector', async () => {
