@@ -40,7 +40,7 @@ test('filters to the leak and shows its flow curve', async ({
   await phone.page.getByRole('radio', { name: 'Leaks' }).click();
   await expect(phone.getButton(/Valve closed/)).toHaveCount(0);
   await phone.tapButton(/Leak detected/);
-  await expect(phone.getText(/^Shut off 7:\d\d PM$/)).toBeVisible();
+  await expect(phone.getText(/^Shutoff began 7:\d\d PM$/)).toBeVisible();
 });
 
 test('names the member who closed the valve', async ({ simulator, phone }) => {

@@ -20,7 +20,7 @@ test('shows the event list and details', async ({
   await phone.tapButton('Back');
   await page.getByRole('radio', { name: 'Leaks' }).click();
   await phone.tapButton(/Leak detected/);
-  await expect(phone.getText(/^Shut off /)).toBeVisible();
+  await expect(phone.getText(/^Shutoff began /)).toBeVisible();
   await captureScreen('event-leak');
 
   await phone.tapButton('Back');
@@ -42,7 +42,7 @@ test('shows a shutoff with readings', async ({
   await phone.signIn();
   await phone.openTab('Events');
   await phone.tapButton(/Flow too high/);
-  await expect(phone.getText(/^Shut off /)).toBeVisible();
+  await expect(phone.getText(/^Shutoff began /)).toBeVisible();
   await captureScreen('event-high-flow');
 });
 

@@ -11,7 +11,7 @@ test('shows usage online and offline', async ({
   await phone.signIn();
   await phone.openTab('Usage');
   await phone.tapButton('Previous day');
-  await expect(phone.getText(/^Shut off /)).toBeVisible();
+  await expect(phone.getText(/^Shutoff began /)).toBeVisible();
   await expect(getHourlyChart(phone)).toHaveAccessibleName(/Yesterday/);
   await captureScreen('usage');
 

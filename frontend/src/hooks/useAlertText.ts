@@ -18,11 +18,14 @@ function describeWaterSupply(
   if (!valve) return 'Shut off the water by hand';
   switch (getValvePhase(valve)) {
     case 'closed':
-      return valve.changedAt
-        ? `Water was shut off ${time.formatOccurrence(valve.changedAt)}`
-        : 'The water is off';
+      if (valve.changedAt) {
+        return `Water was shut off ${time.formatOccurrence(valve.changedAt)}`;
+      }
+      return isLive ? 'The water is off' : 'The water was off when last seen';
     case 'closing':
-      return 'Shutting off the water…';
+      return isLive
+        ? 'Shutting off the water…'
+        : 'Water may still be on – the valve was closing when last seen';
     case 'fault':
       return 'Water may still be on – shut it off by hand';
     default:

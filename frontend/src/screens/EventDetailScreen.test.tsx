@@ -63,5 +63,5 @@ it('shows a snapshot that the hub uploads after the event', async () => {
   expect(screen.getByText(/hasn't arrived/)).toBeOnTheScreen();
   backend.snapshot = buildSnapshot();
   await advanceTime(5_000);
-  expect(screen.getByText('Shut off 7:12 AM')).toBeOnTheScreen();
+  expect(screen.getByText('Shutoff began 7:12 AM')).toBeOnTheScreen();
 });

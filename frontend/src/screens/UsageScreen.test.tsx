@@ -32,6 +32,14 @@ describe('daily usage', () => {
     expect(screen.getByLabelText('Yesterday: 86 gal')).toBeOnTheScreen();
   });
 
+  it("does not present last month's total as this month's", async () => {
+    const days = buildDays(undefined, { lastDate: '2027-04-30' });
+    await renderUsage(createUsageBackend({ days }));
+    expect(
+      screen.getByLabelText('Month to Apr 30: 3,406 gal'),
+    ).toBeOnTheScreen();
+  });
+
   it('shows 90 bars', async () => {
     await renderUsage();
     expect(countBars(getDailyChart())).toBe(90);
@@ -155,13 +163,13 @@ describe('last shutoff', () => {
     const snapshot = buildSnapshot({ reason: 'high_flow' });
     await renderUsage(createUsageBackend({}, { snapshot }));
     expect(screen.getByText('May 24 · high flow · in gpm')).toBeOnTheScreen();
-    expect(screen.getByText('Shut off 7:12 AM')).toBeOnTheScreen();
+    expect(screen.getByText('Shutoff began 7:12 AM')).toBeOnTheScreen();
     expect(screen.getByLabelText(/It peaked at 6 gpm/)).toBeOnTheScreen();
   });
 
   it('says that there has been none', async () => {
     await renderUsage();
-    expect(screen.getByText('No shutoffs so far')).toBeOnTheScreen();
+    expect(screen.getByText('No shutoff recorded')).toBeOnTheScreen();
   });
 });
 

@@ -8,14 +8,25 @@ import { PausedLimitsCard } from '../components/settings/valve/PausedLimitsCard'
 import { PauseLimitsCard } from '../components/settings/valve/PauseLimitsCard';
 import { ProtectModeRow } from '../components/settings/valve/ProtectModeRow';
 import { useHubPolling } from '../hooks/useHubPolling';
+import { useReportedState } from '../hooks/useReportedState';
 import { useUnits } from '../hooks/useUser';
 
 export function ValveSettingsScreen() {
   const refreshHub = useHubPolling();
   const units = useUnits();
+  const protectMode = useReportedState(({ valve }) => valve?.protectMode);
   return (
     <Screen onRefresh={refreshHub}>
-      <HubSettingsView skeletonHeights={[148, 268, 140]}>
+      <HubSettingsView
+        skeletonHeights={[148, 268, 140]}
+        fallback={
+          protectMode !== undefined && (
+            <RowGroup>
+              <ProtectModeRow isEnabled={protectMode} />
+            </RowGroup>
+          )
+        }
+      >
         {(settings) => (
           <>
             <NoValveBanner />

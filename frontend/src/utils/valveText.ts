@@ -2,7 +2,8 @@ import type { CloseReason, Valve } from '../api/types';
 import type { IconName } from '../components/common';
 import type { Tone } from '../theme';
 
-export type ValvePhase = 'open' | 'opening' | 'closing' | 'closed' | 'fault';
+export type ValvePhase =
+  'open' | 'opening' | 'closing' | 'moving' | 'closed' | 'fault';
 
 type PhaseStyle = {
   label: string;
@@ -30,6 +31,12 @@ export const VALVE_PHASES: Record<ValvePhase, PhaseStyle> = {
     icon: 'valve',
     tone: 'warning',
   },
+  moving: {
+    label: 'Valve moving',
+    pastLabel: 'Was moving',
+    icon: 'valve',
+    tone: 'warning',
+  },
   closed: {
     label: 'Valve closed',
     pastLabel: 'Was closed',
@@ -54,8 +61,13 @@ export const REOPEN_ADVICE: Record<CloseReason, string> = {
     'It was shut off because it ran too long. Check that no tap was left on.',
 };
 
-/** The position, with the direction of a moving valve. */
-export function getValvePhase({ position, closeReason }: Valve): ValvePhase {
+/** The position, with the direction of a moving valve unless the hub omits `closeCount`. */
+export function getValvePhase({
+  position,
+  closeReason,
+  closeCount,
+}: Valve): ValvePhase {
   if (position !== 'moving') return position;
-  return closeReason ? 'closing' : 'opening';
+  if (closeReason) return 'closing';
+  return closeCount === undefined ? 'moving' : 'opening';
 }

@@ -11,7 +11,7 @@ type Props = { waterSupplyText: string; acknowledgeButton: ReactNode };
 export function ShutoffActions({ waterSupplyText, acknowledgeButton }: Props) {
   const phase = useValvePhase();
   const isClosed = phase === 'closed';
-  const canClose = phase === 'open' || phase === 'opening' || phase === 'fault';
+  const canClose = !!phase && !isClosed && phase !== 'closing';
   return (
     <>
       {phase !== undefined && (

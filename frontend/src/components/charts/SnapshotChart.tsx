@@ -17,7 +17,7 @@ const WINDOW_MINUTES = 30;
 const WINDOW_MS = WINDOW_MINUTES * 60_000;
 const MARKER_INSET = 6;
 
-/** The flow in the 30 minutes before a shutoff, which is marked at the right. */
+/** The flow in the 30 minutes before a shutoff, whose start is marked: the valve may not have closed. */
 export function SnapshotChart({ snapshot, height = 88 }: Props) {
   const { colors } = useTheme();
   const units = useUnits();
@@ -74,7 +74,7 @@ export function SnapshotChart({ snapshot, height = 88 }: Props) {
         axisMaximum={getAxisMaximum(points.map(({ value }) => value))}
         labels={[
           { text: startText, position: 0 },
-          { text: `Shut off ${shutoffText}`, position: 1, color: 'error' },
+          { text: `Shutoff began ${shutoffText}`, position: 1, color: 'error' },
         ]}
         renderMarks={renderCurve}
       />

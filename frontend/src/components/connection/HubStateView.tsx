@@ -6,6 +6,7 @@ import { useCurrentHub } from '../../hooks/useHubs';
 import { useReportedState } from '../../hooks/useReportedState';
 import { ErrorState } from '../common';
 import { HubOfflineBanner, OFFLINE_TEXT } from './HubOfflineBanner';
+import { RemoteAccessOffBanner } from './RemoteAccessOffBanner';
 
 type Props = { skeleton: ReactNode; children: ReactNode };
 
@@ -14,6 +15,7 @@ function MissingState({ skeleton }: Pick<Props, 'skeleton'>) {
   const route = useHubRoute();
   const reason = useOfflineReason() ?? 'hub_offline';
   if (route === 'connecting') return skeleton;
+  if (reason === 'remote_disabled') return <RemoteAccessOffBanner />;
   return (
     <ErrorState
       title={OFFLINE_TEXT[reason].title}

@@ -6,6 +6,7 @@ import { CardGrid } from './CardGrid';
 import { DashboardUsageCharts } from './DashboardUsageCharts';
 import { DeviceGrid } from './DeviceGrid';
 import { ProtectModeCard } from './ProtectModeCard';
+import { RemoteAccessOffCard } from './RemoteAccessOffCard';
 import { SystemHealthCard } from './SystemHealthCard';
 import { TodayUsageCard } from './TodayUsageCard';
 import { ValveCard } from './ValveCard';
@@ -26,6 +27,7 @@ export function DashboardCards() {
             <ProtectModeCard />
           </CardGrid>
           <SystemHealthCard />
+          <RemoteAccessOffCard />
           {isTablet && <UsageTotalsCard />}
         </>
       }

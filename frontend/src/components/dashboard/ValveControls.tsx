@@ -68,6 +68,7 @@ export function ValveControls({ phase }: { phase: ValvePhase | null }) {
       );
     // An opening valve can be closed again without waiting for it.
     case 'opening':
+    case 'moving':
     case 'open':
       return (
         <CloseValveButton

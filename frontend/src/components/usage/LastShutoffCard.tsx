@@ -41,7 +41,7 @@ export function LastShutoffCard() {
         <RowContent
           icon="shield-check-outline"
           tone="neutral"
-          title="No shutoffs so far"
+          title="No shutoff recorded"
           subtitle="If Protect Mode shuts off the water, the 30 minutes before it show here."
         />
       </Card>

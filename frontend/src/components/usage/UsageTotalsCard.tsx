@@ -1,3 +1,5 @@
+import { format } from 'date-fns/format';
+import { startOfDay } from 'date-fns/startOfDay';
 import { StyleSheet, View } from 'react-native';
 
 import { useHomeTime } from '../../hooks/useHomeTime';
@@ -7,6 +9,7 @@ import { spacing } from '../../theme';
 import { formatDay, toHomeDate } from '../../utils/time';
 import { formatVolume, formatVolumeValue } from '../../utils/units';
 import { isRecorded } from '../../utils/usage';
+import { DAY_PATTERN } from '../../utils/usageText';
 import { Card, Skeleton, Text } from '../common';
 
 /** Renders nothing without recorded usage; `UsageChartCards` explains why. */
@@ -19,13 +22,15 @@ export function UsageTotalsCard() {
 
   // The totals belong to the last day of the response, which is past if they are from the cache.
   const lastDate = toHomeDate(usage.buckets.at(-1)?.bucketStart ?? 0);
+  const isPast = lastDate < startOfDay(today);
+  const lastDateText = format(lastDate, DAY_PATTERN);
   const periods = [
+    { period: 'day', label: isPast ? formatDay(lastDate, today) : 'Today' },
+    { period: 'week', label: isPast ? `Week to ${lastDateText}` : 'This week' },
     {
-      period: 'day',
-      label: lastDate < today ? formatDay(lastDate, today) : 'Today',
+      period: 'month',
+      label: isPast ? `Month to ${lastDateText}` : 'This month',
     },
-    { period: 'week', label: 'This week' },
-    { period: 'month', label: 'This month' },
   ] as const;
   return (
     <Card style={styles.card}>

@@ -5,6 +5,7 @@ import { useCommand } from '../../../hooks/useCommand';
 import { useIsHubReachable } from '../../../hooks/useConnection';
 import { useHomeTime } from '../../../hooks/useHomeTime';
 import { useNow } from '../../../hooks/useNow';
+import { useProtectionStatus } from '../../../hooks/useProtectionStatus';
 import { useReportedState } from '../../../hooks/useReportedState';
 import { useLayout } from '../../../theme';
 import { formatCountdown } from '../../../utils/time';
@@ -12,10 +13,10 @@ import { Button, Card, RowContent, Text } from '../../common';
 
 type Props = { fallback?: ReactNode };
 
-/** The countdown of a pause of the flow limits, or `fallback` without one. */
+/** The countdown of a pause of the flow limits, or `fallback` without one or without Protect Mode. */
 export function PausedLimitsCard({ fallback }: Props) {
-  const pausedUntil = useReportedState(
-    (state) => state.flowLimits?.pausedUntil,
+  const pausedUntil = useReportedState(({ settings, flowLimits }) =>
+    settings?.protectMode ? flowLimits?.pausedUntil : undefined,
   );
   if (!pausedUntil) return fallback;
   return <CountdownCard pausedUntil={pausedUntil} fallback={fallback} />;
@@ -29,6 +30,7 @@ function CountdownCard({
   const { formatTime } = useHomeTime();
   const { sendCommand, isPending } = useCommand();
   const isHubReachable = useIsHubReachable();
+  const canShutOff = useProtectionStatus()?.label === 'Paused';
   const { isLargeText } = useLayout();
   if (remainingMs <= 0) return fallback;
 
@@ -47,9 +49,11 @@ function CountdownCard({
         trailing={!isLargeText && countdown}
       />
       {isLargeText && countdown}
-      <Text variant="caption" color="muted">
-        Leak detectors still shut off the water.
-      </Text>
+      {canShutOff && (
+        <Text variant="caption" color="muted">
+          Leak detectors still shut off the water.
+        </Text>
+      )}
       <Button
         label="Resume now"
         variant="tonal"
