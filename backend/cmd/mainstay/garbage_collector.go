@@ -9,14 +9,13 @@ const (
 	heapBallastBytes = 96 << 20
 )
 
-// heapBallast counts towards the heap size that triggers a collection. It is never written, so
-// it takes no physical memory.
-var heapBallast []byte
-
-// configureGarbageCollector leaves the runtime alone if the operator has set GOGC or GOMEMLIMIT.
-func configureGarbageCollector(environment map[string]string) {
-	if environment["GOGC"] == "" && environment["GOMEMLIMIT"] == "" {
-		heapBallast = make([]byte, heapBallastBytes)
-		debug.SetGCPercent(gcPercent)
+// configureGarbageCollector returns a ballast for the caller to keep alive. The ballast counts
+// towards the heap size that triggers a collection, but is never written and so takes no physical
+// memory. If the operator has set GOGC or GOMEMLIMIT, nothing changes and the ballast is nil.
+func configureGarbageCollector(environment map[string]string) (ballast []byte) {
+	if environment["GOGC"] != "" || environment["GOMEMLIMIT"] != "" {
+		return nil
 	}
+	debug.SetGCPercent(gcPercent)
+	return make([]byte, heapBallastBytes)
 }

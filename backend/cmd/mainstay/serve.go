@@ -6,6 +6,7 @@ import (
 	"io"
 	"net"
 	"os"
+	"runtime"
 	"time"
 
 	"golang.org/x/crypto/bcrypt"
@@ -27,7 +28,7 @@ func serveAPI(ctx context.Context, environment map[string]string, logOutput io.W
 	if err != nil {
 		return err
 	}
-	configureGarbageCollector(environment)
+	defer runtime.KeepAlive(configureGarbageCollector(environment))
 	logger := logging.NewLogger(logOutput, settings.LogLevel)
 	// Leak alerts must not depend on the snapshot volume, and hubs retry their uploads.
 	if err := os.MkdirAll(settings.SnapshotDirectory, 0o700); err != nil {

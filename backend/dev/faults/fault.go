@@ -37,8 +37,14 @@ func (r *faultRun) listFaults() faultSet {
 			kills[0],
 			kills[1],
 			{"drop database connections", r.DropDatabaseConnections, r.DropDatabaseConnections},
-			newToggleFault("fail pushes", func(isActive bool) error { r.Gateway.IsFailing.Store(isActive); return nil }),
-			newToggleFault("hang pushes", func(isActive bool) error { r.Gateway.IsHanging.Store(isActive); return nil }),
+			newToggleFault(
+				"fail pushes",
+				func(isActive bool) error { r.Gateway.IsFailing.Store(isActive); return nil },
+			),
+			newToggleFault(
+				"hang pushes",
+				func(isActive bool) error { r.Gateway.IsHanging.Store(isActive); return nil },
+			),
 			newToggleFault("block snapshots", func(isActive bool) error { return r.SetSnapshotsWritable(!isActive) }),
 			newToggleFault("cut hubs off", func(isActive bool) error {
 				if isActive {

@@ -107,5 +107,11 @@ func (h *home) isIdle() (isIdle bool) {
 
 // inviteMember puts a mail in the outbox, unless a fault refuses the request.
 func (h *home) inviteMember(ctx context.Context) {
-	_ = h.owner.Call(ctx, http.MethodPost, h.GetPath("/members"), api.InvitationRequest{Email: "guest@example.com"}, nil)
+	_ = h.owner.Call(
+		ctx,
+		http.MethodPost,
+		h.GetPath("/members"),
+		api.InvitationRequest{Email: "guest@example.com"},
+		nil,
+	)
 }

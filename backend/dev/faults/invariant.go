@@ -49,7 +49,13 @@ func (r *result) checkLeak(home *home, observed observation, detectorID uuid.UUI
 	events := selectMatches(observed.events, isLeak)
 	alerts := selectMatches(observed.alerts, func(alert api.Alert) bool { return isLeak(alert.Event) })
 	if len(events) != 1 || len(alerts) != 1 {
-		r.addViolation("leak has %d events and %d alerts, expected 1 of each: hub_id=%s device_id=%s", len(events), len(alerts), home.HubID, detectorID)
+		r.addViolation(
+			"leak has %d events and %d alerts, expected 1 of each: hub_id=%s device_id=%s",
+			len(events),
+			len(alerts),
+			home.HubID,
+			detectorID,
+		)
 	}
 }
 
@@ -63,7 +69,12 @@ func (r *result) checkCommand(command *command, observed observation) {
 	case len(executions) > 1:
 		r.addViolation("command ran %d times: command_id=%s", len(executions), command.id)
 	case len(executions) == 1 && executions[0].CreatedAt.After(command.expiresAt):
-		r.addViolation("command ran at %s, after its expiry at %s: command_id=%s", executions[0].CreatedAt, command.expiresAt, command.id)
+		r.addViolation(
+			"command ran at %s, after its expiry at %s: command_id=%s",
+			executions[0].CreatedAt,
+			command.expiresAt,
+			command.id,
+		)
 	case len(executions) == 0 && state == api.CommandStateAcked:
 		r.addViolation("command is acked but never ran: command_id=%s", command.id)
 	case state == api.CommandStateQueued || state == api.CommandStateSent:

@@ -26,10 +26,20 @@ type commandOptions struct {
 func main() {
 	var options commandOptions
 	flag.Uint64Var(&options.seed, "seed", 1, "seed of the schedule of leaks, commands and faults")
-	flag.IntVar(&options.hubCount, "hubs", 200, fmt.Sprintf("simulated hubs, each of which reports %d leaks", leaksPerHub))
+	flag.IntVar(
+		&options.hubCount,
+		"hubs",
+		200,
+		fmt.Sprintf("simulated hubs, each of which reports %d leaks", leaksPerHub),
+	)
 	flag.IntVar(&options.roundCount, "rounds", 12, "rounds, each of which injects every fault once")
 	flag.DurationVar(&options.roundDuration, "round-duration", 15*time.Second, "length of a round")
-	flag.DurationVar(&options.outageDuration, "outage", 330*time.Second, "time without any replica after the last round; over 5m tests the offline check")
+	flag.DurationVar(
+		&options.outageDuration,
+		"outage",
+		330*time.Second,
+		"time without any replica after the last round; over 5m tests the offline check",
+	)
 	flag.StringVar(&options.logPath, "log", "", "`file` for the replicas' log")
 	flag.Parse()
 

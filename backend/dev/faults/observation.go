@@ -39,7 +39,11 @@ func (h *home) observeServer(ctx context.Context) (observation, error) {
 			return observation{}, err
 		}
 	}
-	observed := observation{isOnline: state.Hub.Online, alerts: alerts.Alerts, commandStates: map[uuid.UUID]api.CommandState{}}
+	observed := observation{
+		isOnline:      state.Hub.Online,
+		alerts:        alerts.Alerts,
+		commandStates: map[uuid.UUID]api.CommandState{},
+	}
 	for _, bucket := range usage.Buckets {
 		if bucket.Gallons != nil {
 			observed.usageGallons += *bucket.Gallons
@@ -69,7 +73,11 @@ func (h *home) readSnapshots(ctx context.Context, observed *observation) error {
 			continue
 		}
 		var snapshot api.Snapshot
-		if err := h.getIfExists(ctx, h.GetPath("/snapshots/"+event.Payload.SnapshotID.String()), &snapshot); err != nil {
+		if err := h.getIfExists(
+			ctx,
+			h.GetPath("/snapshots/"+event.Payload.SnapshotID.String()),
+			&snapshot,
+		); err != nil {
 			return err
 		}
 		if len(snapshot.Samples) > 0 {
@@ -95,7 +103,10 @@ func (h *home) readCommands(ctx context.Context, observed *observation) error {
 // getIfExists leaves result unchanged on a 404.
 func (h *home) getIfExists(ctx context.Context, path string, result any) error {
 	err := h.owner.Call(ctx, http.MethodGet, path, nil, result)
-	if statusError, hasStatus := errors.AsType[*apiclient.StatusError](err); hasStatus && statusError.StatusCode == http.StatusNotFound {
+	if statusError, hasStatus := errors.AsType[*apiclient.StatusError](
+		err,
+	); hasStatus &&
+		statusError.StatusCode == http.StatusNotFound {
 		return nil
 	}
 	return err

@@ -52,5 +52,8 @@ func (r *result) checkPushes(expectedKeys []pushKey, pushes []testbed.Push, kill
 }
 
 func isNearAnyTime(receivedAt time.Time, killTimes []time.Time) bool {
-	return slices.ContainsFunc(killTimes, func(killedAt time.Time) bool { return killedAt.Sub(receivedAt).Abs() <= maxRecordDelay })
+	return slices.ContainsFunc(
+		killTimes,
+		func(killedAt time.Time) bool { return killedAt.Sub(receivedAt).Abs() <= maxRecordDelay },
+	)
 }

@@ -34,7 +34,10 @@ type faultRun struct {
 
 // runFaults returns an error if the run could not be completed, and violated invariants in its result.
 func runFaults(ctx context.Context, options commandOptions) (_ *result, err error) {
-	environment, err := testbed.Start(ctx, testbed.Options{ReplicaCount: replicaCount, PoolSize: poolSize, LogPath: options.logPath})
+	environment, err := testbed.Start(
+		ctx,
+		testbed.Options{ReplicaCount: replicaCount, PoolSize: poolSize, LogPath: options.logPath},
+	)
 	if err != nil {
 		return nil, err
 	}

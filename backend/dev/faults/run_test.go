@@ -6,7 +6,10 @@ import (
 )
 
 func TestRunFaults_LosesAndRepeatsNothing(t *testing.T) {
-	actual, err := runFaults(t.Context(), commandOptions{seed: 1, hubCount: 20, roundCount: 2, roundDuration: 3 * time.Second})
+	actual, err := runFaults(
+		t.Context(),
+		commandOptions{seed: 1, hubCount: 20, roundCount: 2, roundDuration: 3 * time.Second},
+	)
 	if err != nil {
 		t.Fatal(err)
 	}

@@ -79,11 +79,16 @@ func (g *Gateway) handlePush(w http.ResponseWriter, r *http.Request) {
 	}
 	// The request's context ends with its connection only once the body is read to the end.
 	body, err := io.ReadAll(r.Body)
-	if err != nil || json.Unmarshal(body, &request) != nil || len(request.Notifications) != 1 || len(request.Notifications[0].Tokens) != 1 {
+	if err != nil || json.Unmarshal(body, &request) != nil || len(request.Notifications) != 1 ||
+		len(request.Notifications[0].Tokens) != 1 {
 		http.Error(w, "body must hold one notification with one token", http.StatusBadRequest)
 		return
 	}
-	received := Push{Token: request.Notifications[0].Tokens[0], Data: request.Notifications[0].Data, Outcome: g.getOutcome()}
+	received := Push{
+		Token:   request.Notifications[0].Tokens[0],
+		Data:    request.Notifications[0].Data,
+		Outcome: g.getOutcome(),
+	}
 	received.ReplicaIndex, _ = strconv.Atoi(r.PathValue("replicaIndex"))
 	pushCount := g.recordPush(received)
 

@@ -46,7 +46,12 @@ func (t *Testbed) CreateHomes(ctx context.Context, firstNumber, homeCount int) (
 	group.SetLimit(int(t.Pool.Config().MaxConns))
 	for index := range homes {
 		number := firstNumber + index
-		homes[index] = Home{Number: number, HubID: uuid.New(), ClaimID: uuid.New(), HubToken: fmt.Sprint(HubTokenPrefix, number)}
+		homes[index] = Home{
+			Number:   number,
+			HubID:    uuid.New(),
+			ClaimID:  uuid.New(),
+			HubToken: fmt.Sprint(HubTokenPrefix, number),
+		}
 		group.Go(func() error {
 			return db.RunInTransaction(ctx, t.Pool, func(queries *db.Queries) error {
 				return homes[index].insertHome(ctx, queries, passwordHash)
@@ -83,7 +88,12 @@ func (h Home) getEmail(role api.Role) string {
 }
 
 func (h *Home) insertHome(ctx context.Context, queries *db.Queries, passwordHash []byte) error {
-	hub := db.CreateHubParams{ID: h.HubID, Serial: fmt.Sprint("MS-", h.Number), ClaimCodeHash: []byte{}, TokenHash: h.GetTokenHash()}
+	hub := db.CreateHubParams{
+		ID:            h.HubID,
+		Serial:        fmt.Sprint("MS-", h.Number),
+		ClaimCodeHash: []byte{},
+		TokenHash:     h.GetTokenHash(),
+	}
 	if _, err := queries.CreateHub(ctx, hub); err != nil {
 		return err
 	}
@@ -94,7 +104,14 @@ func (h *Home) insertHome(ctx context.Context, queries *db.Queries, passwordHash
 	if _, err := h.insertMember(ctx, queries, api.RoleMember, passwordHash); err != nil {
 		return err
 	}
-	claim := db.ClaimHubParams{ID: h.HubID, ClaimID: h.ClaimID, OwnerID: ownerID, Name: "Home", Timezone: "America/Chicago", Now: time.Now()}
+	claim := db.ClaimHubParams{
+		ID:       h.HubID,
+		ClaimID:  h.ClaimID,
+		OwnerID:  ownerID,
+		Name:     "Home",
+		Timezone: "America/Chicago",
+		Now:      time.Now(),
+	}
 	if _, err := queries.ClaimHub(ctx, claim); err != nil {
 		return err
 	}
@@ -102,18 +119,36 @@ func (h *Home) insertHome(ctx context.Context, queries *db.Queries, passwordHash
 	return err
 }
 
-func (h *Home) insertMember(ctx context.Context, queries *db.Queries, role api.Role, passwordHash []byte) (uuid.UUID, error) {
+func (h *Home) insertMember(
+	ctx context.Context,
+	queries *db.Queries,
+	role api.Role,
+	passwordHash []byte,
+) (uuid.UUID, error) {
 	userID, now := uuid.New(), time.Now()
-	if _, err := queries.CreateUser(ctx, db.CreateUserParams{ID: userID, Email: h.getEmail(role), PasswordHash: passwordHash, Now: now}); err != nil {
+	if _, err := queries.CreateUser(
+		ctx,
+		db.CreateUserParams{ID: userID, Email: h.getEmail(role), PasswordHash: passwordHash, Now: now},
+	); err != nil {
 		return userID, err
 	}
 	signingKey := make([]byte, sha256.Size)
 	rand.Read(signingKey)
-	membership := db.CreateMembershipParams{ID: uuid.New(), HubID: h.HubID, UserID: userID, Role: role, SigningKey: signingKey, Now: now}
+	membership := db.CreateMembershipParams{
+		ID:         uuid.New(),
+		HubID:      h.HubID,
+		UserID:     userID,
+		Role:       role,
+		SigningKey: signingKey,
+		Now:        now,
+	}
 	if _, err := queries.CreateMembership(ctx, membership); err != nil {
 		return userID, err
 	}
 	pushToken := fmt.Sprintf("%s-%d", role, h.Number)
 	h.PushTokens = append(h.PushTokens, pushToken)
-	return userID, queries.UpsertPushToken(ctx, db.UpsertPushTokenParams{Token: pushToken, Platform: platformByRole[role], UserID: userID, Now: now})
+	return userID, queries.UpsertPushToken(
+		ctx,
+		db.UpsertPushTokenParams{Token: pushToken, Platform: platformByRole[role], UserID: userID, Now: now},
+	)
 }

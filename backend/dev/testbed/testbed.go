@@ -92,7 +92,10 @@ func (t *Testbed) createDatabase(ctx context.Context) error {
 	t.DatabaseURL = databaseURL
 	t.cleanups = append(t.cleanups, drop)
 
-	if t.Pool, err = pgxpool.New(ctx, t.getDatabaseURL(url.Values{"synchronous_commit": {"off"}, "pool_max_conns": {"4"}})); err != nil {
+	if t.Pool, err = pgxpool.New(
+		ctx,
+		t.getDatabaseURL(url.Values{"synchronous_commit": {"off"}, "pool_max_conns": {"4"}}),
+	); err != nil {
 		return fmt.Errorf("create pool: %w", err)
 	}
 	t.cleanups = append(t.cleanups, func() error { t.Pool.Close(); return nil })
@@ -119,7 +122,15 @@ func (t *Testbed) createFiles(ctx context.Context, logPath string) (err error) {
 	if err := t.SetSnapshotsWritable(true); err != nil {
 		return err
 	}
-	build := exec.CommandContext(ctx, "go", "build", "-buildvcs=false", "-o", t.GetPath(binaryName), "mainstay/cmd/mainstay")
+	build := exec.CommandContext(
+		ctx,
+		"go",
+		"build",
+		"-buildvcs=false",
+		"-o",
+		t.GetPath(binaryName),
+		"mainstay/cmd/mainstay",
+	)
 	if output, err := build.CombinedOutput(); err != nil {
 		return fmt.Errorf("build mainstay: %w: %s", err, output)
 	}

@@ -85,7 +85,12 @@ func parseMinutes(content string) ([]Minute, error) {
 			return nil, fmt.Errorf("line %d: %w", line, err)
 		}
 		if firstLine, exists := lineByStart[minute.Start]; exists {
-			return nil, fmt.Errorf("line %d: timestamp %s repeats line %d", line, minute.Start.Format(time.RFC3339), firstLine)
+			return nil, fmt.Errorf(
+				"line %d: timestamp %s repeats line %d",
+				line,
+				minute.Start.Format(time.RFC3339),
+				firstLine,
+			)
 		}
 		lineByStart[minute.Start] = line
 		minutes = append(minutes, minute)
@@ -104,7 +109,10 @@ type columns struct {
 
 func parseHeader(record []string) (*columns, error) {
 	findColumn := func(name string) int {
-		return slices.IndexFunc(record, func(field string) bool { return strings.EqualFold(strings.TrimSpace(field), name) })
+		return slices.IndexFunc(
+			record,
+			func(field string) bool { return strings.EqualFold(strings.TrimSpace(field), name) },
+		)
 	}
 	header := &columns{timestampIndex: findColumn("timestamp"), gallonsIndex: findColumn("gallons"), count: len(record)}
 	if header.timestampIndex < 0 || header.gallonsIndex < 0 {

@@ -53,11 +53,21 @@ func TestObserveMinute_DefersTheNotificationOfARecurrenceUntilADayHasPassed(t *t
 		actual = append(actual, episode.NotifyAt)
 	}
 	deferred := getMinuteStart(day + 169)
-	assertEqual(t, actual, []time.Time{getMinuteStart(169), deferred, deferred, deferred, getMinuteStart(28*hour + 169)})
+	assertEqual(
+		t,
+		actual,
+		[]time.Time{getMinuteStart(169), deferred, deferred, deferred, getMinuteStart(28*hour + 169)},
+	)
 }
 
 func TestObserveMinute_CountsADeferredNotificationTowardsTheDailyLimit(t *testing.T) {
-	episodes := recordUsage(createFlow(0.5, 4*hour), createIdle(hour), createFlow(0.5, day), createIdle(hour), createFlow(0.5, 4*hour)).episodes
+	episodes := recordUsage(
+		createFlow(0.5, 4*hour),
+		createIdle(hour),
+		createFlow(0.5, day),
+		createIdle(hour),
+		createFlow(0.5, 4*hour),
+	).episodes
 
 	assertEqual(t, episodes[2].NotifyAt, getMinuteStart(2*day+169))
 }
@@ -113,7 +123,12 @@ func TestObserveMinute_IgnoresRepeatedMinutes(t *testing.T) {
 }
 
 func TestDetector_GivesTheSameResultWhenStoredAsJSONAfterEveryMinute(t *testing.T) {
-	volumes := slices.Concat(createCycles(0.5, 1, 19, 8*hour), createIdle(2*hour), createFlow(0.03, 4*hour), createIdle(hour))
+	volumes := slices.Concat(
+		createCycles(0.5, 1, 19, 8*hour),
+		createIdle(2*hour),
+		createFlow(0.03, 4*hour),
+		createIdle(hour),
+	)
 	expected := recordUsage(volumes)
 
 	actual := &recorder{}

@@ -22,8 +22,20 @@ var rules = [...]rule{
 	{idleMinutes: 3, windowMinutes: 170, maxGpm: 4, endIdleMinutes: 30},
 	{idleMinutes: 10, windowMinutes: 6 * 60, repeatWindowMinutes: 170, endIdleMinutes: 30},
 	{idleMinutes: 20, windowMinutes: 16 * 60, repeatWindowMinutes: 170, minRepeatIdleMinutes: 6, endIdleMinutes: 60},
-	{idleMinutes: 40, windowMinutes: 20 * 60, repeatWindowMinutes: 5 * 60, minRepeatIdleMinutes: 12, endIdleMinutes: 60},
-	{idleMinutes: 60, windowMinutes: 24 * 60, repeatWindowMinutes: 8 * 60, minRepeatIdleMinutes: 24, endIdleMinutes: 90},
+	{
+		idleMinutes:          40,
+		windowMinutes:        20 * 60,
+		repeatWindowMinutes:  5 * 60,
+		minRepeatIdleMinutes: 12,
+		endIdleMinutes:       60,
+	},
+	{
+		idleMinutes:          60,
+		windowMinutes:        24 * 60,
+		repeatWindowMinutes:  8 * 60,
+		minRepeatIdleMinutes: 24,
+		endIdleMinutes:       90,
+	},
 }
 
 // blockIdleMultiple is the length of a run's blocks, as a multiple of the rule's idleMinutes.

@@ -44,10 +44,20 @@ func TestObserveMinute_WarnsOnceAboutALeak(t *testing.T) {
 				t.Errorf("DetectedAt: actual %v, expected %v or earlier", actual.DetectedAt, deadline)
 			}
 			if actual.Pattern != test.expectedPattern || actual.LikelyCause != test.expectedCause {
-				t.Errorf("actual %s and %s, expected %s and %s", actual.Pattern, actual.LikelyCause, test.expectedPattern, test.expectedCause)
+				t.Errorf(
+					"actual %s and %s, expected %s and %s",
+					actual.Pattern,
+					actual.LikelyCause,
+					test.expectedPattern,
+					test.expectedCause,
+				)
 			}
 			if math.Abs(actual.EstimatedGallonsPerDay/test.expectedGallonsPerDay-1) > 0.1 {
-				t.Errorf("EstimatedGallonsPerDay: actual %g, expected %g within 10%%", actual.EstimatedGallonsPerDay, test.expectedGallonsPerDay)
+				t.Errorf(
+					"EstimatedGallonsPerDay: actual %g, expected %g within 10%%",
+					actual.EstimatedGallonsPerDay,
+					test.expectedGallonsPerDay,
+				)
 			}
 		})
 	}
@@ -55,7 +65,12 @@ func TestObserveMinute_WarnsOnceAboutALeak(t *testing.T) {
 
 func TestObserveMinute_IgnoresNormalUse(t *testing.T) {
 	tests := map[string][]float64{
-		"softener regeneration":        slices.Concat(createFlow(2.2, 15), createFlow(0.3, 90), createFlow(2.2, 15), createFlow(0.5, 10)),
+		"softener regeneration": slices.Concat(
+			createFlow(2.2, 15),
+			createFlow(0.3, 90),
+			createFlow(2.2, 15),
+			createFlow(0.5, 10),
+		),
 		"five hours of sprinklers":     createFlow(12, 5*hour),
 		"sprinklers that cycle":        createCycles(12, 10, 20, 8*hour),
 		"two hours of drip irrigation": createFlow(0.8, 2*hour),

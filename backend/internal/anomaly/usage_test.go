@@ -58,7 +58,9 @@ func recordUsage(volumes ...[]float64) *recorder {
 
 func (r *recorder) addMinutes(volumes []float64, limitsPaused bool) {
 	for _, gallons := range volumes {
-		change := r.detector.ObserveMinute(anomaly.Minute{Start: getMinuteStart(r.nextIndex), Gallons: gallons, LimitsPaused: limitsPaused})
+		change := r.detector.ObserveMinute(
+			anomaly.Minute{Start: getMinuteStart(r.nextIndex), Gallons: gallons, LimitsPaused: limitsPaused},
+		)
 		if change.Started != nil {
 			r.episodes = append(r.episodes, *change.Started)
 		}
