@@ -44,13 +44,10 @@ func (s *Service) ClaimHub(ctx context.Context, caller Caller, input api.HubClai
 		if refusal != nil && refusal.Code != api.ErrorCodeClaimLocked {
 			increment = 1
 		}
-		if err := s.incrementThrottles(ctx, queries, getClaimThrottles(caller), increment); err != nil {
-			return err
+		err = s.incrementThrottles(ctx, queries, getClaimThrottles(caller), increment)
+		if err == nil && refusal == nil {
+			claimedHub, err = s.assignOwner(ctx, queries, hub.ID, caller, claim)
 		}
-		if refusal != nil {
-			return nil
-		}
-		claimedHub, err = s.assignOwner(ctx, queries, hub.ID, caller, claim)
 		return err
 	})
 	if err == nil && refusal != nil {
