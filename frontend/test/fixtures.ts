@@ -168,7 +168,7 @@ export function buildEvent(overrides: Partial<HubEvent> = {}): HubEvent {
     deviceName: 'Laundry room',
     deviceType: 'leak_detector',
     type,
-    severity: getSeverity(type),
+    severity: overrides.severity ?? getSeverity(type),
     payload: {},
     createdAt: '2027-05-24T07:12:00-05:00',
     ...overrides,

@@ -5,10 +5,6 @@ import type {
   UserUpdate,
 } from './types';
 
-export function getUser() {
-  return requestServer((defaults) => client.GET('/me', defaults));
-}
-
 export function updateUser(update: UserUpdate) {
   return requestServer((defaults) =>
     client.PATCH('/me', { ...defaults, body: update }),

@@ -9,7 +9,7 @@ const IMMEDIATE_FAILURE_MS = 500;
 
 export type DiscoveredHub = HubInfo & { address: string };
 
-export type DiscoveryResult = {
+type DiscoveryResult = {
   hubs: DiscoveredHub[];
   outcome: 'completed' | 'not_on_wifi' | 'likely_permission_denied';
 };

@@ -8,7 +8,7 @@ import {
   refreshHubQueries,
 } from '../api/queryClient';
 import type { Hub } from '../api/types';
-import { forgetChecks } from '../stores/connection';
+import { clearChecks } from '../stores/connection';
 import { selectHub } from '../stores/home';
 import {
   getLocalCredentials,
@@ -17,8 +17,6 @@ import {
   useLocalAccessStore,
 } from '../stores/localAccess';
 import { showToast } from '../utils/toast';
-
-export { refreshHubs } from '../api/queryClient';
 
 export const hubsQuery = queryOptions({
   queryKey: HUBS_QUERY_KEY,
@@ -38,7 +36,7 @@ function replaceCachedHubs(hubs: Hub[]): void {
 function eraseHomeData(hubId: string): void {
   queryClient.removeQueries({ queryKey: getHubQueryKey(hubId) });
   removeLocalAccess(hubId);
-  forgetChecks(hubId);
+  clearChecks(hubId);
 }
 
 /** Fetches the hub list and erases what the phone holds of each membership that has ended. */
@@ -97,7 +95,7 @@ export async function addHome(hub: Hub, localAddress?: string): Promise<void> {
 }
 
 /** Erases a home that the user has removed or left. */
-export function forgetHome(hubId: string): void {
+export function removeCachedHome(hubId: string): void {
   replaceCachedHubs(getCachedHubs().filter(({ id }) => id !== hubId));
   eraseHomeData(hubId);
 }

@@ -1,7 +1,7 @@
 import type { Valve } from '../api/types';
 import { describeAlert } from '../utils/alertText';
 import type { HomeAlert } from '../utils/derivedAlerts';
-import { EVENT_TYPES } from '../utils/eventTypes';
+import { getEventStyle } from '../utils/eventTypes';
 import { joinParts } from '../utils/text';
 import { formatDayAndTime, toHomeDate } from '../utils/time';
 import { getValvePhase } from '../utils/valveText';
@@ -55,6 +55,7 @@ export function useAlertText(alert: HomeAlert) {
       : formatDayAndTime(toHomeDate(alert.event.createdAt), time.today),
     text.reading,
   );
+  const style = getEventStyle(event);
   const isSupplyKnown = event.severity === 'critical' && valve !== undefined;
   return {
     title: text.title,
@@ -63,7 +64,7 @@ export function useAlertText(alert: HomeAlert) {
       ? describeWaterSupply(valve, isHubReachable, time)
       : (text.summary ?? subtitle),
     explanation: text.explanation,
-    icon: text.icon ?? EVENT_TYPES[event.type].icon,
-    tone: EVENT_TYPES[event.type].tone,
+    icon: text.icon ?? style.icon,
+    tone: style.tone,
   };
 }

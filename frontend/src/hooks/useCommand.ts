@@ -24,11 +24,13 @@ export type CommandInput = {
   kind: CommandKind;
   args?: CommandArgs;
   successMessage?: string;
+  /** Replaces `successMessage` when the acknowledgement only starts the action. */
+  progressMessage?: string;
   /** Failures that the caller presents itself; they get no toast. */
   handledErrorCodes?: CommandFailureCode[];
 };
 
-export type CommandOutcome =
+type CommandOutcome =
   | { isAcked: true; command: Command }
   | { isAcked: false; errorCode: CommandFailureCode };
 
@@ -50,7 +52,13 @@ async function refreshState(hubId: string, route: RouteName): Promise<void> {
 
 async function runCommand(
   { id: hubId, name: homeName }: Hub,
-  { kind, args, successMessage, handledErrorCodes }: CommandInput,
+  {
+    kind,
+    args,
+    successMessage,
+    progressMessage,
+    handledErrorCodes,
+  }: CommandInput,
 ): Promise<CommandOutcome> {
   const { selectedHubId } = useHomeStore.getState();
   // A result that arrives after a switch of homes names the home that it concerns.
@@ -64,6 +72,7 @@ async function runCommand(
     void refreshHubQueries(hubId, 'alerts');
     void refreshHubQueries(hubId, 'events');
     if (successMessage) showToast('success', successMessage, getToastMessage());
+    if (progressMessage) showToast('info', progressMessage, getToastMessage());
     return { isAcked: true, command };
   } catch (error) {
     const isCoded = error instanceof CommandError || error instanceof ApiError;

@@ -27,7 +27,7 @@ jest.mock('../components/common/Text', () => {
 });
 
 /** Lets the navigator finish its first transition. */
-async function renderSettledApp(width?: number) {
+async function renderIdleApp(width?: number) {
   const { backend } = await renderApp({ width });
   await advanceTime(1_000);
   return backend;
@@ -43,7 +43,7 @@ describe('rendering', () => {
   it.each([390, TABLET_WIDTH])(
     'renders nothing for a poll that changes nothing, at %i points',
     async (width) => {
-      const backend = await renderSettledApp(width);
+      const backend = await renderIdleApp(width);
 
       backend.updateState({});
 
@@ -52,7 +52,7 @@ describe('rendering', () => {
   );
 
   it('renders only the gauge for a new flow', async () => {
-    const backend = await renderSettledApp();
+    const backend = await renderIdleApp();
 
     backend.updateState({ flowGpm: 3.1 });
 
@@ -63,7 +63,7 @@ describe('rendering', () => {
   });
 
   it("renders only one device's card for its new battery level", async () => {
-    const backend = await renderSettledApp();
+    const backend = await renderIdleApp();
 
     updateDevice(backend, DETECTOR_ID, { battery: 85 });
 
@@ -75,7 +75,7 @@ describe('rendering', () => {
   });
 
   it('renders nothing for a signal change within one bar', async () => {
-    const backend = await renderSettledApp();
+    const backend = await renderIdleApp();
 
     updateDevice(backend, DETECTOR_ID, { rssi: -60 });
 

@@ -8,7 +8,7 @@ import { useReportedState } from './useReportedState';
 
 export const PAIRING_DURATION_MS = 120_000;
 
-export type PairingProgress =
+type PairingProgress =
   | { state: 'idle' }
   | { state: 'listening'; expiresAt: number }
   | { state: 'found'; device: Device };

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 
 import { deleteHub } from '../api/hubs';
 import { removeMember } from '../api/members';
-import { forgetHome } from '../connection/homes';
+import { removeCachedHome } from '../connection/homes';
 import { showToast } from '../utils/toast';
 import { useCurrentHub } from './useHubs';
 
@@ -13,7 +13,7 @@ export function useRemoveHome() {
   return useMutation({
     mutationFn: () => (isOwner ? deleteHub(id) : removeMember(id, memberId)),
     onSuccess: () => {
-      forgetHome(id);
+      removeCachedHome(id);
       showToast('success', isOwner ? `Removed ${name}` : `You left ${name}`);
     },
   });

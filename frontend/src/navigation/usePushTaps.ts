@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
 
-import { refreshHubQueries } from '../api/queryClient';
-import { refreshHubs } from '../connection/homes';
+import { refreshHubQueries, refreshHubs } from '../api/queryClient';
 import { useHubs } from '../hooks/useHubs';
 import { getServices } from '../services';
 import { selectHub } from '../stores/home';

@@ -279,3 +279,12 @@ describe('states', () => {
     expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
   });
 });
+
+it('lists an alert of a type that this version does not know', async () => {
+  const event = buildEvent({ type: 'pressure_low', severity: 'warning' });
+  const backend = createFakeBackend({ alerts: [buildAlert({ event })] });
+
+  await renderApp({ backend, route: { name: 'Alerts' } });
+
+  expect(screen.getByText('Something needs your attention')).toBeOnTheScreen();
+});

@@ -73,12 +73,12 @@ export function setRediscovery(
   }));
 }
 
-export function forgetChecks(hubId: string): void {
+export function clearChecks(hubId: string): void {
   useConnectionStore.setState(({ checks }) => ({
     checks: { ...checks, [hubId]: undefined },
   }));
 }
 
-export function forgetAllChecks(): void {
+export function clearAllChecks(): void {
   useConnectionStore.setState({ checks: {}, rediscoveries: {} });
 }

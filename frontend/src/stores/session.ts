@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { clearOfflineCache } from '../api/offlineCache';
 import type { Session, User } from '../api/types';
-import { forgetAllChecks } from './connection';
+import { clearAllChecks } from './connection';
 import { selectHub } from './home';
 import { readSecret, writeSecret } from './keystore';
 import { clearLocalAccess } from './localAccess';
@@ -56,6 +56,6 @@ export function endSession(notice?: string): void {
   void writeSecret(SESSION_KEY, null);
   clearLocalAccess();
   clearOfflineCache();
-  forgetAllChecks();
+  clearAllChecks();
   selectHub(null);
 }

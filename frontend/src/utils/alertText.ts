@@ -148,11 +148,17 @@ export function describeAlert(
           (reason) => `${CYCLE_FAILURE_TEXT[reason]}.`,
         ),
       };
-    default:
+    case 'device_fault':
       return {
         title: `${name} has a fault`,
         summary: 'Check the device',
         explanation: 'Check the device, and restart it if you can.',
+      };
+    default:
+      return {
+        title: 'Something needs your attention',
+        reading: deviceName ?? undefined,
+        explanation: 'Update Mainstay to see the details.',
       };
   }
 }

@@ -1,6 +1,3 @@
-import { format } from 'date-fns/format';
-import { isSameDay } from 'date-fns/isSameDay';
-
 import type { HubEvent } from '../api/types';
 import { toHomeDate } from './time';
 
@@ -14,28 +11,33 @@ export type EventListItem =
       isLastOfDay: boolean;
     };
 
-function isOnDay(event: HubEvent | undefined, date: Date): boolean {
-  return !!event && isSameDay(toHomeDate(event.createdAt), date);
+/** Returns `yyyy-MM-dd` in the hub's zone, whose offset `createdAt` carries. */
+function getEventDay(event: HubEvent | undefined): string | undefined {
+  return event?.createdAt.slice(0, 10);
 }
 
 /**
  * The list keeps its first visible item in place when events arrive. A constant key for the first
  * heading keeps a list that is at the top there, so that a new day is not inserted out of view.
  */
-function getHeadingKey(date: Date, eventIndex: number): string {
-  return eventIndex === 0 ? 'newest-day' : format(date, 'yyyy-MM-dd');
+function getHeadingKey(event: HubEvent, eventIndex: number): string {
+  return eventIndex === 0 ? 'newest-day' : `day-${getEventDay(event)}`;
 }
 
 /** Puts a heading before each day of the hub's zone in newest-first `events`. */
 export function buildEventListItems(events: HubEvent[]): EventListItem[] {
   return events.flatMap((event, index): EventListItem[] => {
-    const date = toHomeDate(event.createdAt);
-    const isFirstOfDay = !isOnDay(events[index - 1], date);
-    const isLastOfDay = !isOnDay(events[index + 1], date);
+    const day = getEventDay(event);
+    const isFirstOfDay = getEventDay(events[index - 1]) !== day;
+    const isLastOfDay = getEventDay(events[index + 1]) !== day;
     const row = { key: event.id, event, isFirstOfDay, isLastOfDay };
     return isFirstOfDay
       ? [
-          { type: 'day', key: getHeadingKey(date, index), date },
+          {
+            type: 'day',
+            key: getHeadingKey(event, index),
+            date: toHomeDate(event.createdAt),
+          },
           { type: 'event', ...row },
         ]
       : [{ type: 'event', ...row }];

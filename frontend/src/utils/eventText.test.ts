@@ -26,6 +26,21 @@ it.each<[string, string, Partial<HubEvent>]>([
     },
   ],
   [
+    'Valve closed',
+    'By member',
+    {
+      type: 'valve_closed',
+      deviceName: null,
+      actorEmail: 'member@example.com',
+      payload: { userId: 'user-2' },
+    },
+  ],
+  [
+    'Alert',
+    'Laundry room',
+    { type: 'pressure_low' as EventType, severity: 'warning' },
+  ],
+  [
     'Hub offline',
     '',
     { type: 'device_offline', deviceId: null, deviceName: null },

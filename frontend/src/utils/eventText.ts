@@ -1,6 +1,6 @@
 import type { HubEvent, Units } from '../api/types';
 import { CYCLE_FAILURE_TEXT, CYCLE_KIND_LABELS } from './cycleText';
-import { EVENT_TYPES } from './eventTypes';
+import { getEventStyle } from './eventTypes';
 import { describeSettingsChanges } from './settingsText';
 import { formatIfPresent, formatPercent, joinParts } from './text';
 import { formatFlow, formatTemperature, formatVolume } from './units';
@@ -63,14 +63,14 @@ function getDetail(event: HubEvent, { units, userId }: Viewer) {
     default:
       return formatIfPresent(
         getEventActor(event, userId),
-        (actor) => `by ${actor}`,
+        (actor) => `by ${actor.split('@')[0]}`,
       );
   }
 }
 
 /** An event as a row of a list: "Valve closed", "Main valve · by Protect Mode". */
 export function describeEvent(event: HubEvent, viewer: Viewer) {
-  const { label, icon, tone } = EVENT_TYPES[event.type];
+  const { label, icon, tone } = getEventStyle(event);
   const detail = getDetail(event, viewer) ?? '';
   const subtitle = event.deviceName
     ? joinParts(event.deviceName, detail)

@@ -1,4 +1,4 @@
-import type { EventType } from '../api/types';
+import type { EventType, HubEvent } from '../api/types';
 import type { IconName } from '../components/common';
 import type { Tone } from '../theme';
 
@@ -58,3 +58,17 @@ export const EVENT_TYPES: Record<EventType, EventTypeStyle> = {
     tone: 'neutral',
   },
 };
+
+const UNKNOWN_TYPE_STYLES: Record<HubEvent['severity'], EventTypeStyle> = {
+  critical: { label: 'Urgent alert', icon: 'alert-octagon', tone: 'error' },
+  warning: { label: 'Alert', icon: 'bell-alert', tone: 'warning' },
+  info: { label: 'Activity', icon: 'history', tone: 'neutral' },
+};
+
+/** A newer server may send a type that this version does not know. */
+export function getEventStyle({
+  type,
+  severity,
+}: Pick<HubEvent, 'type' | 'severity'>): EventTypeStyle {
+  return EVENT_TYPES[type] ?? UNKNOWN_TYPE_STYLES[severity];
+}

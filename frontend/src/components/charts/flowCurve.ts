@@ -1,4 +1,4 @@
-export type FlowPoint = { time: number; value: number };
+type FlowPoint = { time: number; value: number };
 
 /** Samples are 5 s apart; a longer interval than this is missing data. */
 const MAX_SAMPLE_INTERVAL_MS = 15_000;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useIsHubReachable } from '../../hooks/useConnection';
+import { useIsHubReachable, useOfflineReason } from '../../hooks/useConnection';
 import { useIsOwner } from '../../hooks/useHubs';
 import { useReportedState } from '../../hooks/useReportedState';
 import { useIsHeightCompact } from '../../theme';
@@ -13,9 +13,10 @@ export function useAddDevicePlacement(): Placement | null {
   const isOwner = useIsOwner();
   const hasState = useReportedState(() => true);
   const isHeightCompact = useIsHeightCompact();
+  const isOffline = useOfflineReason() !== null;
   if (!isOwner || !hasState) return null;
-  // In a short window, a floating button could cover the valve's.
-  return isHeightCompact ? 'inline' : 'floating';
+  // A floating button could cover the valve's in a short window, and has no use while offline.
+  return isHeightCompact || isOffline ? 'inline' : 'floating';
 }
 
 export function AddDeviceButton({ placement }: { placement: Placement }) {

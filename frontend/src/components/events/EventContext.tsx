@@ -60,7 +60,7 @@ function EventDeviceRow({ event }: { event: HubEvent }) {
       tone={currentName === null ? 'neutral' : 'primary'}
       title={deviceName ?? 'Unknown device'}
       subtitle={joinParts(
-        type?.label,
+        type?.label === deviceName ? undefined : type?.label,
         currentName === null ? 'removed' : undefined,
         isRenamed ? `now called ${currentName}` : undefined,
       )}

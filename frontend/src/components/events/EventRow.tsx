@@ -16,11 +16,6 @@ type Props = {
   onSelect: (event: HubEvent) => void;
 };
 
-/** A zero-width space lets a narrow row wrap an address at its `@`. */
-function allowBreakInEmail(text: string): string {
-  return text.replace('@', '\u200B@');
-}
-
 /** The rows of a day are separate list cells that together look like one card. */
 export const EventRow = memo(function EventRow({
   event,
@@ -44,7 +39,6 @@ export const EventRow = memo(function EventRow({
       {!isFirstOfDay && <Divider />}
       <ListRow
         {...description}
-        subtitle={allowBreakInEmail(description.subtitle)}
         value={formatTime(toHomeDate(event.createdAt))}
         chevron={false}
         selected={isSelected}

@@ -22,7 +22,7 @@ export function CloseValveButton({ label, variant, icon }: Props) {
     setIsConfirming(false);
     return sendValveCommand({
       kind: 'close_valve',
-      successMessage: 'Shutting off the water',
+      progressMessage: 'Shutting off the water',
     });
   }
 

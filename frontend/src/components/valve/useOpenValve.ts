@@ -36,7 +36,7 @@ export function useOpenValve() {
         closeCount: seenCloseCount,
         ...(step === 'confirmIgnoringLeak' && { ignoreLeakAlarm: true }),
       },
-      successMessage: 'Turning the water back on',
+      progressMessage: 'Turning the water back on',
       handledErrorCodes: ['detector_wet'],
     });
     if (!outcome.isAcked && outcome.errorCode === 'detector_wet') {
