@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('a screen that fails to render', async ({
+test('shows a screen that fails to render', async ({
   simulator,
   phone,
   page,

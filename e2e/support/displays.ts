@@ -16,7 +16,7 @@ export const VIEWPORTS = {
 export const LARGE_FONT_SCALE = 2;
 
 export type Viewport = { width: number; height: number };
-export type ColorScheme = 'light' | 'dark';
+type ColorScheme = 'light' | 'dark';
 
 /** Changes the display and waits for the layout passes that follow. */
 export async function setDisplay(

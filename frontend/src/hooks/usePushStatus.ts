@@ -2,7 +2,7 @@ import { getServices, type PushPermission } from '../services';
 import { usePushStore } from '../stores/push';
 import { useForegroundEffect } from './useForegroundEffect';
 
-export type PushStatus = PushPermission | 'unavailable';
+type PushStatus = PushPermission | 'unavailable';
 
 async function refreshPushPermission(): Promise<void> {
   const permission = await getServices().push.getPermission();

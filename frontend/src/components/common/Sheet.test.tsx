@@ -1,8 +1,9 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { BackHandler } from 'react-native';
 import * as z from 'zod/mini';
 
+import { enterText, pressButton } from '../../../test/userActions';
 import { Button, TextEditSheet, UiProvider } from '.';
 
 const nameSchema = z.string().check(z.trim(), z.minLength(1, 'Enter a name.'));
@@ -25,9 +26,7 @@ function RenameExample({ onSave }) {
   );
 }
 
-async function pressButton(name) {
-  await act(async () => fireEvent.press(screen.getByRole('button', { name })));
-}
+beforeEach(() => jest.useFakeTimers());
 
 async function openSheet(onSave = jest.fn()) {
   render(<RenameExample onSave={onSave} />, { wrapper: UiProvider });
@@ -56,7 +55,7 @@ it('closes on Android back, and keeps the screen open', async () => {
 it("saves the schema's output", async () => {
   const onSave = jest.fn();
   await openSheet(onSave);
-  fireEvent.changeText(screen.getByLabelText('Name'), '  Café 🚿 ');
+  await enterText('Name', '  Café 🚿 ');
   await pressButton('Save');
   expect(onSave.mock.calls).toEqual([['Café 🚿']]);
 });
@@ -64,7 +63,7 @@ it("saves the schema's output", async () => {
 it('shows the error of invalid text instead of saving', async () => {
   const onSave = jest.fn();
   await openSheet(onSave);
-  fireEvent.changeText(screen.getByLabelText('Name'), ' ');
+  await enterText('Name', ' ');
   await pressButton('Save');
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   expect(onSave).not.toHaveBeenCalled();
@@ -72,7 +71,7 @@ it('shows the error of invalid text instead of saving', async () => {
 
 it('starts from the initial value each time it opens', async () => {
   await openSheet();
-  fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen');
+  await enterText('Name', 'Kitchen');
   await pressButton('Cancel');
   await pressButton('Rename');
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Laundry room');
@@ -81,9 +80,7 @@ it('starts from the initial value each time it opens', async () => {
 describe('with edited text', () => {
   beforeEach(async () => {
     await openSheet();
-    await act(async () =>
-      fireEvent.changeText(screen.getByLabelText('Name'), 'Kitchen'),
-    );
+    await enterText('Name', 'Kitchen');
     await pressButton('Dismiss');
   });
 
