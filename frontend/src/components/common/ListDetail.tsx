@@ -19,7 +19,7 @@ export function ListDetail({ list, detail }: Props) {
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  listPane: { width: '42%', minWidth: 340, maxWidth: 460 },
+  listPane: { width: '50%', maxWidth: 460 },
   // Both panes pad their own edges; the overlap leaves one gutter between them.
   detailPane: { flex: 1, marginLeft: -spacing.xl },
 });

@@ -22,6 +22,8 @@ export function SegmentedSwitch<Value extends string | number>({
 }: Props<Value>) {
   const { colors } = useTheme();
   const isStacked = useLayout().isLargeText && options.length > 2;
+  // Without a selected option beside them, muted labels would look disabled.
+  const unselectedColor = value === undefined ? 'text' : 'muted';
   return (
     <View
       role="radiogroup"
@@ -51,7 +53,7 @@ export function SegmentedSwitch<Value extends string | number>({
           >
             <Text
               variant="label"
-              color={isSelected ? 'onPrimary' : 'muted'}
+              color={isSelected ? 'onPrimary' : unselectedColor}
               centered
             >
               {option.label}
