@@ -40,6 +40,12 @@ describe('daily usage', () => {
     ).toBeOnTheScreen();
   });
 
+  it('calls a day that has just begun on the server today', async () => {
+    const days = buildDays(undefined, { lastDate: '2027-05-25' });
+    await renderUsage(createUsageBackend({ days }));
+    expect(screen.getByLabelText(/^Hourly usage, Today/)).toBeOnTheScreen();
+  });
+
   it('shows 90 bars', async () => {
     await renderUsage();
     expect(countBars(getDailyChart())).toBe(90);

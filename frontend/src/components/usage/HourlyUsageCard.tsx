@@ -61,7 +61,9 @@ export function HourlyUsageCard({
 
   const hours = query.data?.buckets ?? [];
   const selectedHour = hours.find((hour) => hour.bucketStart === selectedStart);
-  const title = formatDay(toHomeDate(day.bucketStart), today);
+  const date = toHomeDate(day.bucketStart);
+  // Just after midnight, the response can be a day ahead of `today`.
+  const title = formatDay(date, date > today ? date : today);
   const dayText = describeDay(day, hours, units);
 
   function toggleHour(index: number) {
