@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { errorReply } from '../../test/fakeBackend';
+import { createErrorReply } from '../../test/fakeHttp';
 import { DETECTOR_ID, HUB_ID } from '../../test/fixtures';
 import {
   advanceTime,
@@ -114,7 +114,7 @@ describe('requests', () => {
     async (retryAfterSeconds, expectedDelayMs) => {
       const { backend } = await renderApp({ network: 'cellular' });
       backend.on('GET /hubs.*', () =>
-        errorReply(503, 'unavailable', { retryAfterSeconds }),
+        createErrorReply(503, 'unavailable', { retryAfterSeconds }),
       );
       await advanceTime(5_000);
       backend.requests = [];
