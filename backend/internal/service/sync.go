@@ -60,9 +60,9 @@ func (s *Service) GetHubSync(ctx context.Context, hubID uuid.UUID) (api.HubSync,
 	if err != nil {
 		return api.HubSync{}, err
 	}
-	commands, err := s.queries.SendPendingCommands(ctx, hubID, now)
+	commands, err := s.sendPendingCommands(ctx, hubID, memberships, now)
 	if err != nil {
-		return api.HubSync{}, fmt.Errorf("send pending commands: hub_id=%s: %w", hubID, err)
+		return api.HubSync{}, err
 	}
 
 	result := api.HubSync{
@@ -97,4 +97,33 @@ func getHubConfig(ctx context.Context, queries *db.Queries, hubID uuid.UUID) (db
 		return config, fmt.Errorf("get hub config: hub_id=%s: %w", hubID, err)
 	}
 	return config, nil
+}
+
+// sendPendingCommands returns the commands of current members that can still run, and marks them
+// sent. Every long poll calls it, so without a command it costs one read of one table.
+func (s *Service) sendPendingCommands(
+	ctx context.Context,
+	hubID uuid.UUID,
+	memberships []db.ListHubMembershipsRow,
+	now time.Time,
+) ([]db.Command, error) {
+	params := db.ListPendingCommandsParams{HubID: hubID, Now: now}
+	for _, membership := range memberships {
+		params.UserIds = append(params.UserIds, membership.UserID)
+	}
+	commands, err := s.queries.ListPendingCommands(ctx, params)
+	if err != nil {
+		return nil, fmt.Errorf("list pending commands: hub_id=%s: %w", hubID, err)
+	}
+	if len(commands) == 0 {
+		return nil, nil
+	}
+	commandIDs := make([]uuid.UUID, len(commands))
+	for index, command := range commands {
+		commandIDs[index] = command.ID
+	}
+	if err := s.queries.MarkCommandsSent(ctx, commandIDs); err != nil {
+		return nil, fmt.Errorf("mark commands sent: hub_id=%s: %w", hubID, err)
+	}
+	return commands, nil
 }

@@ -8,21 +8,19 @@ RETURNING *;
 -- name: GetCommand :one
 SELECT * FROM commands WHERE id = @id;
 
--- name: SendPendingCommands :many
+-- name: ListPendingCommands :many
+SELECT * FROM commands
+WHERE hub_id = @hub_id AND expires_at > @now AND state IN ('queued', 'sent') AND created_by = ANY (@user_ids::uuid[])
+ORDER BY number;
+
+-- name: MarkCommandsSent :exec
 -- Skips a row whose result telemetry is storing: waiting for several rows could deadlock with it.
-WITH pending AS (
-    SELECT unexpired.id FROM commands AS unexpired
-    JOIN memberships ON memberships.hub_id = unexpired.hub_id AND memberships.user_id = unexpired.created_by
-    WHERE unexpired.hub_id = @hub_id AND unexpired.expires_at > @now AND unexpired.state IN ('queued', 'sent')
-), sent AS (
-    UPDATE commands SET state = 'sent'
-    WHERE id IN (
-        SELECT queued.id FROM commands AS queued
-        WHERE queued.id IN (SELECT id FROM pending) AND queued.state = 'queued'
-        FOR UPDATE SKIP LOCKED
-    )
-)
-SELECT * FROM commands WHERE id IN (SELECT id FROM pending) ORDER BY number;
+UPDATE commands SET state = 'sent'
+WHERE id = ANY (ARRAY(
+    SELECT queued.id FROM commands AS queued
+    WHERE queued.id = ANY (@ids::uuid[]) AND queued.state = 'queued'
+    FOR UPDATE SKIP LOCKED
+));
 
 -- name: SetCommandResult :exec
 UPDATE commands SET state = @state, error_code = @error_code
@@ -33,8 +31,8 @@ UPDATE commands SET state = 'expired' WHERE id = @id AND state IN ('queued', 'se
 
 -- name: ExpireCommands :exec
 UPDATE commands SET state = 'expired'
-WHERE id IN (
-    SELECT id FROM commands AS due
+WHERE id = ANY (ARRAY(
+    SELECT due.id FROM commands AS due
     WHERE due.expires_at <= @now AND due.state IN ('queued', 'sent')
     FOR UPDATE SKIP LOCKED
-);
+));
