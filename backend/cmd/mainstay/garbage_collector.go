@@ -4,9 +4,9 @@ import "runtime/debug"
 
 const (
 	// Open long polls make up most of the heap, and Go's default of 100 would double their cost.
-	gcPercent = 25
+	gcPercent = 15
 	// heapBallastBytes keeps a replica with few hubs from collecting after every few messages.
-	heapBallastBytes = 96 << 20
+	heapBallastBytes = 160 << 20
 )
 
 // configureGarbageCollector returns a ballast for the caller to keep alive. The ballast counts
