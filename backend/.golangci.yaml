@@ -22,16 +22,25 @@ linters:
         handler:
           files: ['**/internal/handler/*.go', '!$test']
           deny:
-            - { pkg: mainstay/internal/db, desc: a handler reaches the database through the service }
+            - {
+                pkg: mainstay/internal/db,
+                desc: a handler reaches the database through the service,
+              }
         service:
           files: ['**/internal/service/*.go', '!$test']
           deny:
-            - { pkg: mainstay/internal/handler, desc: imports point from handler to service }
+            - {
+                pkg: mainstay/internal/handler,
+                desc: imports point from handler to service,
+              }
         without-database:
           files:
             - '**/internal/{anomaly,config,mail,protocol,push}/*.go'
             - '!$test'
           deny:
-            - { pkg: mainstay/internal/db, desc: this package has no database access }
+            - {
+                pkg: mainstay/internal/db,
+                desc: this package has no database access,
+              }
 formatters:
   enable: [gofmt]

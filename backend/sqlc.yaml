@@ -19,27 +19,65 @@ sql:
           - { db_type: uuid, go_type: github.com/google/uuid.UUID }
           - db_type: uuid
             nullable: true
-            go_type: { import: github.com/google/uuid, type: UUID, pointer: true }
+            go_type:
+              { import: github.com/google/uuid, type: UUID, pointer: true }
           - { db_type: timestamptz, go_type: time.Time }
           - db_type: timestamptz
             nullable: true
             go_type: { import: time, type: Time, pointer: true }
           - { column: users.units, go_type: mainstay/internal/api.Units }
-          - { column: push_tokens.platform, go_type: mainstay/internal/api.Platform }
+          - {
+              column: push_tokens.platform,
+              go_type: mainstay/internal/api.Platform,
+            }
           - { column: memberships.role, go_type: mainstay/internal/api.Role }
           - { column: '*.event_type', go_type: mainstay/internal/api.EventType }
           - column: events.device_type
-            go_type: { import: mainstay/internal/api, type: DeviceType, pointer: true }
-          - { column: events.payload, go_type: mainstay/internal/api.EventPayload }
+            go_type:
+              { import: mainstay/internal/api, type: DeviceType, pointer: true }
+          - {
+              column: events.payload,
+              go_type: mainstay/internal/api.EventPayload,
+            }
           - { column: alerts.state, go_type: mainstay/internal/api.AlertState }
-          - { column: alerts.progress, go_type: mainstay/internal/alerting.Progress }
-          - { column: commands.kind, go_type: mainstay/internal/api.CommandKind }
-          - { column: commands.args, go_type: mainstay/internal/api.CommandArgs }
-          - { column: commands.state, go_type: mainstay/internal/api.CommandState }
+          - {
+              column: alerts.progress,
+              go_type: mainstay/internal/alerting.Progress,
+            }
+          - {
+              column: commands.kind,
+              go_type: mainstay/internal/api.CommandKind,
+            }
+          - {
+              column: commands.args,
+              go_type: mainstay/internal/api.CommandArgs,
+            }
+          - {
+              column: commands.state,
+              go_type: mainstay/internal/api.CommandState,
+            }
           - column: commands.error_code
-            go_type: { import: mainstay/internal/api, type: CommandErrorCode, pointer: true }
+            go_type:
+              {
+                import: mainstay/internal/api,
+                type: CommandErrorCode,
+                pointer: true,
+              }
           - column: hubs.reported_state
-            go_type: { import: mainstay/internal/api, type: ReportedState, pointer: true }
+            go_type:
+              {
+                import: mainstay/internal/api,
+                type: ReportedState,
+                pointer: true,
+              }
           - column: hubs.anomaly_detector
-            go_type: { import: mainstay/internal/anomaly, type: Detector, pointer: true }
-          - { column: mail_outbox.message, go_type: mainstay/internal/mail.Message }
+            go_type:
+              {
+                import: mainstay/internal/anomaly,
+                type: Detector,
+                pointer: true,
+              }
+          - {
+              column: mail_outbox.message,
+              go_type: mainstay/internal/mail.Message,
+            }
