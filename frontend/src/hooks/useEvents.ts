@@ -51,7 +51,7 @@ export function useEvents(types?: EventType[]) {
     return cachedPage ?? listEvents(hubId, { cursor, types });
   }
 
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => loadPage(pageParam),
     initialPageParam: undefined as string | undefined,
@@ -60,6 +60,22 @@ export function useEvents(types?: EventType[]) {
     refetchInterval: createPollInterval(POLL_INTERVAL_MS),
     subscribed: useIsFocused(),
   });
+
+  /** Discards the later pages, which lack any backdated event that a hub has uploaded since. */
+  function reloadEvents() {
+    queryClient.setQueryData<EventPages>(
+      queryKey,
+      (cached) =>
+        cached && {
+          pages: cached.pages.slice(0, 1),
+          pageParams: cached.pageParams.slice(0, 1),
+        },
+      { updatedAt: queryClient.getQueryState(queryKey)?.dataUpdatedAt },
+    );
+    return query.refetch();
+  }
+
+  return { query, reloadEvents };
 }
 
-export type EventsQuery = ReturnType<typeof useEvents>;
+export type EventsQuery = ReturnType<typeof useEvents>['query'];

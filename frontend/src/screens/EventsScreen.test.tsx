@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createFakeBackend } from '../../test/fakeBackend';
 import { createErrorReply } from '../../test/fakeHttp';
@@ -118,6 +119,17 @@ it('leaves no gap when more than a page of events is new', async () => {
   expect(getListedRooms()).toEqual(
     expect.arrayContaining(['Room 3', 'Room 4', 'Room 5', 'Room 6']),
   );
+});
+
+it('lists a backdated event after a pull to refresh', async () => {
+  const backend = createPagingBackend(['Room 4', 'Room 3', 'Room 2']);
+  await renderEvents([], { backend });
+  await advanceTime(500);
+  backend.events.push(buildEvent({ id: 'Room 1', deviceName: 'Room 1' }));
+  const list = screen.getByTestId('event-list');
+  fireEvent(list.findByType(RefreshControl), 'refresh');
+  await advanceTime(1000);
+  expect(getListedRooms()).toEqual(['Room 1', 'Room 2', 'Room 3', 'Room 4']);
 });
 
 it('retries a page that failed to load', async () => {

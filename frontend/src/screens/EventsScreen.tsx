@@ -16,7 +16,7 @@ export function EventsScreen() {
   const { isTablet } = useLayout();
   const [filter, setFilter] = useState(ALL_EVENTS_FILTER);
   const [selectedId, setSelectedId] = useState<string>();
-  const query = useEvents(filter.types);
+  const { query, reloadEvents } = useEvents(filter.types);
   const events = query.data ?? [];
   const shownEvent = events.find(({ id }) => id === selectedId) ?? events[0];
 
@@ -40,6 +40,7 @@ export function EventsScreen() {
               events={events}
               selectedEventId={isTablet ? shownEvent.id : undefined}
               onSelect={selectEvent}
+              onRefresh={reloadEvents}
             />
           }
           detail={<EventDetail key={shownEvent.id} event={shownEvent} />}

@@ -21,12 +21,19 @@ type Props = {
   events: HubEvent[];
   selectedEventId: string | undefined;
   onSelect: (event: HubEvent) => void;
+  onRefresh: () => Promise<unknown>;
 };
 
-export function EventList({ query, events, selectedEventId, onSelect }: Props) {
+export function EventList({
+  query,
+  events,
+  selectedEventId,
+  onSelect,
+  onRefresh,
+}: Props) {
   const { today } = useHomeTime();
   const padding = useScreenPadding();
-  const refreshControl = usePullToRefresh(query.refetch);
+  const refreshControl = usePullToRefresh(onRefresh);
   const items = useMemo(() => buildEventListItems(events), [events]);
 
   function loadNextPage() {
